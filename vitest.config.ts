@@ -1,0 +1,14 @@
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  test: {
+    testTimeout: 60_000,
+    hookTimeout: 60_000,
+    projects: [
+      { extends: true, test: { name: 'core', include: ['core/src/**/*.test.ts'] } },
+      { extends: true, test: { name: 'server', include: ['server/src/**/*.test.ts'] } },
+      // The app's store against the real server, with no browser between them.
+      { extends: true, test: { name: 'integration', include: ['e2e/integration/**/*.test.ts'] } },
+    ],
+  },
+});
