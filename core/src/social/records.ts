@@ -1,0 +1,23 @@
+import { z } from 'zod';
+import { dateField, idField, instantField } from '../common';
+import { recordKind, type Saved } from '../sync/recordKind';
+
+export const POSES = ['front', 'side', 'back'] as const;
+export type Pose = (typeof POSES)[number];
+
+export const progressPhotoSchema = z.object({
+  takenAt: instantField,
+  date: dateField,
+  pose: z.enum(POSES, 'Choose front, side or back.'),
+  objectKey: idField,
+  uploadState: z.enum(['pending', 'uploaded', 'failed']).default('uploaded'),
+});
+export type ProgressPhoto = Saved<typeof progressPhotoSchema>;
+
+export const PHOTO_RECORDS = {
+  progressPhoto: recordKind({
+    schema: progressPhotoSchema,
+    pushedByPatient: false,
+    filedUnder: photo => photo.date,
+  }),
+};

@@ -1,0 +1,4 @@
+export * from './protocol';
+export * from './recordKind';
+export * from './recordTypes';
+export * from './versions';

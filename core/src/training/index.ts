@@ -1,0 +1,3 @@
+export * from './planRecords';
+export * from './setFields';
+export * from './workoutRecords';
