@@ -1,0 +1,24 @@
+import { estimateOneRepMax, isHeavier, isSameLoad } from '../sets';
+import type { BestsState, Claim, Lift } from './state';
+
+export function liftClaims({ held, lifts }: BestsState, lift: Lift): Claim[] {
+  const claims: Claim[] = [];
+  const asHeavy = lifts.filter(earlier => !isHeavier(lift.loadKg, earlier.loadKg));
+  if (asHeavy.length === 0) {
+    claims.push({ kind: 'max_load', previous: held.max_load?.value ?? null, value: lift.loadKg });
+  }
+  if (asHeavy.some(earlier => earlier.reps >= lift.reps)) return claims;
+
+  const best = held.est_1rm;
+  const loadKg =
+    [best?.loadKg, ...asHeavy.map(earlier => earlier.loadKg)].find(
+      earlier => earlier && isSameLoad(earlier, lift.loadKg),
+    ) ?? lift.loadKg;
+  const value = estimateOneRepMax(loadKg, lift.reps);
+  if (!best || value > best.value) {
+    claims.push({ kind: 'est_1rm', previous: best?.value ?? null, value, countedAs: { loadKg } });
+  }
+  return claims;
+}
+
+export const outlifts = (a: Lift, b: Lift): boolean => a.loadKg >= b.loadKg && a.reps >= b.reps;
