@@ -1,0 +1,4 @@
+/** A half-width tile on Today. */
+export function WeightTile() {
+  return null; // SLOT
+}

@@ -1,0 +1,3 @@
+import type { Corrections } from '../sync/corrections';
+
+export const bodyCorrections: Corrections = {}; // SLOT

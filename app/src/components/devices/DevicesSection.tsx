@@ -1,0 +1,4 @@
+/** Connected devices in Settings. */
+export function DevicesSection() {
+  return null; // SLOT
+}

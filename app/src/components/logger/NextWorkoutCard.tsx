@@ -1,0 +1,4 @@
+/** The hero card on Today. */
+export function NextWorkoutCard() {
+  return null; // SLOT
+}

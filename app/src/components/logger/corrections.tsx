@@ -1,0 +1,3 @@
+import type { Corrections } from '../sync/corrections';
+
+export const workoutCorrections: Corrections = {}; // SLOT

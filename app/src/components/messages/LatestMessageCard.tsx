@@ -1,0 +1,4 @@
+/** The coach's latest message, on Today. */
+export function LatestMessageCard() {
+  return null; // SLOT
+}

@@ -1,0 +1,4 @@
+/** The rings on Today. */
+export function NutritionTodayCard() {
+  return null; // SLOT
+}

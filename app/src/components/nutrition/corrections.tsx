@@ -1,0 +1,3 @@
+import type { Corrections } from '../sync/corrections';
+
+export const nutritionCorrections: Corrections = {}; // SLOT

@@ -1,0 +1,4 @@
+/** Shown on Today while notifications are denied. */
+export function NotificationsNotice() {
+  return null; // SLOT
+}

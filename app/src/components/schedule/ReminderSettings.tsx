@@ -1,0 +1,4 @@
+/** The reminder lead time and notification toggles in Settings. */
+export function ReminderSettings() {
+  return null; // SLOT
+}

@@ -1,0 +1,4 @@
+/** "Schedule" on Workout Detail. */
+export function ScheduleWorkoutButton(_props: { planDayId: string; title: string }) {
+  return null; // SLOT
+}

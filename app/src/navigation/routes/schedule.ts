@@ -1,0 +1,9 @@
+import type { ScreenTable } from '../screenTable';
+
+export type ScheduleRoutes = {
+  Schedule: undefined;
+};
+
+export const scheduleScreens: ScreenTable<ScheduleRoutes> = {
+  Schedule: { component: () => null }, // SLOT
+};

@@ -1,0 +1,4 @@
+/** The coach's Clients tab. */
+export function ClientsScreen() {
+  return null; // SLOT
+}

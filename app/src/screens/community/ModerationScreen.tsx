@@ -1,0 +1,4 @@
+/** The coach's Moderation tab. */
+export function ModerationScreen() {
+  return null; // SLOT
+}

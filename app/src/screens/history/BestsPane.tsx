@@ -1,0 +1,4 @@
+/** The Bests part of the Train tab and of client detail. It scrolls itself. */
+export function BestsPane() {
+  return null; // SLOT
+}

@@ -1,0 +1,4 @@
+/** The coach's Inbox tab. */
+export function InboxScreen() {
+  return null; // SLOT
+}

@@ -1,0 +1,4 @@
+/** The patient's Messages tab. */
+export function MessagesScreen() {
+  return null; // SLOT
+}

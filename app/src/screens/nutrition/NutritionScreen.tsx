@@ -1,0 +1,4 @@
+/** The Nutrition tab. */
+export function NutritionScreen() {
+  return null; // SLOT
+}

@@ -1,0 +1,3 @@
+import type { Watcher } from '../watcher';
+
+export const uploadsWatcher: Watcher = {};
