@@ -1,1 +1,3 @@
+export * from './columns';
+export * from './exports';
 export * from './imports';
