@@ -1,16 +1,8 @@
 import { z } from 'zod';
-import {
-  dateField,
-  idField,
-  instantField,
-  nameField,
-  noteField,
-  numberField,
-  optional,
-  textField,
-} from '../common';
+import { dateField, idField, instantField, noteField, optional, textField } from '../common';
 import { recordKind, type Saved } from '../sync/recordKind';
-import { METRIC_RANGES, metricKeyField } from './metrics';
+import { goalSchema } from './goalRecord';
+import { metricKeyField, rangeProblem } from './metrics';
 
 export const measurementSourceField = z.enum(
   ['manual', 'health_store', 'fitbit', 'withings'],
@@ -32,44 +24,10 @@ export const measurementSchema = z
     recordedBy: optional(idField),
   })
   .superRefine(({ metricKey, value }, context) => {
-    const { min, max, message } = METRIC_RANGES[metricKey];
-    if (value < min || value > max) context.addIssue({ code: 'custom', message, path: ['value'] });
+    const message = rangeProblem(metricKey, value, 'metric');
+    if (message) context.addIssue({ code: 'custom', message, path: ['value'] });
   });
 export type Measurement = Saved<typeof measurementSchema>;
-
-export const GOAL_TYPES = [
-  'weight',
-  'body_fat',
-  'measurement',
-  'workouts_per_week',
-  'exercise_load',
-  'custom',
-] as const;
-export type GoalType = (typeof GOAL_TYPES)[number];
-
-const goalValueField = numberField(-1e9, 1e9, 'Enter a number.');
-
-export const goalSchema = z
-  .object({
-    type: z.enum(GOAL_TYPES, 'Choose a kind of goal.'),
-    /** The measurement's key, or the exercise's id on an `exercise_load` goal. */
-    metricKey: optional(idField),
-    startValue: goalValueField,
-    targetValue: goalValueField,
-    unit: textField(0, 20, 'Keep the unit under 20 characters.').default(''),
-    dueDate: optional(dateField),
-    status: z.enum(['active', 'achieved', 'abandoned']).default('active'),
-    /** The day the goal began. The server fills it in from `changedAt` when absent. */
-    startDate: optional(dateField),
-    title: optional(nameField),
-    /** Where a `custom` goal stands. */
-    currentValue: optional(goalValueField),
-  })
-  .refine(goal => goal.targetValue !== goal.startValue, {
-    error: 'Choose a target that differs from where you start.',
-    path: ['targetValue'],
-  });
-export type Goal = Saved<typeof goalSchema>;
 
 export const BODY_RECORDS = {
   measurement: recordKind({

@@ -1,0 +1,92 @@
+import { clamp, compareText, groupBy, mondayOf, roundTo, shiftDay } from '../common';
+import type { DatedValue } from './dayValues';
+import { goalMetric, goalQuantity, type Goal, type GoalSubject } from './goalRecord';
+import type { MetricKey } from './metrics';
+
+/** What goals are measured against. Points run oldest first. */
+export interface GoalHistory {
+  dayValues(key: MetricKey): readonly DatedValue[];
+  /** An exercise's `max_load` each time that it rose. The standing best alone will also do. */
+  bestLoads(exerciseId: string): readonly DatedValue[];
+  /** The day of each completed workout, in any order. */
+  workoutDays(): readonly string[];
+}
+
+export interface GoalStanding {
+  currentValue: number;
+  /** From 0 to 100, and 100 only at the target. */
+  progress: number;
+  status: Goal['status'];
+  /** The day on which the target was first reached, where history tells. */
+  achievedOn: string | null;
+}
+
+type GoalTerms = Omit<Goal, 'id' | 'patientId'>;
+
+/** Less than this from a target in kg or cm is only unit conversion, and shows as the target. */
+const CONVERSION_NOISE = 0.05;
+
+/** Each workout's day with the count that it brought its week to. */
+function weeklyCounts(days: readonly string[]): DatedValue[] {
+  const weeks = groupBy([...days].sort(compareText), mondayOf);
+  return [...weeks.values()].flatMap(week =>
+    week.map((date, index) => ({ date, value: index + 1 })),
+  );
+}
+
+/** The readings or bests that a goal follows. A weekly or custom goal has none. */
+export function goalPoints(goal: GoalSubject, history: GoalHistory): readonly DatedValue[] {
+  const metric = goalMetric(goal);
+  if (metric) return history.dayValues(metric);
+  return goal.type === 'exercise_load' && goal.metricKey ? history.bestLoads(goal.metricKey) : [];
+}
+
+function course(goal: GoalTerms, history: GoalHistory, today: string) {
+  const began = goal.startDate ?? today;
+  if (goal.type === 'custom') return { current: goal.currentValue ?? goal.startValue, past: [] };
+
+  if (goal.type === 'workouts_per_week') {
+    const firstMonday = mondayOf(began);
+    const past = weeklyCounts(history.workoutDays().filter(day => day >= firstMonday));
+    const thisMonday = mondayOf(today);
+    return { current: past.filter(({ date }) => mondayOf(date) === thisMonday).length, past };
+  }
+
+  const points = goalPoints(goal, history);
+  const current = points.at(-1)?.value ?? goal.startValue;
+  return { current, past: points.filter(point => point.date >= began) };
+}
+
+function reaches(goal: GoalTerms, value: number): boolean {
+  const distance = goal.targetValue - goal.startValue;
+  const shortfall = (goal.targetValue - value) * Math.sign(distance);
+  const noise = goalQuantity(goal) ? Math.min(CONVERSION_NOISE, Math.abs(distance) / 2) : 0;
+  return shortfall <= 0 || roundTo(shortfall, 6) < noise;
+}
+
+/** Where a goal stands. Nothing is remembered, so correcting a typo undoes an achievement. */
+export function goalStanding(goal: GoalTerms, history: GoalHistory, today: string): GoalStanding {
+  const { current, past } = course(goal, history, today);
+  const atTarget = reaches(goal, current);
+  const achievedOn = past.find(point => reaches(goal, point.value))?.date ?? null;
+  const share = (current - goal.startValue) / (goal.targetValue - goal.startValue);
+  const earned = atTarget || achievedOn ? 'achieved' : 'active';
+  return {
+    currentValue: current,
+    progress: atTarget ? 100 : clamp(roundTo(share * 100, 2), 0, 99.99),
+    status: goal.status === 'abandoned' ? 'abandoned' : earned,
+    achievedOn,
+  };
+}
+
+/** The same weekly goal again from next Monday, since this week's workouts have been counted. */
+export const repeatedGoal = (goal: GoalTerms, today: string): GoalTerms => ({
+  ...goal,
+  status: 'active',
+  startDate: shiftDay(mondayOf(today), 7),
+  dueDate: null,
+});
+
+/** Whether a change goes the way that the goal does. */
+export const isTowardGoal = (change: number, goal: Pick<Goal, 'startValue' | 'targetValue'>) =>
+  change * (goal.targetValue - goal.startValue) > 0;
