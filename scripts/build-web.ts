@@ -1,0 +1,4 @@
+import { main } from './lib/run';
+import { buildWeb } from './lib/webBuild';
+
+await main(buildWeb);
