@@ -1,4 +1,7 @@
 import { main } from './lib/run';
-import { buildWeb } from './lib/webBuild';
+import { buildWeb, precompressWeb } from './lib/webBuild';
 
-await main(buildWeb);
+await main(async () => {
+  await buildWeb();
+  if (process.argv.includes('--precompress')) await precompressWeb();
+});
