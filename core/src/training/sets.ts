@@ -20,6 +20,22 @@ export const compareSets = (a: SetPlace, b: SetPlace): number =>
   a.setIndex - b.setIndex ||
   compareText(a.id, b.id);
 
+const JUDGED_FIELDS = [
+  'id',
+  'workoutLogId',
+  'setIndex',
+  'isWarmup',
+  'reps',
+  'loadKg',
+  'seconds',
+  'distanceM',
+] as const;
+type JudgedSet = Pick<SetLog, (typeof JUDGED_FIELDS)[number]>;
+
+/** Whether two versions of a set agree in everything that bests depend on. */
+export const judgeAlike = (a: JudgedSet, b: JudgedSet): boolean =>
+  a === b || JUDGED_FIELDS.every(field => a[field] === b[field]);
+
 // Gaps this small come from showing a value in the other unit: 100 kg is 220.5 lb is 100.017 kg.
 const LOAD_TOLERANCE_KG = 0.05;
 export const DISTANCE_TOLERANCE_M = 0.005 * UNIT_SIZES.mi;
