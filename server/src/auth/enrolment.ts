@@ -1,0 +1,88 @@
+import type { Leaving } from '../area';
+import type { Context } from '../context';
+import type { Db } from '../db/database';
+import { afterCommit, inTransaction } from '../db/transactions';
+import { Refusal } from '../errors';
+import { createMember, type Member } from './members';
+import { clearSignInLimits } from './signInCodes';
+
+/** Its text has been through `emailField` and `nameField`. With no coach it invites a coach. */
+export interface Invitation {
+  email: string;
+  displayName: string;
+  coach: Member | null;
+}
+
+export interface Invited {
+  member: Member;
+  isNew: boolean;
+  /** The account works whether or not the e-mail went out. */
+  mail: 'sent' | 'failed' | 'notSetUp';
+}
+
+async function enrol(context: Context, tx: Db, { email, displayName, coach }: Invitation) {
+  const role = coach ? 'patient' : 'coach';
+  const coachId = coach?.id ?? null;
+  const known = await tx
+    .selectFrom('users')
+    .selectAll()
+    .where('email', '=', email)
+    .executeTakeFirst();
+  if (!known) {
+    const member = await createMember(context, { role, email, displayName, coachId }, tx);
+    return { member, isNew: true };
+  }
+  if (known.deletedAt) throw new Refusal(409, 'The account with that e-mail is being deleted.');
+  if (known.role !== role) {
+    throw new Refusal(409, `That e-mail already belongs to a ${known.role}.`);
+  }
+  if (known.coachId && known.coachId !== coachId) {
+    throw new Refusal(409, 'That e-mail belongs to a patient of another coach.');
+  }
+  await clearSignInLimits(tx, known.id);
+  // Once they have been through Onboarding, the name is theirs to choose.
+  const change = { coachId, endedAt: null, ...(known.onboarded ? {} : { displayName }) };
+  await tx.updateTable('users').set(change).where('id', '=', known.id).execute();
+  return { member: { ...known, ...change }, isNew: false };
+}
+
+async function mailInvitation(context: Context, member: Member, coach: Member | null) {
+  if (!context.mailer) return 'notSetUp';
+  const { PUBLIC_URL } = context.settings;
+  const lines = [
+    `Hello ${member.displayName},`,
+    coach
+      ? `Your coach, ${coach.displayName}, has invited you to CoachFit.`
+      : 'You have been invited to coach on CoachFit.',
+    `Open the CoachFit app${PUBLIC_URL ? `, or ${PUBLIC_URL},` : ''} and enter this e-mail address.`,
+    'We will send you a code to sign in with. There is no password to remember.',
+  ];
+  try {
+    const text = `${lines.join('\n\n')}\n`;
+    await context.mailer.send({ to: member.email, subject: 'Welcome to CoachFit', text });
+    return 'sent';
+  } catch (error) {
+    context.reportError(error, 'sending an invitation');
+    return 'failed';
+  }
+}
+
+/** Creates the account. Inviting again lifts a sign-in lock and reopens an ended enrolment. */
+export async function inviteMember(context: Context, invitation: Invitation): Promise<Invited> {
+  const { member, isNew } = await inTransaction(context.db, tx => enrol(context, tx, invitation));
+  return { member, isNew, mail: await mailInvitation(context, member, invitation.coach) };
+}
+
+/** Takes a member out of the program at once: their sessions end and their sockets close. */
+export function removeMember(context: Context, leaving: Leaving, db = context.db): Promise<void> {
+  const { id } = leaving.member;
+  const now = context.now().toISOString();
+  const change = leaving.reason === 'accountDeleted' ? { deletedAt: now } : { endedAt: now };
+  return inTransaction(db, async tx => {
+    await tx.updateTable('users').set(change).where('id', '=', id).execute();
+    for (const area of context.areas) await area.onMemberLeaving?.(context, tx, leaving);
+    await tx.deleteFrom('sessions').where('userId', '=', id).execute();
+    await tx.deleteFrom('signInStates').where('userId', '=', id).execute();
+    afterCommit(tx, () => context.bus.disconnect(id));
+  });
+}

@@ -1,0 +1,19 @@
+#!/usr/bin/env node
+import { Command } from 'commander';
+import { errorCode } from '../errors';
+import { demoCommand } from './demo';
+import { inviteCommand } from './invite';
+import { serveCommand } from './serve';
+
+const coachfit = new Command('coachfit')
+  .description('The CoachFit server. Settings come from the environment.')
+  .addCommand(demoCommand)
+  .addCommand(serveCommand)
+  .addCommand(inviteCommand);
+
+try {
+  await coachfit.parseAsync();
+} catch (error) {
+  const message = error instanceof Error ? error.message || errorCode(error) : String(error);
+  coachfit.error(`coachfit: ${message}`);
+}

@@ -1,0 +1,87 @@
+import type { IncomingMessage, ServerResponse } from 'node:http';
+import helmet from '@fastify/helmet';
+import rateLimit from '@fastify/rate-limit';
+import Fastify, {
+  type FastifyBaseLogger,
+  type FastifyInstance,
+  type RawServerDefault,
+} from 'fastify';
+import {
+  serializerCompiler,
+  validatorCompiler,
+  type ZodTypeProvider,
+} from 'fastify-type-provider-zod';
+import { sql } from 'kysely';
+import { z } from 'zod';
+import type { Context } from '../context';
+import { NOT_FOUND, Refusal } from '../errors';
+import { loggerOptions, type LogStream } from '../logging';
+import type { Settings } from '../settings';
+import { acceptSockets } from '../socket';
+import { guardRoutes, type DeclaredRoute } from './access';
+import { answerErrorsPlainly, sendRefusal } from './errorReplies';
+import { describeApi } from './openApi';
+import { serveWebApp } from './webApp';
+
+const MAX_PARAM_LENGTH = 500;
+const REQUEST_TIMEOUT_MS = 5 * 60_000;
+
+const CONTENT_SECURITY = {
+  // The charts run on WebAssembly, and react-native-web writes its styles into the page.
+  scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
+  styleSrc: ["'self'", "'unsafe-inline'"],
+  fontSrc: ["'self'", 'data:'],
+  imgSrc: ["'self'", 'blob:', 'data:'],
+  mediaSrc: ["'self'", 'blob:', 'data:'],
+  connectSrc: ["'self'", 'blob:', 'data:'],
+  // It would break the app over plain http on loopback.
+  upgradeInsecureRequests: null,
+};
+
+export const createApi = (settings: Settings, logStream?: LogStream): Api =>
+  Fastify({
+    logger: loggerOptions(settings.LOG_LEVEL, logStream),
+    trustProxy: settings.TRUST_PROXY,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    return503OnClosing: false,
+    routerOptions: { maxParamLength: MAX_PARAM_LENGTH },
+    frameworkErrors: (_error, _request, reply) => sendRefusal(reply, new Refusal(404, NOT_FOUND)),
+  }).withTypeProvider<ZodTypeProvider>();
+
+export type Api = FastifyInstance<
+  RawServerDefault,
+  IncomingMessage,
+  ServerResponse,
+  FastifyBaseLogger,
+  ZodTypeProvider
+>;
+
+export async function mountApi(api: Api, context: Context): Promise<DeclaredRoute[]> {
+  api.setValidatorCompiler(validatorCompiler);
+  api.setSerializerCompiler(serializerCompiler);
+  answerErrorsPlainly(api, context);
+  await api.register(helmet, { contentSecurityPolicy: { directives: CONTENT_SECURITY } });
+  await api.register(rateLimit, { global: false });
+  await acceptSockets(api);
+  // Replies hold health data. A route that serves files sets its own policy.
+  api.addHook('onRequest', async (_request, reply) => {
+    reply.header('cache-control', 'no-store');
+  });
+  const routes = guardRoutes(api, context);
+  await describeApi(api);
+
+  api.get(
+    '/health',
+    { config: { access: 'public' }, schema: { response: { 200: z.object({ ok: z.boolean() }) } } },
+    async () => {
+      await sql`select 1`.execute(context.db);
+      return { ok: true };
+    },
+  );
+  // Each area has a scope of its own, so a body parser that it adds stays with its routes.
+  for (const area of context.areas) {
+    await api.register(async scope => area.routes?.(scope.withTypeProvider(), context));
+  }
+  await api.register(scope => serveWebApp(scope, context.settings.WEB_DIR));
+  return routes;
+}

@@ -1,0 +1,90 @@
+import { mkdirSync } from 'node:fs';
+import type { z } from 'zod';
+import type { Area } from './area';
+import { AREAS } from './areas';
+import { auth } from './auth';
+import type { Context } from './context';
+import { openDatabase } from './db/database';
+import { demo } from './demo';
+import { setPlainValidationMessages } from './errors';
+import type { DeclaredRoute } from './http/access';
+import { createApi, mountApi } from './http/api';
+import { startJobs } from './jobs/runner';
+import { loadKeys } from './keys';
+import type { LogStream } from './logging';
+import { createMailer } from './mail';
+import { readSettings, settingsSchema, type Environment } from './settings';
+import { socket } from './socket';
+import { createEventBus } from './socket/eventBus';
+import { sync } from './sync';
+
+/** How long requests and sockets get to finish at shutdown. */
+const CLOSE_GRACE_MS = 3000;
+
+export interface ProgramOptions {
+  isDemo?: boolean;
+  now?(): Date;
+  areas?: Area[];
+  logStream?: LogStream;
+  /** Sees each unexpected error whole, which the log does not. */
+  onError?(error: unknown): void;
+}
+
+export interface Program {
+  context: Context;
+  /** Starts serving, and gives the address and every route with its access rule. */
+  listen(): Promise<{ url: string; routes: DeclaredRoute[] }>;
+  startJobs(): void;
+  close(): Promise<void>;
+}
+
+/** Checks the settings and opens the program's data. Nothing listens until asked to. */
+export async function openProgram(
+  environment: Environment,
+  { isDemo = false, now = () => new Date(), ...options }: ProgramOptions = {},
+): Promise<Program> {
+  setPlainValidationMessages();
+  const areas = [auth, sync, socket, ...(options.areas ?? AREAS), ...(isDemo ? [demo] : [])];
+  const settings = readSettings(settingsSchema, environment);
+  const settingsOf = <Schema extends z.ZodType>(schema: Schema) =>
+    readSettings(schema, environment);
+  for (const area of areas) if (area.settings) settingsOf(area.settings);
+  mkdirSync(settings.DATA_DIR, { recursive: true, mode: 0o700 });
+
+  const api = createApi(settings, options.logStream);
+  function reportError(error: unknown, during: string) {
+    api.log.error({ err: error }, `Failed: ${during}`);
+    options.onError?.(error);
+  }
+  const context: Context = {
+    settings,
+    settingsOf,
+    keys: loadKeys(settings),
+    now,
+    mailer: createMailer(settings),
+    bus: createEventBus(),
+    log: api.log,
+    reportError,
+    areas,
+    isDemo,
+    db: await openDatabase(settings, err => api.log.warn({ err }, 'Lost a database connection')),
+  };
+  let stopJobs: (() => Promise<void>) | undefined;
+
+  return {
+    context,
+    async listen() {
+      const routes = await mountApi(api, context);
+      return { url: await api.listen({ host: settings.HOST, port: settings.PORT }), routes };
+    },
+    startJobs() {
+      stopJobs ??= startJobs(context);
+    },
+    async close() {
+      const deadline = setTimeout(() => api.server.closeAllConnections(), CLOSE_GRACE_MS);
+      await Promise.all([api.close(), stopJobs?.()]);
+      clearTimeout(deadline);
+      await context.db.destroy();
+    },
+  };
+}

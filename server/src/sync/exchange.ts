@@ -1,0 +1,87 @@
+import {
+  changeSchema,
+  firstProblem,
+  groupBy,
+  idField,
+  isRecordType,
+  RECORD_KINDS,
+  type Change,
+  type Rejection,
+  type SyncReply,
+  type syncRequestSchema,
+} from '@coachfit/core';
+import { z } from 'zod';
+import type { Context } from '../context';
+import type { Db } from '../db/database';
+import { findPosition, readPage } from './feed';
+import { readVersions, toChange } from './store';
+import { applyEdits, type Edit } from './writer';
+
+type Named = Pick<Change, 'type' | 'id'>;
+
+/** Whatever can be read of a malformed change, to tell the device which one it was. */
+const nameText = z.string().max(200).catch('');
+const nameSchema = z.object({ type: nameText, id: nameText }).catch({ type: '', id: '' });
+
+/** The edit, or what is wrong with the change. */
+function checkChange(sent: unknown, deviceId: string): Edit | string {
+  const change = changeSchema.safeParse(sent);
+  if (!change.success) return firstProblem(change.error);
+  const { type, id, changedAt, data } = change.data;
+  if (!isRecordType(type)) return 'That is not a kind of record we keep.';
+  const { pushedByPatient, schema } = RECORD_KINDS[type];
+  if (!pushedByPatient) return 'That kind of record cannot be changed from here.';
+  const parsed = data && schema.safeParse(data);
+  if (parsed?.error) return firstProblem(parsed.error);
+  return { type, id, data: parsed?.data ?? null, version: { changedAt, deviceId } };
+}
+
+/** The server's versions of the named records, less those that the page already holds. */
+async function versionsBeyond(db: Db, patientId: string, page: Change[], names: Named[]) {
+  if (names.length === 0) return [];
+  const inPage = new Set(page.map(({ type, id }) => `${type}/${id}`));
+  const wanted = names.filter(
+    ({ type, id }) => !inPage.has(`${type}/${id}`) && idField.safeParse(id).success,
+  );
+  const changes: Change[] = [];
+  for (const [type, ofType] of groupBy(wanted, name => name.type)) {
+    if (!isRecordType(type)) continue;
+    const ids = ofType.map(({ id }) => id);
+    const versions = await readVersions(db, patientId, type, ids);
+    for (const version of versions.values()) changes.push(toChange(type, version));
+  }
+  return changes;
+}
+
+/** Commits what a device pushed, then gives it the next page of its feed. */
+export async function exchangeChanges(
+  context: Context,
+  patientId: string,
+  { cursor, changes, deviceId }: z.output<typeof syncRequestSchema>,
+): Promise<SyncReply> {
+  const { db } = context;
+  // Before the push, which could raise the revision past a cursor from a lost future.
+  const position = await findPosition(db, patientId, cursor);
+
+  const edits: Edit[] = [];
+  const malformed: Rejection[] = [];
+  for (const sent of changes) {
+    const checked = checkChange(sent, deviceId ?? '');
+    if (typeof checked === 'string') {
+      malformed.push({ ...nameSchema.parse(sent), message: checked });
+    } else edits.push(checked);
+  }
+  const { dropped } = await applyEdits(
+    context,
+    db,
+    { patientId, deviceId: deviceId ?? null },
+    edits,
+  );
+  const refused = dropped.flatMap(({ type, id, message }) =>
+    message ? [{ type, id, message }] : [],
+  );
+
+  const page = await readPage(context, position);
+  const kept = await versionsBeyond(db, patientId, page.changes, [...malformed, ...dropped]);
+  return { ...page, changes: [...page.changes, ...kept], rejected: [...malformed, ...refused] };
+}

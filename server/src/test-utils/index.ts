@@ -1,0 +1,4 @@
+export * from './client';
+export * from './socketClient';
+export * from './startProgram';
+export * from './storage';
