@@ -11,6 +11,9 @@ const HERMESC_BUILDS: Partial<Record<NodeJS.Platform, string>> = {
   win32: 'win64-bin/hermesc.exe',
 };
 
+// These bundles prove that the code compiles and are not shipped, so any address will do.
+const { EXPO_PUBLIC_SERVER_URL = 'https://coachfit.invalid' } = process.env;
+
 async function bundle(platform: string) {
   const hermesc = HERMESC_BUILDS[process.platform];
   if (!hermesc) throw new Error(`Hermes has no compiler for ${process.platform}.`);
@@ -25,7 +28,7 @@ async function bundle(platform: string) {
       ...['--entry-file', join(APP, 'index.js')],
       ...['--bundle-output', script, '--assets-dest', folder],
     ]),
-    { cwd: APP },
+    { cwd: APP, env: { EXPO_PUBLIC_SERVER_URL } },
   );
   await capture([
     installed('hermes-compiler', 'hermesc', hermesc),

@@ -1,0 +1,8 @@
+<vector xmlns:android="http://schemas.android.com/apk/res/android"
+  android:width="108dp" android:height="108dp"
+  android:viewportWidth="108" android:viewportHeight="108">
+  <group android:pivotX="54" android:pivotY="54" android:scaleX="0.56" android:scaleY="0.56">
+    <path android:pathData="M24 46 42 64 82 24M62 24h20v20M24 84h60" android:strokeColor="#8DC28A"
+      android:strokeWidth="11" android:strokeLineCap="round" android:strokeLineJoin="round"/>
+  </group>
+</vector>
