@@ -1,3 +1,35 @@
+import { bestsReplySchema } from '@coachfit/core';
 import type { Area } from '../area';
+import { patientParams } from '../http/access';
+import type { WrittenBatch } from '../sync/rules';
+import { seedTraining } from './demo/seed';
+import { copyPlannedExercises } from './exercises';
+import { keepBests } from './keepBests';
+import { readBests, readSetsBy } from './queries';
+import { trainingRules } from './rules';
 
-export const training: Area = {};
+async function deleteOrphanedSets(batch: WrittenBatch): Promise<void> {
+  const deletedIds = batch.changes('workoutLog').flatMap(({ id, after }) => (after ? [] : id));
+  const sets = await readSetsBy(batch, 'workoutLogId', deletedIds);
+  await batch.write(sets.map(({ id }) => ({ type: 'setLog', id, data: null })));
+}
+
+export const training: Area = {
+  rules: trainingRules,
+  async afterWrite(batch) {
+    await copyPlannedExercises(batch);
+    await deleteOrphanedSets(batch);
+    await keepBests(batch);
+  },
+  routes(api, { db }) {
+    api.get(
+      '/patients/:id/bests',
+      {
+        config: { access: 'patientOrTheirCoach' },
+        schema: { params: patientParams, response: { 200: bestsReplySchema } },
+      },
+      async ({ patient }) => ({ bests: await readBests(db, patient.id) }),
+    );
+  },
+  seedDemo: seedTraining,
+};

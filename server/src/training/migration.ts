@@ -1,5 +1,13 @@
 import type { Migration } from 'kysely';
-import { addIndex, childOf, notNegative, oneOf, recordTable, required } from '../db/schema';
+import {
+  addIndex,
+  childOf,
+  notNegative,
+  oneOf,
+  ownedByUser,
+  recordTable,
+  required,
+} from '../db/schema';
 
 export const trainingMigration: Migration = {
   async up({ schema }) {
@@ -76,5 +84,25 @@ export const trainingMigration: Migration = {
       .execute();
     await addIndex(schema, 'setLogs', 'ByWorkout', ['patientId', 'workoutLogId']);
     await addIndex(schema, 'setLogs', 'ByExercise', ['patientId', 'exerciseId']);
+
+    const kinds = ['max_load', 'est_1rm', 'max_reps', 'longest', 'fastest'];
+    await schema
+      .createTable('personalBests')
+      .addColumn('patientId', 'text', ownedByUser)
+      .addColumn('exerciseId', 'text', required)
+      .addColumn('kind', 'text', oneOf('kind', kinds))
+      .addColumn('value', 'double precision', required)
+      .addColumn('setLogId', 'text', required)
+      .addColumn('achievedAt', 'text', required)
+      .addPrimaryKeyConstraint('personalBestsKey', ['patientId', 'exerciseId', 'kind'])
+      .execute();
+
+    await schema
+      .createTable('bestsStates')
+      .addColumn('patientId', 'text', ownedByUser)
+      .addColumn('exerciseId', 'text', required)
+      .addColumn('state', 'json', required)
+      .addPrimaryKeyConstraint('bestsStatesKey', ['patientId', 'exerciseId'])
+      .execute();
   },
 };

@@ -1,1 +1,12 @@
-export interface TrainingTables {}
+import type { BestsState, PersonalBest } from '@coachfit/core';
+import type { ColumnType } from 'kysely';
+
+export interface TrainingTables {
+  personalBests: PersonalBest;
+  /** Where the bests rule stands for each exercise, so that new sets need no history. */
+  bestsStates: {
+    patientId: string;
+    exerciseId: string;
+    state: ColumnType<BestsState, string, string>;
+  };
+}

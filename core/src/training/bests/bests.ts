@@ -123,7 +123,7 @@ export function replayBests(
 }
 
 /** Whether a set follows everything that `state` has taken in. */
-export const comesAfter = (state: BestsState, set: SetPlace): boolean =>
+export const comesAfter = (state: Pick<BestsState, 'last'>, set: SetPlace): boolean =>
   state.last === null || compareSets(set, state.last) > 0;
 
 export type StandingBest = HeldBest & { kind: BestKind };

@@ -1,0 +1,89 @@
+import { isDeepStrictEqual } from 'node:util';
+import {
+  comesAfter,
+  groupBy,
+  judgeAlike,
+  NO_BESTS,
+  replayBests,
+  type BestsState,
+  type SetLog,
+} from '@coachfit/core';
+import type { WrittenBatch } from '../sync/rules';
+import { findExercises } from './exercises';
+import { readSetsBy, readStarts, readStates, replaceBests, saveStates } from './queries';
+
+/** The write's new sets, and the exercises whose earlier history it changed. */
+async function whatChanged(batch: WrittenBatch) {
+  const added: SetLog[] = [];
+  const rewritten = new Set<string>();
+  for (const { before, after } of batch.changes('setLog')) {
+    if (before && after && before.exerciseId === after.exerciseId && judgeAlike(before, after)) {
+      continue;
+    }
+    if (before) rewritten.add(before.exerciseId);
+    if (before && after) rewritten.add(after.exerciseId);
+    if (!before && after) added.push(after);
+  }
+  for (const { id, before, after } of batch.changes('exercise')) {
+    if (!before || !after) continue;
+    if (before.metric !== after.metric || before.isAssisted !== after.isAssisted) rewritten.add(id);
+  }
+  const movedIds = batch
+    .changes('workoutLog')
+    .filter(({ before, after }) => before && after && before.startedAt !== after.startedAt)
+    .map(({ id }) => id);
+  for (const set of await readSetsBy(batch, 'workoutLogId', movedIds)) {
+    rewritten.add(set.exerciseId);
+  }
+  return { added, rewritten };
+}
+
+async function placeByExercise(batch: WrittenBatch, sets: SetLog[]) {
+  const workoutIds = sets.map(set => set.workoutLogId);
+  const starts = await readStarts(batch, workoutIds);
+  const placed = sets.flatMap(set => {
+    const startedAt = starts.get(set.workoutLogId);
+    return startedAt ? [{ ...set, startedAt }] : [];
+  });
+  return groupBy(placed, set => set.exerciseId);
+}
+
+/**
+ * Brings bests and the sets' flags up to date in the writing transaction. Sets that follow an
+ * exercise's history continue its stored state. Anything else replays that one exercise.
+ */
+export async function keepBests(batch: WrittenBatch): Promise<void> {
+  const { added, rewritten } = await whatChanged(batch);
+  const appended = await placeByExercise(batch, added);
+  const exerciseIds = [...new Set([...rewritten, ...appended.keys()])];
+  const stored = await readStates(batch, exerciseIds);
+  for (const [exerciseId, sets] of appended) {
+    const state = stored.get(exerciseId) ?? NO_BESTS;
+    if (!sets.every(set => set.isWarmup || comesAfter(state, set))) rewritten.add(exerciseId);
+  }
+  const replayed = await placeByExercise(
+    batch,
+    await readSetsBy(batch, 'exerciseId', [...rewritten]),
+  );
+
+  const states: { exerciseId: string; state: BestsState }[] = [];
+  const reflagged: SetLog[] = [];
+  for (const [exerciseId, exercise] of await findExercises(batch, exerciseIds)) {
+    const isReplay = rewritten.has(exerciseId);
+    const sets = (isReplay ? replayed : appended).get(exerciseId) ?? [];
+    const from = isReplay ? NO_BESTS : stored.get(exerciseId);
+    const { state, beaten } = replayBests(exercise, sets, from);
+    states.push({ exerciseId, state });
+    for (const set of sets) {
+      const isPersonalBest = beaten.has(set.id);
+      if (isPersonalBest !== set.isPersonalBest) reflagged.push({ ...set, isPersonalBest });
+    }
+  }
+
+  await saveStates(batch, states);
+  await replaceBests(
+    batch,
+    states.filter(next => !isDeepStrictEqual(next.state.held, stored.get(next.exerciseId)?.held)),
+  );
+  await batch.reissue('setLog', reflagged);
+}
