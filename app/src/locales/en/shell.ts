@@ -1,1 +1,53 @@
-export const shell = {} as const;
+export const shell = {
+  appName: 'CoachFit',
+  community: 'Community',
+  settings: 'Settings',
+  tabs: {
+    TodayTab: 'Today',
+    TrainTab: 'Train',
+    NutritionTab: 'Nutrition',
+    ProgressTab: 'Progress',
+    MessagesTab: 'Messages',
+    ClientsTab: 'Clients',
+    InboxTab: 'Inbox',
+    ModerationTab: 'Moderation',
+  },
+  unread_one: '{{count}} unread message',
+  unread_other: '{{count}} unread messages',
+  train: { eyebrow: 'Your workouts', plans: 'Plans', history: 'History', bests: 'Bests' },
+  progress: {
+    eyebrow: 'Your body',
+    measurements: 'Measurements',
+    goals: 'Goals',
+    photos: 'Photos',
+  },
+
+  offline: 'Offline',
+  offlinePatient: 'What you log is saved and sent later.',
+  offlineCoach: 'Showing what was last loaded.',
+  slow: 'The server took too long.',
+  notSynced: 'Not synced',
+  unsent: 'Saved on this phone, not sent yet',
+  notHereYet: 'Not on this device yet',
+  notHereYetHelp: 'These records will load as soon as the server can be reached.',
+  refused: {
+    count_one: '{{count}} change was not saved',
+    count_other: '{{count}} changes were not saved',
+    review: 'Review',
+    title: 'Changes that were not saved',
+    change: 'A change',
+    deletion: 'A deletion',
+    correct: 'Correct it',
+  },
+
+  unreadable: {
+    title: 'We could not open your records',
+    message: 'Nothing has been changed. Check that the app is up to date, and try again.',
+    action: 'Try again',
+  },
+  replaced: {
+    title: 'CoachFit is open in another tab',
+    message: 'It runs in one tab at a time, so that nothing you log is lost.',
+    action: 'Use it here',
+  },
+} as const;

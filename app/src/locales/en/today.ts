@@ -1,1 +1,7 @@
-export const today = {} as const;
+export const today = {
+  greeting: {
+    morning: 'Good morning, {{name}}',
+    afternoon: 'Good afternoon, {{name}}',
+    evening: 'Good evening, {{name}}',
+  },
+} as const;

@@ -1,0 +1,4 @@
+export { QueryView } from './QueryView';
+export { UnsentMark } from './UnsentMark';
+export { useSave } from './useSave';
+export { WhenLoaded } from './WhenLoaded';

@@ -1,0 +1,90 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FirstGoalStep } from '../../components/goals/FirstGoalStep';
+import { aboutYouSchema, aboutYouValues } from '../../components/profile/aboutYou';
+import { AboutYouFields } from '../../components/profile/AboutYouFields';
+import { SyncBanner } from '../../components/sync/SyncBanner';
+import {
+  Button,
+  Card,
+  IconDisc,
+  Page,
+  ProgressBar,
+  showError,
+  Stack,
+  SubmitButton,
+  Text,
+  useForm,
+} from '../../components/ui';
+import { requestNotificationPermission } from '../../services/notificationPermission';
+import { useAppDispatch, useUser } from '../../store/hooks';
+import { updateProfile } from '../../store/session/profile';
+
+function AboutYouStep({ onDone }: { onDone(): void }) {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const user = useUser();
+  const form = useForm({
+    initialValues: aboutYouValues(user),
+    schema: aboutYouSchema(user.heightCm),
+    onSubmit: profile => dispatch(updateProfile(profile)).then(onDone),
+  });
+  return (
+    <>
+      <AboutYouFields form={form} />
+      <SubmitButton form={form} title={t('signIn.continue')} />
+    </>
+  );
+}
+
+function RemindersStep() {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const finish = () => dispatch(updateProfile({ onboarded: true }));
+  return (
+    <>
+      <Card wash="mint" gap="md">
+        <IconDisc icon="bell" />
+        <Text variant="heading">{t('signIn.reminderTitle')}</Text>
+        <Text tone="soft">{t('signIn.reminderMessage')}</Text>
+      </Card>
+      <Button
+        title={t('signIn.allowReminders')}
+        onPress={() => requestNotificationPermission().then(finish).catch(showError)}
+      />
+      <Button
+        variant="quiet"
+        title={t('signIn.notNow')}
+        onPress={() => finish().catch(showError)}
+      />
+    </>
+  );
+}
+
+const STEPS = [
+  { name: 'about', Body: AboutYouStep },
+  { name: 'goal', Body: FirstGoalStep },
+  { name: 'reminders', Body: RemindersStep },
+] as const;
+
+export function OnboardingScreen() {
+  const { t } = useTranslation();
+  const [index, setIndex] = useState(0);
+  const { name, Body } = STEPS[index] ?? STEPS[0];
+  const step = t('signIn.step', { step: index + 1, steps: STEPS.length });
+  return (
+    <Page
+      glow
+      eyebrow={step}
+      title={t(`signIn.steps.${name}.title`)}
+      onBack={index > 0 ? () => setIndex(index - 1) : undefined}
+      banner={<SyncBanner />}
+    >
+      <Stack gap="lg">
+        <ProgressBar label={step} fraction={(index + 1) / STEPS.length} />
+        <Text tone="soft">{t(`signIn.steps.${name}.help`)}</Text>
+        <Body onDone={() => setIndex(index + 1)} />
+      </Stack>
+    </Page>
+  );
+}
