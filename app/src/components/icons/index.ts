@@ -1,0 +1,3 @@
+export { BrandMark } from './BrandMark';
+export type { IconName } from './glyphs';
+export { Icon } from './Icon';

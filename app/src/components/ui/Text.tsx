@@ -1,0 +1,45 @@
+import { createContext, useContext } from 'react';
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { textStyles, type TextVariant, type Tone, tones } from '../../theme';
+
+/** True inside a gradient card, where muted text is lifted to stay readable. */
+export const OnWashContext = createContext(false);
+
+const QUIET_VARIANTS: readonly TextVariant[] = ['detail', 'caption', 'eyebrow'];
+
+export interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  /** Muted by default for detail, caption and eyebrow; otherwise plain. */
+  tone?: Tone;
+  /** A theme colour that is not a tone, such as a nutrient's. */
+  color?: string;
+  align?: 'center' | 'right';
+  /** Takes the free width of a row. */
+  grow?: boolean;
+}
+
+export function Text({
+  variant = 'body',
+  tone = QUIET_VARIANTS.includes(variant) ? 'muted' : 'plain',
+  color,
+  align,
+  grow,
+  style,
+  ...rest
+}: TextProps) {
+  const onWash = useContext(OnWashContext);
+  const type = textStyles[variant];
+  const own = {
+    color: color ?? tones[onWash && tone === 'muted' ? 'soft' : tone],
+    textAlign: align,
+    ...(grow ? { flex: 1 } : { flexShrink: 1 }),
+  };
+  return (
+    <NativeText
+      // Type that is already large needs less enlarging, and would not fit a phone at double size.
+      maxFontSizeMultiplier={type.fontSize >= 24 ? 1.4 : 2}
+      style={[type, own, style]}
+      {...rest}
+    />
+  );
+}
