@@ -25,7 +25,11 @@ export const Icon = memo(function Glyph({
   label,
 }: IconProps) {
   return (
-    <View {...(label ? { accessible: true, role: 'img', 'aria-label': label } : { 'aria-hidden': true })}>
+    <View
+      {...(label
+        ? { accessible: true, role: 'img', 'aria-label': label }
+        : { 'aria-hidden': true })}
+    >
       <Svg width={size} height={size} viewBox="0 0 24 24">
         <Path
           d={glyphs[name]}

@@ -34,13 +34,29 @@ export interface Action {
   onPress: () => void;
 }
 
-export function Button({ title, variant = 'primary', icon, busy = false, compact, grow, disabled, style, ...rest }: ButtonProps) {
+export function Button({
+  title,
+  variant = 'primary',
+  icon,
+  busy = false,
+  compact,
+  grow,
+  disabled,
+  style,
+  ...rest
+}: ButtonProps) {
   const { tone, surface } = VARIANTS[variant];
   return (
     <Touchable
       aria-busy={busy}
       disabled={disabled || busy}
-      style={[styles.button, compact ? styles.compact : styles.regular, surface, grow && styles.grow, style]}
+      style={[
+        styles.button,
+        compact ? styles.compact : styles.regular,
+        surface,
+        grow && styles.grow,
+        style,
+      ]}
       {...rest}
     >
       {busy && <ActivityIndicator aria-hidden size="small" color={tones[tone]} />}

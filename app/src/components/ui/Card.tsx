@@ -25,7 +25,19 @@ interface CardProps {
 
 const sizeOf = (step: Space | 'none') => (step === 'none' ? 0 : space[step]);
 
-export function Card({ variant = 'plain', wash, stripe, padding = 'lg', gap = 'sm', grow, onPress, label, style, testID, children }: CardProps) {
+export function Card({
+  variant = 'plain',
+  wash,
+  stripe,
+  padding = 'lg',
+  gap = 'sm',
+  grow,
+  onPress,
+  label,
+  style,
+  testID,
+  children,
+}: CardProps) {
   const surface = [
     styles.plain,
     styles[variant],
@@ -61,10 +73,22 @@ const styles = StyleSheet.create({
     borderColor: palette.hairline,
     overflow: 'hidden',
   },
-  open: { backgroundColor: palette.raised, borderColor: tint(palette.mint, 0.28), borderRadius: radius.hero },
+  open: {
+    backgroundColor: palette.raised,
+    borderColor: tint(palette.mint, 0.28),
+    borderRadius: radius.hero,
+  },
   well: { backgroundColor: palette.page, borderRadius: radius.button },
   dashed: { backgroundColor: 'transparent', borderStyle: 'dashed', borderColor: palette.outline },
   hero: { borderRadius: radius.hero },
   grow: { flex: 1 },
-  stripe: { position: 'absolute', left: 0, top: space.md, bottom: space.md, width: 3, borderTopRightRadius: 3, borderBottomRightRadius: 3 },
+  stripe: {
+    position: 'absolute',
+    left: 0,
+    top: space.md,
+    bottom: space.md,
+    width: 3,
+    borderTopRightRadius: 3,
+    borderBottomRightRadius: 3,
+  },
 });

@@ -26,14 +26,33 @@ interface ChipGroupProps<Value extends ChoiceValue> extends ChoicesProps<Value> 
 }
 
 /** Pills of which one is chosen. */
-export function ChipGroup<Value extends ChoiceValue>({ label, options, value, onChange, flow = 'wrap' }: ChipGroupProps<Value>) {
+export function ChipGroup<Value extends ChoiceValue>({
+  label,
+  options,
+  value,
+  onChange,
+  flow = 'wrap',
+}: ChipGroupProps<Value>) {
   const group = (
-    <View role="radiogroup" aria-label={label} style={[styles.pills, flow === 'wrap' && styles.wrap]}>
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.pills, flow === 'wrap' && styles.wrap]}
+    >
       {options.map(option => {
         const chosen = option.value === value;
         return (
-          <Touchable key={String(option.value)} role="radio" aria-checked={chosen} label={option.spoken} onPress={() => onChange(option.value)} style={[styles.target, flow === 'fill' && styles.share]}>
-            <View style={[styles.pill, flow === 'fill' && styles.narrow, chosen && styles.chosenPill]}>
+          <Touchable
+            key={String(option.value)}
+            role="radio"
+            aria-checked={chosen}
+            label={option.spoken}
+            onPress={() => onChange(option.value)}
+            style={[styles.target, flow === 'fill' && styles.share]}
+          >
+            <View
+              style={[styles.pill, flow === 'fill' && styles.narrow, chosen && styles.chosenPill]}
+            >
               <Text variant="label" align="center" tone={chosen ? 'onBright' : 'soft'}>
                 {option.label}
               </Text>
@@ -45,20 +64,37 @@ export function ChipGroup<Value extends ChoiceValue>({ label, options, value, on
   );
   if (flow !== 'scroll') return group;
   return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled" style={styles.scroller}>
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scroller}
+    >
       {group}
     </ScrollView>
   );
 }
 
 /** Two to four views or values in a trough. */
-export function Segmented<Value extends ChoiceValue>({ label, options, value, onChange }: ChoicesProps<Value>) {
+export function Segmented<Value extends ChoiceValue>({
+  label,
+  options,
+  value,
+  onChange,
+}: ChoicesProps<Value>) {
   return (
     <View role="radiogroup" aria-label={label} style={styles.trough}>
       {options.map(option => {
         const chosen = option.value === value;
         return (
-          <Touchable key={String(option.value)} role="radio" aria-checked={chosen} label={option.spoken} onPress={() => onChange(option.value)} style={styles.segment}>
+          <Touchable
+            key={String(option.value)}
+            role="radio"
+            aria-checked={chosen}
+            label={option.spoken}
+            onPress={() => onChange(option.value)}
+            style={styles.segment}
+          >
             <View style={[styles.thumb, chosen && styles.chosenThumb]}>
               <Text variant="label" align="center" tone={chosen ? 'plain' : 'muted'}>
                 {option.label}
@@ -77,11 +113,28 @@ const styles = StyleSheet.create({
   scroller: { flexGrow: 0, flexShrink: 0 },
   target: { justifyContent: 'center', maxWidth: '100%', paddingVertical: space.xs },
   share: { flexGrow: 1, flexShrink: 1 },
-  pill: { paddingVertical: space.sm + 1, paddingHorizontal: space.md + 2, borderRadius: radius.pill, backgroundColor: tint(palette.ink, 0.07) },
+  pill: {
+    paddingVertical: space.sm + 1,
+    paddingHorizontal: space.md + 2,
+    borderRadius: radius.pill,
+    backgroundColor: tint(palette.ink, 0.07),
+  },
   narrow: { paddingHorizontal: space.xs },
   chosenPill: { backgroundColor: palette.mint },
-  trough: { flexDirection: 'row', paddingHorizontal: space.xs, borderRadius: radius.card, backgroundColor: tint(palette.ink, 0.05) },
+  trough: {
+    flexDirection: 'row',
+    paddingHorizontal: space.xs,
+    borderRadius: radius.card,
+    backgroundColor: tint(palette.ink, 0.05),
+  },
   segment: { flexGrow: 1, flexShrink: 1, paddingVertical: space.xs },
-  thumb: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: space.sm, borderRadius: radius.control, borderWidth: 1, borderColor: 'transparent' },
+  thumb: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    paddingHorizontal: space.sm,
+    borderRadius: radius.control,
+    borderWidth: 1,
+    borderColor: 'transparent',
+  },
   chosenThumb: { backgroundColor: palette.track, borderColor: palette.rule },
 });

@@ -29,7 +29,10 @@ export class ErrorBoundary extends Component<ErrorBoundaryProps, { failed: boole
           icon="warning"
           title={i18n.t('common.problem.crashTitle')}
           message={i18n.t('common.problem.crashMessage')}
-          action={{ label: i18n.t('common.retry'), onPress: () => this.setState({ failed: false }) }}
+          action={{
+            label: i18n.t('common.retry'),
+            onPress: () => this.setState({ failed: false }),
+          }}
         />
       )
     );

@@ -18,7 +18,14 @@ interface IconButtonProps extends Omit<TouchableProps, 'children'> {
   filled?: boolean;
 }
 
-export function IconButton({ icon, variant = 'plain', tone, filled, style, ...rest }: IconButtonProps) {
+export function IconButton({
+  icon,
+  variant = 'plain',
+  tone,
+  filled,
+  style,
+  ...rest
+}: IconButtonProps) {
   const look = VARIANTS[variant];
   return (
     <Touchable style={[styles.centred, style]} {...rest}>

@@ -30,7 +30,12 @@ const styles = StyleSheet.create({
   wrap: { flexWrap: 'wrap' },
   grow: { flex: 1, minWidth: 0 },
   divider: { height: 1, backgroundColor: palette.hairline },
-  column: { width: '100%', maxWidth: layout.column, alignSelf: 'center', paddingHorizontal: layout.gutter },
+  column: {
+    width: '100%',
+    maxWidth: layout.column,
+    alignSelf: 'center',
+    paddingHorizontal: layout.gutter,
+  },
 });
 
 /** The page's gutters, capped and centred on a wide screen. */

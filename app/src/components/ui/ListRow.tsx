@@ -29,7 +29,21 @@ interface ListRowProps {
   testID?: string;
 }
 
-export function ListRow({ title, detail, icon, leading, tone = 'mint', value, trailing, control, onPress, chevron = Boolean(onPress) && !control, label, disabled, testID }: ListRowProps) {
+export function ListRow({
+  title,
+  detail,
+  icon,
+  leading,
+  tone = 'mint',
+  value,
+  trailing,
+  control,
+  onPress,
+  chevron = Boolean(onPress) && !control,
+  label,
+  disabled,
+  testID,
+}: ListRowProps) {
   const content = (
     <>
       {leading ?? (icon && <IconDisc icon={icon} tone={tone} />)}
@@ -77,7 +91,14 @@ export function ListCard({ children }: { children: ReactNode }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.md, minHeight: 56, paddingVertical: space.md - 2 },
+  row: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    minHeight: 56,
+    paddingVertical: space.md - 2,
+  },
   texts: { flex: 1, gap: 1 },
   title: { fontWeight: '600' },
   value: { maxWidth: '50%', fontVariant: ['tabular-nums'] },

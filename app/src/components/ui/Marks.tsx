@@ -13,7 +13,9 @@ interface IconDiscProps {
 /** An icon on a tint of its own colour. */
 export function IconDisc({ icon, tone = 'mint', color = tones[tone], size = 38 }: IconDiscProps) {
   return (
-    <View style={[styles.disc, { width: size, height: size, backgroundColor: tint(color, PILL_TINT) }]}>
+    <View
+      style={[styles.disc, { width: size, height: size, backgroundColor: tint(color, PILL_TINT) }]}
+    >
       <Icon name={icon} color={color} size={Math.round(size / 2)} />
     </View>
   );
@@ -29,8 +31,16 @@ export function Avatar({ name, size = 40 }: { name: string; size?: number }) {
   const color = AVATAR_COLORS[seed % AVATAR_COLORS.length] ?? palette.mint;
   if (!initials) return <IconDisc icon="user" color={color} size={size} />;
   return (
-    <View aria-hidden style={[styles.disc, { width: size, height: size, backgroundColor: tint(color, PILL_TINT) }]}>
-      <Text variant="strong" color={color} allowFontScaling={false} style={{ fontSize: size * 0.38, lineHeight: size * 0.5 }}>
+    <View
+      aria-hidden
+      style={[styles.disc, { width: size, height: size, backgroundColor: tint(color, PILL_TINT) }]}
+    >
+      <Text
+        variant="strong"
+        color={color}
+        allowFontScaling={false}
+        style={{ fontSize: size * 0.38, lineHeight: size * 0.5 }}
+      >
         {initials}
       </Text>
     </View>
@@ -48,7 +58,12 @@ interface BadgeProps {
 export function Badge({ count, label, tone = 'mint' }: BadgeProps) {
   if (count === 0) return null;
   return (
-    <View accessible role="img" aria-label={label} style={[styles.disc, styles.badge, { backgroundColor: tones[tone] }]}>
+    <View
+      accessible
+      role="img"
+      aria-label={label}
+      style={[styles.disc, styles.badge, { backgroundColor: tones[tone] }]}
+    >
       <Text variant="caption" tone="onBright" style={styles.count}>
         {count > 99 ? '99+' : count}
       </Text>

@@ -31,8 +31,18 @@ export function Notice({ message, title, tone = 'info', icon, action }: NoticePr
   const look = NOTICE_LOOKS[tone];
   const color = tones[look.tone];
   return (
-    <Row wrap justify="flex-end" gap="none" style={[styles.notice, { backgroundColor: tint(color, 0.1), borderColor: tint(color, 0.25) }]}>
-      <Row gap="md" role={urgent ? 'alert' : undefined} aria-live={urgent ? 'assertive' : undefined} style={styles.body}>
+    <Row
+      wrap
+      justify="flex-end"
+      gap="none"
+      style={[styles.notice, { backgroundColor: tint(color, 0.1), borderColor: tint(color, 0.25) }]}
+    >
+      <Row
+        gap="md"
+        role={urgent ? 'alert' : undefined}
+        aria-live={urgent ? 'assertive' : undefined}
+        style={styles.body}
+      >
         <Icon name={icon ?? look.icon} color={color} />
         <Stack gap="none" grow>
           {title ? <Text variant="strong">{title}</Text> : null}
@@ -49,7 +59,13 @@ export function Notice({ message, title, tone = 'info', icon, action }: NoticePr
 /** A request that failed or timed out, and the way to send it again. */
 export function RetryRow({ message, onRetry }: { message?: string; onRetry: () => void }) {
   const { t } = useTranslation();
-  return <Notice tone="error" message={message ?? t('common.problem.notLoaded')} action={{ label: t('common.retry'), onPress: onRetry }} />;
+  return (
+    <Notice
+      tone="error"
+      message={message ?? t('common.problem.notLoaded')}
+      action={{ label: t('common.retry'), onPress: onRetry }}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

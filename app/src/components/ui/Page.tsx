@@ -26,7 +26,23 @@ export interface PageProps extends Partial<ScreenHeaderProps> {
   children?: ReactNode;
 }
 
-export function Page({ title, eyebrow, onBack, actions, header, banner, toolbar, footer, floating, scroll = true, glow = !onBack && !header, refreshing = false, onRefresh, testID, children }: PageProps) {
+export function Page({
+  title,
+  eyebrow,
+  onBack,
+  actions,
+  header,
+  banner,
+  toolbar,
+  footer,
+  floating,
+  scroll = true,
+  glow = !onBack && !header,
+  refreshing = false,
+  onRefresh,
+  testID,
+  children,
+}: PageProps) {
   const { top, bottom, left, right } = useSafeAreaInsets();
   const edges = { paddingBottom: bottom, paddingLeft: left, paddingRight: right };
   return (
@@ -34,12 +50,17 @@ export function Page({ title, eyebrow, onBack, actions, header, banner, toolbar,
       {glow && <CornerGlow />}
       {/* Android draws edge to edge and no longer resizes the window, so both platforms pad. */}
       <KeyboardAvoidingView behavior="padding" style={[styles.fill, { paddingTop: top }]}>
-        {header ?? (title !== undefined && <ScreenHeader title={title} eyebrow={eyebrow} onBack={onBack} actions={actions} />)}
+        {header ??
+          (title !== undefined && (
+            <ScreenHeader title={title} eyebrow={eyebrow} onBack={onBack} actions={actions} />
+          ))}
         {banner}
         {toolbar ? <View style={[columnStyle, styles.toolbar]}>{toolbar}</View> : null}
         <View style={styles.fill}>
           {scroll ? (
-            <ScrollView {...listProps({ refreshing, onRefresh, floating: Boolean(floating) })}>{children}</ScrollView>
+            <ScrollView {...listProps({ refreshing, onRefresh, floating: Boolean(floating) })}>
+              {children}
+            </ScrollView>
           ) : (
             children
           )}
@@ -71,7 +92,13 @@ export const listProps = ({ refreshing = false, onRefresh, floating }: ListOptio
   contentContainerStyle: [columnStyle, styles.body, floating && styles.underFloating],
   keyboardShouldPersistTaps: 'handled' as const,
   refreshControl: onRefresh && (
-    <RefreshControl refreshing={refreshing} onRefresh={onRefresh} tintColor={palette.mint} colors={[palette.mint]} progressBackgroundColor={palette.raised} />
+    <RefreshControl
+      refreshing={refreshing}
+      onRefresh={onRefresh}
+      tintColor={palette.mint}
+      colors={[palette.mint]}
+      progressBackgroundColor={palette.raised}
+    />
   ),
 });
 
@@ -79,7 +106,9 @@ export const listProps = ({ refreshing = false, onRefresh, floating }: ListOptio
 export function AboveTabBar({ children }: { children: ReactNode }) {
   const insets = useSafeAreaInsets();
   const remaining = useMemo(() => ({ ...insets, bottom: 0 }), [insets]);
-  return <SafeAreaInsetsContext.Provider value={remaining}>{children}</SafeAreaInsetsContext.Provider>;
+  return (
+    <SafeAreaInsetsContext.Provider value={remaining}>{children}</SafeAreaInsetsContext.Provider>
+  );
 }
 
 const styles = StyleSheet.create({

@@ -30,7 +30,10 @@ const meterRole = ({ percent, label, valueText, testID }: MeterProps) =>
   }) as const;
 
 export function ProgressBar({ height = 8, ...meter }: MeterProps & { height?: number }) {
-  const fill = { width: `${fillOf(meter.percent)}%`, backgroundColor: meter.color ?? palette.mint } as const;
+  const fill = {
+    width: `${fillOf(meter.percent)}%`,
+    backgroundColor: meter.color ?? palette.mint,
+  } as const;
   return (
     <View {...meterRole(meter)} style={[styles.track, { height }]}>
       <View style={[styles.fill, fill]} />
@@ -62,7 +65,9 @@ export function Ring({ size = 62, thickness = 5, sweep = 360, children, ...meter
   return (
     <View {...meterRole(meter)} style={{ width: size, height: size }}>
       {still ? <CircularProgress {...arc} /> : <AnimatedCircularProgress {...arc} duration={600} />}
-      <View style={[StyleSheet.absoluteFill, styles.middle, { padding: thickness }]}>{children}</View>
+      <View style={[StyleSheet.absoluteFill, styles.middle, { padding: thickness }]}>
+        {children}
+      </View>
     </View>
   );
 }

@@ -19,7 +19,16 @@ export function ScreenHeader({ title, eyebrow, onBack, actions }: ScreenHeaderPr
   const { t } = useTranslation();
   return (
     <Row style={[columnStyle, onBack ? styles.compact : styles.large]}>
-      {onBack && <IconButton icon="chevronLeft" variant="raised" tone="plain" label={t('common.back')} onPress={onBack} style={styles.back} />}
+      {onBack && (
+        <IconButton
+          icon="chevronLeft"
+          variant="raised"
+          tone="plain"
+          label={t('common.back')}
+          onPress={onBack}
+          style={styles.back}
+        />
+      )}
       <Stack gap="none" grow>
         {eyebrow ? (
           <Text variant="eyebrow" tone="mint" numberOfLines={1}>

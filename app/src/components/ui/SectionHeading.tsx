@@ -21,7 +21,15 @@ export function SectionHeading({ title, dot, detail, action }: SectionHeadingPro
         {title}
       </Text>
       {detail ? <Text variant="detail">{detail}</Text> : null}
-      {action && <Button compact variant="quiet" title={action.label} onPress={action.onPress} style={styles.action} />}
+      {action && (
+        <Button
+          compact
+          variant="quiet"
+          title={action.label}
+          onPress={action.onPress}
+          style={styles.action}
+        />
+      )}
     </Row>
   );
 }

@@ -17,7 +17,17 @@ interface StatProps {
 }
 
 /** A figure under its name, read out as one item. */
-export function Stat({ label, value, unit, detail, size = 'medium', tone, align, grow, testID }: StatProps) {
+export function Stat({
+  label,
+  value,
+  unit,
+  detail,
+  size = 'medium',
+  tone,
+  align,
+  grow,
+  testID,
+}: StatProps) {
   return (
     <View accessible testID={testID} style={[styles.stat, grow && styles.grow]}>
       <Text variant="eyebrow" align={align}>

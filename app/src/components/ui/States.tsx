@@ -19,7 +19,11 @@ interface EmptyStateProps {
 
 export function EmptyState({ icon, title, message, action, compact }: EmptyStateProps) {
   return (
-    <Stack align="center" gap={compact ? 'md' : 'lg'} style={compact ? styles.compact : styles.roomy}>
+    <Stack
+      align="center"
+      gap={compact ? 'md' : 'lg'}
+      style={compact ? styles.compact : styles.roomy}
+    >
       <IconDisc icon={icon} size={compact ? 48 : 72} />
       <Stack gap="xs" style={styles.texts}>
         <Text variant={compact ? 'heading' : 'title'} align="center">
@@ -31,7 +35,14 @@ export function EmptyState({ icon, title, message, action, compact }: EmptyState
           </Text>
         ) : null}
       </Stack>
-      {action && <Button compact variant={compact ? 'secondary' : 'primary'} title={action.label} onPress={action.onPress} />}
+      {action && (
+        <Button
+          compact
+          variant={compact ? 'secondary' : 'primary'}
+          title={action.label}
+          onPress={action.onPress}
+        />
+      )}
     </Stack>
   );
 }

@@ -16,7 +16,15 @@ interface StepperProps {
 }
 
 /** Steps through days, weeks or months. */
-export function Stepper({ title, detail, previousLabel, nextLabel, onPrevious, onNext, onPressTitle }: StepperProps) {
+export function Stepper({
+  title,
+  detail,
+  previousLabel,
+  nextLabel,
+  onPrevious,
+  onNext,
+  onPressTitle,
+}: StepperProps) {
   const texts = (
     <>
       <Text variant="heading" align="center" aria-live="polite">
@@ -31,7 +39,13 @@ export function Stepper({ title, detail, previousLabel, nextLabel, onPrevious, o
   );
   return (
     <Row>
-      <IconButton icon="chevronLeft" variant="raised" label={previousLabel} onPress={onPrevious} disabled={!onPrevious} />
+      <IconButton
+        icon="chevronLeft"
+        variant="raised"
+        label={previousLabel}
+        onPress={onPrevious}
+        disabled={!onPrevious}
+      />
       {onPressTitle ? (
         <Touchable onPress={onPressTitle} style={styles.middle}>
           {texts}
@@ -39,7 +53,13 @@ export function Stepper({ title, detail, previousLabel, nextLabel, onPrevious, o
       ) : (
         <View style={styles.middle}>{texts}</View>
       )}
-      <IconButton icon="chevronRight" variant="raised" label={nextLabel} onPress={onNext} disabled={!onNext} />
+      <IconButton
+        icon="chevronRight"
+        variant="raised"
+        label={nextLabel}
+        onPress={onNext}
+        disabled={!onNext}
+      />
     </Row>
   );
 }

@@ -22,11 +22,24 @@ export function ToggleRow({ label, detail, value, onChange, disabled }: ToggleRo
   return (
     <Row gap="md">
       {/* The words widen the target for a thumb; a screen reader or keyboard uses the switch. */}
-      <Pressable accessible={false} tabIndex={-1} disabled={disabled} onPress={() => onChange(!value)} style={styles.texts}>
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        disabled={disabled}
+        onPress={() => onChange(!value)}
+        style={styles.texts}
+      >
         <Text style={styles.title}>{label}</Text>
         {detail ? <Text variant="detail">{detail}</Text> : null}
       </Pressable>
-      <Switch aria-label={label} value={value} onValueChange={onChange} disabled={disabled} style={styles.control} {...SWITCH_COLORS} />
+      <Switch
+        aria-label={label}
+        value={value}
+        onValueChange={onChange}
+        disabled={disabled}
+        style={styles.control}
+        {...SWITCH_COLORS}
+      />
     </Row>
   );
 }

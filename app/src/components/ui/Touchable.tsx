@@ -1,4 +1,10 @@
-import { Pressable, type PressableProps, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import {
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  StyleSheet,
+  type ViewStyle,
+} from 'react-native';
 import { layout } from '../../theme';
 
 export interface TouchableProps extends Omit<PressableProps, 'style'> {
@@ -14,7 +20,12 @@ export function Touchable({ label, disabled, style, ...rest }: TouchableProps) {
       role="button"
       aria-label={label}
       disabled={disabled}
-      style={({ pressed }) => [styles.target, style, pressed && styles.pressed, disabled && styles.disabled]}
+      style={({ pressed }) => [
+        styles.target,
+        style,
+        pressed && styles.pressed,
+        disabled && styles.disabled,
+      ]}
       {...rest}
     />
   );

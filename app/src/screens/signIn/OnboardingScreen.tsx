@@ -81,7 +81,7 @@ export function OnboardingScreen() {
       banner={<SyncBanner />}
     >
       <Stack gap="lg">
-        <ProgressBar label={step} fraction={(index + 1) / STEPS.length} />
+        <ProgressBar label={step} percent={((index + 1) / STEPS.length) * 100} />
         <Text tone="soft">{t(`signIn.steps.${name}.help`)}</Text>
         <Body onDone={() => setIndex(index + 1)} />
       </Stack>

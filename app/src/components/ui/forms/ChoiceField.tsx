@@ -6,7 +6,17 @@ interface ChoiceFieldProps<Value extends ChoiceValue> extends FieldFrameProps, C
   look?: 'wrap' | 'fill' | 'segmented';
 }
 
-export function ChoiceField<Value extends ChoiceValue>({ options, value, onChange, look = 'wrap', ...frame }: ChoiceFieldProps<Value>) {
+export function ChoiceField<Value extends ChoiceValue>({
+  options,
+  value,
+  onChange,
+  look = 'wrap',
+  ...frame
+}: ChoiceFieldProps<Value>) {
   const choices = { label: frame.label, options, value, onChange };
-  return <FieldFrame {...frame}>{look === 'segmented' ? <Segmented {...choices} /> : <ChipGroup {...choices} flow={look} />}</FieldFrame>;
+  return (
+    <FieldFrame {...frame}>
+      {look === 'segmented' ? <Segmented {...choices} /> : <ChipGroup {...choices} flow={look} />}
+    </FieldFrame>
+  );
 }

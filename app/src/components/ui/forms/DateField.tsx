@@ -18,23 +18,40 @@ interface DayLimits {
   max?: string;
 }
 
-export interface MomentInputProps extends DayLimits, Pick<MomentFieldProps, 'label' | 'error' | 'value' | 'onChange'> {
+export interface MomentInputProps
+  extends DayLimits, Pick<MomentFieldProps, 'label' | 'error' | 'value' | 'onChange'> {
   mode: 'date' | 'time';
 }
 
-function MomentField({ mode, value, onChange, min, max, clearable, ...frame }: MomentFieldProps & MomentInputProps) {
+function MomentField({
+  mode,
+  value,
+  onChange,
+  min,
+  max,
+  clearable,
+  ...frame
+}: MomentFieldProps & MomentInputProps) {
   const { t } = useTranslation();
   const { label, error } = frame;
   return (
     <FieldFrame {...frame}>
       <Row gap="xs">
         <MomentInput {...{ mode, label, error, value, onChange, min, max }} />
-        {clearable && value !== '' && <IconButton icon="close" label={t('common.form.clearField', { label })} onPress={() => onChange('')} />}
+        {clearable && value !== '' && (
+          <IconButton
+            icon="close"
+            label={t('common.form.clearField', { label })}
+            onPress={() => onChange('')}
+          />
+        )}
       </Row>
     </FieldFrame>
   );
 }
 
-export const DateField = (field: MomentFieldProps & DayLimits) => <MomentField mode="date" {...field} />;
+export const DateField = (field: MomentFieldProps & DayLimits) => (
+  <MomentField mode="date" {...field} />
+);
 
 export const TimeField = (field: MomentFieldProps) => <MomentField mode="time" {...field} />;

@@ -15,7 +15,14 @@ export interface FieldFrameProps {
 }
 
 /** A label above a control, and its error or hint below. */
-export function FieldFrame({ label, hideLabel, hint, error, grow, children }: FieldFrameProps & { children: ReactNode }) {
+export function FieldFrame({
+  label,
+  hideLabel,
+  hint,
+  error,
+  grow,
+  children,
+}: FieldFrameProps & { children: ReactNode }) {
   useAnnouncement(error);
   return (
     <View style={[styles.frame, grow && styles.grow]}>
@@ -54,4 +61,8 @@ const styles = StyleSheet.create({
 });
 
 /** The outlined well that every kind of field sits in. */
-export const fieldBox = (focused: boolean, error?: string) => [styles.box, focused && styles.focused, Boolean(error) && styles.invalid];
+export const fieldBox = (focused: boolean, error?: string) => [
+  styles.box,
+  focused && styles.focused,
+  Boolean(error) && styles.invalid,
+];

@@ -52,13 +52,23 @@ export function MomentInput({ mode, label, error, value, onChange, min, max }: M
     Keyboard.dismiss();
     const start = toDate(withinLimits(value || lightFormat(new Date(), pattern)));
     if (Platform.OS === 'android') {
-      DateTimePickerAndroid.open({ mode, value: start, ...limits, onValueChange: (_, date) => choose(date) });
+      DateTimePickerAndroid.open({
+        mode,
+        value: start,
+        ...limits,
+        onValueChange: (_, date) => choose(date),
+      });
     } else setDraft(start);
   };
 
   return (
     <>
-      <Touchable label={label} aria-valuetext={shown} onPress={open} style={[fieldBox(draft !== null, error), styles.box]}>
+      <Touchable
+        label={label}
+        aria-valuetext={shown}
+        onPress={open}
+        style={[fieldBox(draft !== null, error), styles.box]}
+      >
         <Text grow tone={value ? 'plain' : 'muted'}>
           {shown}
         </Text>

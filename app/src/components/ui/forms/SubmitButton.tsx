@@ -14,7 +14,12 @@ export function SubmitButton({ form, title, ...button }: SubmitButtonProps) {
   return (
     <Stack>
       <Notice tone="error" message={form.error} />
-      <Button title={title ?? t('common.save')} busy={form.submitting} onPress={form.submit} {...button} />
+      <Button
+        title={title ?? t('common.save')}
+        busy={form.submitting}
+        onPress={form.submit}
+        {...button}
+      />
     </Stack>
   );
 }

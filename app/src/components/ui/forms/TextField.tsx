@@ -9,7 +9,8 @@ import { Text } from '../Text';
 import { fieldBox, FieldFrame, type FieldFrameProps } from './FieldFrame';
 import { SheetInput } from './SheetInput';
 
-export interface TextFieldProps extends FieldFrameProps, Omit<TextInputProps, 'onChange' | 'onChangeText'> {
+export interface TextFieldProps
+  extends FieldFrameProps, Omit<TextInputProps, 'onChange' | 'onChangeText'> {
   value: string;
   onChange: (text: string) => void;
   unit?: string;
@@ -21,7 +22,22 @@ export interface TextFieldProps extends FieldFrameProps, Omit<TextInputProps, 'o
   ref?: Ref<TextInput>;
 }
 
-export function TextField({ label, hideLabel, hint, error, grow, onChange, unit, icon, trailing, large, style, onFocus, onBlur, ...input }: TextFieldProps) {
+export function TextField({
+  label,
+  hideLabel,
+  hint,
+  error,
+  grow,
+  onChange,
+  unit,
+  icon,
+  trailing,
+  large,
+  style,
+  onFocus,
+  onBlur,
+  ...input
+}: TextFieldProps) {
   const [focused, setFocused] = useState(false);
   const Input = useContext(SheetContext) ? SheetInput : TextInput;
   const validity = { 'aria-invalid': Boolean(error), accessibilityHint: error ?? hint ?? unit };
@@ -62,7 +78,15 @@ export function TextField({ label, hideLabel, hint, error, grow, onChange, unit,
 
 /** Keeps every keystroke: the form's schema reads the text, and says so if it cannot. */
 export function NumberField({ whole, ...field }: TextFieldProps & { whole?: boolean }) {
-  return <TextField inputMode={whole ? 'numeric' : 'decimal'} selectTextOnFocus autoComplete="off" autoCorrect={false} {...field} />;
+  return (
+    <TextField
+      inputMode={whole ? 'numeric' : 'decimal'}
+      selectTextOnFocus
+      autoComplete="off"
+      autoCorrect={false}
+      {...field}
+    />
+  );
 }
 
 /** Its label is its placeholder too, unless another is given. */
@@ -77,7 +101,11 @@ export function SearchField(field: TextFieldProps) {
       autoCapitalize="none"
       autoComplete="off"
       autoCorrect={false}
-      trailing={field.value !== '' && <IconButton icon="close" label={t('common.clear')} onPress={() => field.onChange('')} />}
+      trailing={
+        field.value !== '' && (
+          <IconButton icon="close" label={t('common.clear')} onPress={() => field.onChange('')} />
+        )
+      }
       {...field}
     />
   );

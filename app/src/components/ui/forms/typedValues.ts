@@ -9,7 +9,9 @@ const isBlank = (text: string) => text.trim() === '';
 function readNumber(text: string, context: z.RefinementCtx, convert?: Convert): number {
   const number = parseNumber(text);
   if (number !== null) return convert ? convert(number) : number;
-  context.addIssue(i18n.t(isBlank(text) ? 'common.form.numberMissing' : 'common.form.numberUnreadable'));
+  context.addIssue(
+    i18n.t(isBlank(text) ? 'common.form.numberMissing' : 'common.form.numberUnreadable'),
+  );
   return z.NEVER;
 }
 

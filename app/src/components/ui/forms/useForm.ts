@@ -45,7 +45,11 @@ function problemsIn(values: FormikValues, schema: z.ZodType): Record<string, str
   return problems;
 }
 
-export function useForm<Values extends FormikValues, Parsed>({ initialValues, schema, onSubmit }: FormOptions<Values, Parsed>): Form<Values> {
+export function useForm<Values extends FormikValues, Parsed>({
+  initialValues,
+  schema,
+  onSubmit,
+}: FormOptions<Values, Parsed>): Form<Values> {
   const [failure, setFailure] = useState<string>();
   // A ref, because a second tap can arrive before the button is drawn as busy.
   const inFlight = useRef(false);

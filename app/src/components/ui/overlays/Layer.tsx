@@ -18,7 +18,9 @@ export const LayerContext = createContext({ onTop: false, leaving: false });
 
 const show = (entry: LayerEntry) =>
   layers.update(all =>
-    all.some(({ id }) => id === entry.id) ? all.map(other => (other.id === entry.id ? entry : other)) : [...all, entry],
+    all.some(({ id }) => id === entry.id)
+      ? all.map(other => (other.id === entry.id ? entry : other))
+      : [...all, entry],
   );
 
 function hide(id: string, animated: boolean) {

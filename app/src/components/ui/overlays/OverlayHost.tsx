@@ -53,7 +53,12 @@ function Level({ onTop, leaving, children }: LevelProps) {
   const state = useMemo(() => ({ onTop, leaving }), [onTop, leaving]);
   const reach = { 'aria-hidden': !onTop, inert: !onTop };
   return (
-    <View {...reach} collapsable={false} pointerEvents={onTop ? 'auto' : 'none'} style={StyleSheet.absoluteFill}>
+    <View
+      {...reach}
+      collapsable={false}
+      pointerEvents={onTop ? 'auto' : 'none'}
+      style={StyleSheet.absoluteFill}
+    >
       <LayerContext value={state}>{children}</LayerContext>
     </View>
   );

@@ -42,17 +42,30 @@ export function Sheet({ visible, ...frame }: SheetProps) {
   );
 }
 
-function SheetFrame({ onClose, title, eyebrow, dirty, locked, tall, children }: Omit<SheetProps, 'visible'>) {
+function SheetFrame({
+  onClose,
+  title,
+  eyebrow,
+  dirty,
+  locked,
+  tall,
+  children,
+}: Omit<SheetProps, 'visible'>) {
   const { t } = useTranslation();
   const { onTop, leaving } = useContext(LayerContext);
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
   const sheet = useRef<BottomSheet>(null);
-  const [dirtyForms, countDirtyForm] = useReducer((count: number, change: number) => count + change, 0);
+  const [dirtyForms, countDirtyForm] = useReducer(
+    (count: number, change: number) => count + change,
+    0,
+  );
   const guarded = dirty || dirtyForms > 0;
 
   const position = useSharedValue(-1);
-  const fade = useAnimatedStyle(() => ({ opacity: interpolate(position.value, [-1, 0], [0, 1], 'clamp') }));
+  const fade = useAnimatedStyle(() => ({
+    opacity: interpolate(position.value, [-1, 0], [0, 1], 'clamp'),
+  }));
 
   const requestClose = async () => {
     if (!locked && (!guarded || (await confirmDiscard()))) onClose();
@@ -88,7 +101,12 @@ function SheetFrame({ onClose, title, eyebrow, dirty, locked, tall, children }: 
         style={[styles.sheet, { marginHorizontal: Math.max(0, (width - MAX_WIDTH) / 2) }]}
       >
         <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-          <Stack role="dialog" aria-label={title} onAccessibilityEscape={requestClose} style={[styles.content, { paddingBottom: insets.bottom + space.xl }]}>
+          <Stack
+            role="dialog"
+            aria-label={title}
+            onAccessibilityEscape={requestClose}
+            style={[styles.content, { paddingBottom: insets.bottom + space.xl }]}
+          >
             <Row>
               <Stack gap="none" grow>
                 {eyebrow ? (
@@ -100,7 +118,13 @@ function SheetFrame({ onClose, title, eyebrow, dirty, locked, tall, children }: 
                   {title}
                 </Text>
               </Stack>
-              <IconButton icon="close" variant="raised" label={t('common.close')} disabled={locked} onPress={requestClose} />
+              <IconButton
+                icon="close"
+                variant="raised"
+                label={t('common.close')}
+                disabled={locked}
+                onPress={requestClose}
+              />
             </Row>
             <SheetContext value={countDirtyForm}>
               <ErrorBoundary>{children}</ErrorBoundary>
@@ -123,7 +147,11 @@ function Handle() {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   scrim: { backgroundColor: palette.scrim },
-  sheet: { backgroundColor: palette.card, borderTopLeftRadius: radius.sheet, borderTopRightRadius: radius.sheet },
+  sheet: {
+    backgroundColor: palette.card,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+  },
   handle: { alignItems: 'center', paddingVertical: space.sm },
   grip: { width: 40, height: 4, borderRadius: radius.pill, backgroundColor: palette.outline },
   content: { paddingHorizontal: layout.gutter },

@@ -35,14 +35,28 @@ export const confirm = (question: Question): Promise<boolean> =>
     questions.update(all => [...all, open]);
   });
 
-export function ConfirmDialog({ title, message, confirmLabel, cancelLabel, destructive, answer }: OpenQuestion) {
+export function ConfirmDialog({
+  title,
+  message,
+  confirmLabel,
+  cancelLabel,
+  destructive,
+  answer,
+}: OpenQuestion) {
   const { t } = useTranslation();
   const decline = () => answer(false);
   useDismissKey(true, decline);
   useAnnouncement(title);
   return (
     <View style={[StyleSheet.absoluteFill, styles.scrim]}>
-      <View role="alertdialog" aria-modal aria-label={title} aria-live="assertive" onAccessibilityEscape={decline} style={styles.dialog}>
+      <View
+        role="alertdialog"
+        aria-modal
+        aria-label={title}
+        aria-live="assertive"
+        onAccessibilityEscape={decline}
+        style={styles.dialog}
+      >
         <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
           <Stack gap="sm">
             <Text role="heading" aria-level={2} variant="title">
@@ -51,8 +65,18 @@ export function ConfirmDialog({ title, message, confirmLabel, cancelLabel, destr
             {message ? <Text tone="soft">{message}</Text> : null}
           </Stack>
           <Row wrap>
-            <Button variant="neutral" title={cancelLabel ?? t('common.cancel')} onPress={decline} style={styles.button} />
-            <Button variant={destructive ? 'destructive' : 'primary'} title={confirmLabel} onPress={() => answer(true)} style={styles.button} />
+            <Button
+              variant="neutral"
+              title={cancelLabel ?? t('common.cancel')}
+              onPress={decline}
+              style={styles.button}
+            />
+            <Button
+              variant={destructive ? 'destructive' : 'primary'}
+              title={confirmLabel}
+              onPress={() => answer(true)}
+              style={styles.button}
+            />
           </Row>
         </ScrollView>
       </View>
@@ -61,7 +85,12 @@ export function ConfirmDialog({ title, message, confirmLabel, cancelLabel, destr
 }
 
 const styles = StyleSheet.create({
-  scrim: { alignItems: 'center', justifyContent: 'center', padding: space.xl, backgroundColor: palette.scrim },
+  scrim: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: space.xl,
+    backgroundColor: palette.scrim,
+  },
   dialog: {
     width: '100%',
     maxWidth: 360,

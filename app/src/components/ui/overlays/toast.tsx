@@ -30,7 +30,8 @@ export const currentToast = createSignal<Toast | null>(null);
 export const showToast = (toast: Toast): void => currentToast.update(() => ({ ...toast }));
 
 /** For a failure that has no form to show it in: `save().catch(showError)`. */
-export const showError = (thrown: unknown): void => showToast({ message: errorMessage(thrown), tone: 'error' });
+export const showError = (thrown: unknown): void =>
+  showToast({ message: errorMessage(thrown), tone: 'error' });
 
 const dismiss = () => currentToast.update(() => null);
 
