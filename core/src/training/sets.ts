@@ -61,6 +61,22 @@ export const paceOf = (distanceM: number, seconds: number): number =>
 export const liftsLoad = (exercise: ExerciseRules): boolean =>
   exercise.metric === 'weight_reps' && !exercise.isAssisted;
 
+export interface Lift {
+  loadKg: number;
+  reps: number;
+}
+
+export interface Run {
+  distanceM: number;
+  seconds: number;
+}
+
+export const liftIn = (exercise: ExerciseRules, { loadKg, reps }: SetValues): Lift | null =>
+  liftsLoad(exercise) && loadKg && reps ? { loadKg, reps } : null;
+
+export const runIn = (exercise: ExerciseRules, { distanceM, seconds }: SetValues): Run | null =>
+  exercise.metric === 'distance' && distanceM && seconds ? { distanceM, seconds } : null;
+
 /** Load × reps in kg, over working sets. */
 export const volumeOf = (
   exercise: ExerciseRules,

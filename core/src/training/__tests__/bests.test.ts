@@ -3,6 +3,7 @@ import { toShown, toStored } from '../../common';
 import {
   bestLoadPerReps,
   bestTimePerDistance,
+  dailyTops,
   doubtAbout,
   replayBests,
   setLogSchema,
@@ -152,4 +153,16 @@ test('the tables keep the first best set of each rep count and distance', () => 
   expect(ids(bestLoadPerReps(lifts))).toEqual(['s1', 's3']);
   const runs = inOrder([run(5000, 1800), run(1000, 300), run(5005, 1750), run(1000, 300)]);
   expect(ids(bestTimePerDistance(runs))).toEqual(['s1', 's2']);
+});
+
+test("a day's top set is the heaviest, or the one with the lowest pace", () => {
+  const tops = (exercise, kind, sets) => dailyTops(exercise, kind, inOrder(sets)).map(t => t.value);
+  const [monday, friday] = [{ date: '2026-03-02' }, { date: '2026-03-06' }];
+  const lifts = [kg(60, 5, monday), kg(80, 5, { ...monday, isWarmup: true }), kg(0, 9, friday)];
+  expect([tops(LIFT, 'max_load', lifts), tops(LIFT, 'max_reps', lifts)]).toEqual([[60], [9]]);
+  const runs = [run(1000, 360), run(2000, 640), run(3000, null)].map(set => ({
+    ...set,
+    ...monday,
+  }));
+  expect([tops(RUN, 'fastest', runs), tops(RUN, 'longest', runs)]).toEqual([[320], [3000]]);
 });

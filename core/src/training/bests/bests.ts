@@ -2,7 +2,9 @@ import {
   compareSets,
   isFarther,
   isHeavier,
+  liftIn,
   liftsLoad,
+  runIn,
   type ExerciseRules,
   type PlacedSet,
   type SetPlace,
@@ -18,15 +20,7 @@ import {
   type BestsState,
   type Claim,
   type HeldBest,
-  type Lift,
-  type Run,
 } from './state';
-
-const liftIn = (exercise: ExerciseRules, { loadKg, reps }: SetValues): Lift | null =>
-  liftsLoad(exercise) && loadKg && reps ? { loadKg, reps } : null;
-
-const runIn = (exercise: ExerciseRules, { distanceM, seconds }: SetValues): Run | null =>
-  exercise.metric === 'distance' && distanceM && seconds ? { distanceM, seconds } : null;
 
 function claimIfHigher(state: BestsState, kind: BestKind, value: number | null): Claim[] {
   const previous = state.held[kind]?.value ?? null;

@@ -1,5 +1,5 @@
-import { estimateOneRepMax, isHeavier, isSameLoad } from '../sets';
-import type { BestsState, Claim, Lift } from './state';
+import { estimateOneRepMax, isHeavier, isSameLoad, type Lift } from '../sets';
+import type { BestsState, Claim } from './state';
 
 export function liftClaims({ held, lifts }: BestsState, lift: Lift): Claim[] {
   const claims: Claim[] = [];

@@ -1,5 +1,5 @@
-import { DISTANCE_TOLERANCE_M, isFarther, isSameDistance, paceOf } from '../sets';
-import type { BestsState, Claim, Run } from './state';
+import { DISTANCE_TOLERANCE_M, isFarther, isSameDistance, paceOf, type Run } from '../sets';
+import type { BestsState, Claim } from './state';
 
 /** The distance that `run` counts as beside one of `otherM`. */
 const distanceBeside = (run: Run, otherM: number | null | undefined): number =>

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { idField, instantField } from '../../common';
-import type { SetPlace, SetValues } from '../sets';
+import type { Lift, Run, SetPlace, SetValues } from '../sets';
 
 export const BEST_KINDS = ['max_load', 'est_1rm', 'max_reps', 'longest', 'fastest'] as const;
 export type BestKind = (typeof BEST_KINDS)[number];
@@ -23,16 +23,6 @@ export type BestsReply = z.infer<typeof bestsReplySchema>;
 
 /** A standing best, with the values of the set that holds it. */
 export type HeldBest = Pick<PersonalBest, 'value' | 'setLogId' | 'achievedAt'> & SetValues;
-
-export interface Lift {
-  loadKg: number;
-  reps: number;
-}
-
-export interface Run {
-  distanceM: number;
-  seconds: number;
-}
 
 /** All that an exercise's history means for its next set. It is plain JSON, and never mutated. */
 export interface BestsState {
