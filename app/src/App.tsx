@@ -2,9 +2,12 @@ import { useEffect } from 'react';
 import { StatusBar } from 'react-native';
 import { AppProviders } from './AppProviders';
 import { RootNavigator } from './navigation/RootNavigator';
+import { startCrashReports } from './services/crashReports';
 import { onReplacedByAnotherWindow } from './services/otherWindows';
 import { appStore } from './store/appStore';
 import { resumeSession, yieldToOtherWindow } from './store/session/lifecycle';
+
+startCrashReports();
 
 export function App() {
   useEffect(() => {

@@ -1,3 +1,13 @@
+import { MINUTE_MS } from '@coachfit/core';
 import type { Area } from '../area';
+import { deleteAccount, eraseDeletedMembers } from './deletion';
 
-export const account: Area = {};
+export const account: Area = {
+  routes(api, context) {
+    api.delete('/me', { config: { access: 'member' } }, async ({ member }, reply) => {
+      await deleteAccount(context, member);
+      return reply.code(204).send();
+    });
+  },
+  jobs: [{ name: 'eraseDeletedMembers', everyMs: MINUTE_MS, run: eraseDeletedMembers }],
+};

@@ -1,3 +1,4 @@
+import { SettingsScreen } from '../../screens/settings/SettingsScreen';
 import type { ScreenTable } from '../screenTable';
 
 export type SettingsRoutes = {
@@ -5,5 +6,5 @@ export type SettingsRoutes = {
 };
 
 export const settingsScreens: ScreenTable<SettingsRoutes> = {
-  Settings: { component: () => null }, // SLOT
+  Settings: { component: SettingsScreen, coversTabs: true },
 };

@@ -1,9 +1,16 @@
-import type { CodeReply, DemoAccounts, User, VerifyReply } from '@coachfit/core';
+import {
+  type CodeReply,
+  type DemoAccounts,
+  sumBy,
+  type User,
+  type VerifyReply,
+} from '@coachfit/core';
 import type { AppThunk } from '../createStore';
 import { loadKeptValues } from '../keptValues';
 import { serverApi } from '../serverApi';
 import { Account } from './Account';
 import { MEMBER_KEY } from './profile';
+import { selectIsCoach } from './selectors';
 import { sessionHalted, sessionOpened, signedOut, type SignOutReason } from './sessionSlice';
 
 const openAccount =
@@ -63,34 +70,57 @@ export const signIn =
       await dispatch(openAccount(user));
     });
 
+const closeAccount =
+  (reason: SignOutReason): AppThunk<Promise<void>> =>
+  async (dispatch, _getState, runtime) => {
+    if (!runtime.isSignedIn) return;
+    const { account, api, root, reportError } = runtime;
+    await account.close();
+    runtime.setAccount(null);
+    const accountDeleted = reason === 'accountDeleted';
+
+    async function revokeTokens() {
+      const tokens = await api.endSession();
+      if (reason !== 'asked' || !tokens) return;
+      const data = { refreshToken: tokens.refreshToken };
+      api.requestAsGuest({ method: 'POST', url: '/auth/sign-out', data }).catch(reportError);
+    }
+    try {
+      await Promise.all([
+        revokeTokens(),
+        root.remove([MEMBER_KEY]),
+        accountDeleted ? account.erase() : account.clearSynced(),
+        ...runtime.watchers.map(watcher =>
+          watcher.onSignOut?.({ userId: account.userId, accountDeleted }),
+        ),
+      ]);
+    } finally {
+      dispatch(signedOut(reason));
+      dispatch(serverApi.util.resetApiState());
+    }
+  };
+
 /** Signs out at once, with or without a signal. */
 export const signOut =
   (reason: SignOutReason): AppThunk<Promise<void>> =>
   (dispatch, _getState, runtime) =>
-    runtime.enqueueSession(async () => {
-      if (!runtime.isSignedIn) return;
-      const { account, api, root, reportError } = runtime;
-      await account.close();
-      const tokens = await api.endSession();
-      runtime.setAccount(null);
-      if (reason === 'asked' && tokens) {
-        const data = { refreshToken: tokens.refreshToken };
-        api.requestAsGuest({ method: 'POST', url: '/auth/sign-out', data }).catch(reportError);
-      }
-      const accountDeleted = reason === 'accountDeleted';
-      try {
-        await Promise.all([
-          root.remove([MEMBER_KEY]),
-          accountDeleted ? account.erase() : account.clearSynced(),
-          ...runtime.watchers.map(watcher =>
-            watcher.onSignOut?.({ userId: account.userId, accountDeleted }),
-          ),
-        ]);
-      } finally {
-        dispatch(signedOut(reason));
-        dispatch(serverApi.util.resetApiState());
-      }
-    });
+    runtime.enqueueSession(() => dispatch(closeAccount(reason)));
+
+export const countUnsent = (): AppThunk<Promise<number>> => async (_, getState, runtime) => {
+  // An unsent edit may be in a month that start-up did not read.
+  if (!selectIsCoach(getState())) await runtime.account.ownReplica.loadHistory();
+  return sumBy(runtime.watchers, watcher => watcher.countUnsent?.(getState()) ?? 0);
+};
+
+/** Deletes the account on the server, then everything of it on this device. */
+export const deleteAccount = (): AppThunk<Promise<void>> => async (dispatch, _state, runtime) => {
+  // The server closes the socket before it replies. In turn, the ordinary sign-out that this
+  // sets off comes after ours, and finds nobody left to sign out.
+  await runtime.enqueueSession(async () => {
+    await runtime.api.request({ method: 'DELETE', url: '/me' });
+    await dispatch(closeAccount('accountDeleted'));
+  });
+};
 
 /** Another browser tab has the storage now. */
 export const yieldToOtherWindow = (): AppThunk<Promise<void>> => async (dispatch, _, runtime) => {

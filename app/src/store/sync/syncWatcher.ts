@@ -118,6 +118,8 @@ export const syncWatcher: Watcher = {
     return () => stops.forEach(stop => stop());
   },
 
+  countUnsent: selectUnsentCount,
+
   async runInBackground(store) {
     await store.dispatch(syncNow());
   },

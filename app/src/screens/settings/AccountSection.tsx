@@ -1,0 +1,90 @@
+import { emailField } from '@coachfit/core';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import {
+  confirm,
+  ListCard,
+  ListRow,
+  SectionHeading,
+  Sheet,
+  showError,
+  SubmitButton,
+  Text,
+  TextField,
+  useForm,
+} from '../../components/ui';
+import { useAppDispatch, useUser } from '../../store/hooks';
+import { countUnsent, deleteAccount, signOut } from '../../store/session/lifecycle';
+
+/** Asks for the member's own address, so that no stray tap can delete an account. */
+function DeleteAccountForm() {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const { email, role } = useUser();
+  const form = useForm({
+    initialValues: { email: '' },
+    schema: z.object({
+      email: emailField.refine(typed => typed === email, t('settings.delete.otherEmail')),
+    }),
+    onSubmit: () => dispatch(deleteAccount()),
+  });
+  return (
+    <>
+      <Text tone="soft">{t(`settings.delete.${role}`)}</Text>
+      <TextField
+        label={t('settings.delete.typeEmail')}
+        hint={email}
+        inputMode="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+        {...form.field('email')}
+      />
+      <SubmitButton form={form} variant="destructive" title={t('settings.delete.confirm')} />
+    </>
+  );
+}
+
+export function AccountSection() {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const [deleting, setDeleting] = useState(false);
+
+  async function askToSignOut() {
+    const count = await dispatch(countUnsent());
+    const confirmed = await confirm({
+      title: t('settings.signOut.question'),
+      message: count > 0 ? t('settings.signOut.unsent', { count }) : t('settings.signOut.allSent'),
+      confirmLabel: t('settings.signOut.title'),
+      destructive: count > 0,
+    });
+    if (confirmed) await dispatch(signOut('asked'));
+  }
+
+  return (
+    <>
+      <SectionHeading title={t('settings.account')} />
+      <ListCard>
+        <ListRow
+          icon="signOut"
+          tone="slate"
+          title={t('settings.signOut.title')}
+          onPress={() => askToSignOut().catch(showError)}
+        />
+        <ListRow
+          icon="trash"
+          tone="danger"
+          title={t('settings.delete.title')}
+          onPress={() => setDeleting(true)}
+        />
+      </ListCard>
+      <Sheet
+        visible={deleting}
+        title={t('settings.delete.title')}
+        onClose={() => setDeleting(false)}
+      >
+        <DeleteAccountForm />
+      </Sheet>
+    </>
+  );
+}
