@@ -15,7 +15,6 @@ await main(async () => {
     format: 'esm',
     target: 'node20',
     external: Object.keys(dependencies),
-    banner: { js: '#!/usr/bin/env node' },
   });
   await buildWeb();
   await precompressWeb();

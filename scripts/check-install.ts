@@ -1,14 +1,12 @@
 // Installs the package outside the checkout, from a tarball and from a git URL, and runs it.
 // Slow, so CI leaves it out. The git URL installs the last commit, not the working files.
 import assert from 'node:assert/strict';
-import { spawn } from 'node:child_process';
+import { type ChildProcessWithoutNullStreams, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { existsSync } from 'node:fs';
 import { mkdir, mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { createInterface } from 'node:readline';
-import type { Readable } from 'node:stream';
 import { pathToFileURL } from 'node:url';
 import { name, version } from '../package.json';
 import { ROOT } from './lib/paths';
@@ -17,12 +15,18 @@ import { requireSteps } from './lib/steps';
 
 const BUILD_TOOLS = ['react-native', 'expo', 'typescript', 'patch-package'];
 
-async function printedAddress(output: Readable): Promise<string> {
-  for await (const line of createInterface(output)) {
-    const [address] = /http:\/\/127\.0\.0\.1:\d+/.exec(line) ?? [];
-    if (address) return address;
-  }
-  throw new Error('The server stopped without printing its address.');
+function printedAddress(server: ChildProcessWithoutNullStreams): Promise<string> {
+  return new Promise((resolve, reject) => {
+    let output = '';
+    for (const stream of [server.stdout, server.stderr]) {
+      stream.on('data', text => {
+        output += text;
+        const [, address] = /is running at (\S+)\n/.exec(output) ?? [];
+        if (address) resolve(address);
+      });
+    }
+    server.on('close', () => reject(new Error(`The server stopped before it served.\n${output}`)));
+  });
 }
 
 async function download(address: string, path: string): Promise<string> {
@@ -35,13 +39,11 @@ async function checkServes(folder: string, command: string, settings: NodeJS.Pro
   const server = spawn(join(folder, 'node_modules/.bin/coachfit'), [command], {
     cwd: folder,
     env: { PATH: process.env.PATH, PORT: '0', ...settings },
-    stdio: ['ignore', 'pipe', 'inherit'],
     timeout: 120_000,
   });
   const stopped = once(server, 'exit');
   try {
-    const address = await printedAddress(server.stdout);
-    server.stdout.resume();
+    const address = await printedAddress(server);
     await download(address, '/health');
     const [, script] = /<script src="([^"]+)"/.exec(await download(address, '/')) ?? [];
     assert.ok(script, `coachfit ${command} serves no web app`);
