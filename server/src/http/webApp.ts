@@ -1,4 +1,4 @@
-import { existsSync } from 'node:fs';
+import { existsSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 import fastifyStatic from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
@@ -20,7 +20,8 @@ export async function serveWebApp(api: FastifyInstance, webDir: string): Promise
   });
   api.get<{ Params: { '*': string } }>('/*', ROUTE_OPTIONS, (request, reply) => {
     const path = request.params['*'];
-    const isFile = path !== '' && existsSync(join(webDir, join('/', path)));
+    const onDisk = join(webDir, join('/', path));
+    const isFile = existsSync(onDisk) && statSync(onDisk).isFile();
     // A browser that opens one of the app's own addresses gets the app.
     const isNavigation = path === '' || request.headers.accept?.includes('text/html');
     if (!isFile && !isNavigation) return reply.callNotFound();

@@ -3,7 +3,7 @@ import type { Context } from '../context';
 import type { Db } from '../db/database';
 import { readRevisions, toChange } from './store';
 
-export const CHANGES_PER_PAGE = 1000;
+const CHANGES_PER_PAGE = 1000;
 
 export interface FeedPosition {
   patientId: string;

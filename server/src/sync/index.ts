@@ -5,7 +5,7 @@ import { patientParams } from '../http/access';
 import { exchangeChanges } from './exchange';
 import { findPosition, readPage } from './feed';
 
-export const MAX_SYNC_BYTES = 10 * 1024 * 1024;
+const MAX_SYNC_BYTES = 10 * 1024 * 1024;
 
 /** Records were checked on their way in, and checking a page of them again is slow. */
 const serializerCompiler = () => (reply: unknown) => JSON.stringify(reply);

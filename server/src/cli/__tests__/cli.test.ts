@@ -1,0 +1,77 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { fileURLToPath } from 'node:url';
+import { SMTPServer } from 'smtp-server';
+import { afterAll, beforeAll, expect, onTestFinished, test, vi } from 'vitest';
+import { createStorage, httpClient, startProgram } from '../../test-utils';
+
+const MAIN = fileURLToPath(new URL('../main.ts', import.meta.url));
+let storage;
+beforeAll(async () => void (storage = await createStorage()));
+afterAll(() => storage.remove());
+
+function coachfit(args, env = {}) {
+  const child = spawn(process.execPath, ['--import', 'tsx', MAIN, ...args], {
+    env: { ...storage.env, PORT: '0', ...env },
+  });
+  let output = '';
+  for (const stream of [child.stdout, child.stderr]) stream.on('data', data => (output += data));
+  onTestFinished(() => void child.kill('SIGKILL'));
+  const finished = once(child, 'close').then(([code]) => ({ code, output }));
+  return { child, finished, output: () => output };
+}
+
+test('invitations work before and beside a running server, which stops cleanly', async () => {
+  const invite = (...args) => coachfit(['invite', ...args]).finished;
+  expect(await invite('Coach@Example.com', '--name', 'Zoë', '--role', 'coach')).toMatchObject({
+    code: 0,
+  });
+
+  const server = coachfit(['serve']);
+  const url = await vi.waitUntil(() => server.output().match(/running at (\S+)/)?.[1], 45_000);
+  const email = 'pat@example.com';
+  expect(await invite(email, '--name', 'Pat', '--coach', 'coach@example.com')).toMatchObject({
+    code: 0,
+  });
+  expect(storage.mails(email)).toMatchObject([{ subject: 'Welcome to CoachFit' }]);
+
+  const client = httpClient(url);
+  await client.post('/auth/code', { email });
+  const { body } = await client.post('/auth/verify', { email, code: storage.latestCode(email) });
+  expect(body.user).toMatchObject({ role: 'patient', coachName: 'Zoë', onboarded: false });
+
+  server.child.kill('SIGTERM');
+  expect((await server.finished).code).toBe(0);
+});
+
+test.each([
+  [['serve'], { MAIL_DIR: '' }, 'set SMTP_URL or MAIL_DIR'],
+  [['serve'], { PORT: 'eighty' }, 'PORT must be a whole number'],
+  [['invite', 'a@example.com', '--name', 'A'], {}, 'Give either --role coach'],
+  [['invite', 'a@example.com', '--name', 'A', '--coach', 'b@example.com'], {}, 'No coach has'],
+])('%j with %j says what is wrong', async (args, env, message) => {
+  expect(await coachfit(args, env).finished).toEqual({
+    code: 1,
+    output: expect.stringContaining(message),
+  });
+});
+
+test('codes go out through SMTP', async () => {
+  let received = '';
+  const smtp = new SMTPServer({
+    disabledCommands: ['AUTH', 'STARTTLS'],
+    disableReverseLookup: true,
+    onData: (stream, _session, done) =>
+      stream.on('data', data => (received += data)).on('end', done),
+  });
+  await once(smtp.listen(0, '127.0.0.1'), 'listening');
+  const program = await startProgram({
+    env: { SMTP_URL: `smtp://127.0.0.1:${smtp.server.address().port}` },
+  });
+  onTestFinished(() => program.stop().finally(() => smtp.close()));
+
+  const { email } = await program.addPatient();
+  await program.stranger.post('/auth/code', { email });
+  const code = received.match(/^Subject: (\d{6})/m)?.[1];
+  expect((await program.stranger.post('/auth/verify', { email, code })).status).toBe(200);
+});
