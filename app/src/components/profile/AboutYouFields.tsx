@@ -12,7 +12,7 @@ export function useUnitChoices() {
 }
 
 /** Units, year of birth and height, for a form on `aboutYouSchema`. */
-export function AboutYouFields({ form }: { form: Form<AboutYouValues> }) {
+export function AboutYouFields({ form }: { form: Omit<Form<AboutYouValues>, 'reset'> }) {
   const { t } = useTranslation();
   const { unitSystem } = form.values;
 
