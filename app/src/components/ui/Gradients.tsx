@@ -4,7 +4,7 @@ import Svg, { Defs, LinearGradient, RadialGradient, Rect, Stop } from 'react-nat
 import { palette, type Wash, washes } from '../../theme';
 
 /** Stretches a gradient over its parent. Ids are page-wide in a browser, so each gets its own. */
-function Paint({ gradient }: { gradient: (id: string) => ReactNode }) {
+function Paint({ children: gradient }: { children: (id: string) => ReactNode }) {
   const id = useId().replace(/\W/g, '');
   return (
     <View aria-hidden style={[StyleSheet.absoluteFill, styles.untouchable]}>
@@ -19,14 +19,14 @@ function Paint({ gradient }: { gradient: (id: string) => ReactNode }) {
 export function WashFill({ wash }: { wash: Wash }) {
   const { color, strength } = washes[wash];
   return (
-    <Paint
-      gradient={id => (
+    <Paint>
+      {id => (
         <LinearGradient id={id} x1="0" y1="0" x2="1" y2="1">
           <Stop offset="0" stopColor={color} stopOpacity={strength} />
           <Stop offset="1" stopColor={color} stopOpacity={0.02} />
         </LinearGradient>
       )}
-    />
+    </Paint>
   );
 }
 
@@ -34,15 +34,15 @@ export function WashFill({ wash }: { wash: Wash }) {
 export function CornerGlow({ color = palette.mint }: { color?: string }) {
   return (
     <View style={[styles.glow, styles.untouchable]}>
-      <Paint
-        gradient={id => (
+      <Paint>
+        {id => (
           <RadialGradient id={id} cx="0" cy="0" fx="0" fy="0" r="1">
             <Stop offset="0" stopColor={color} stopOpacity={0.2} />
             <Stop offset="0.5" stopColor={color} stopOpacity={0.06} />
             <Stop offset="1" stopColor={color} stopOpacity={0} />
           </RadialGradient>
         )}
-      />
+      </Paint>
     </View>
   );
 }
