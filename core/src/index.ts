@@ -2,6 +2,7 @@ export * from './accounts';
 export * from './body';
 export * from './common';
 export * from './devices';
+export * from './foods';
 export * from './nutrition';
 export * from './schedule';
 export * from './social';

@@ -1,0 +1,92 @@
+import { OTHER_NAMES } from './otherNames';
+import { isTableWord, startsTableWord } from './table/vocabulary';
+import { plainWords, respellings, searchWords, stemOf } from './words';
+
+/** One way to put a query in the table's words. */
+export interface Wording {
+  words: string[];
+  /** Whether the last word may still be being typed. */
+  unfinished: boolean;
+  cost: number;
+}
+
+// Listed names beat a chance match on the typed words; a half-typed or misspelt one does not.
+const OTHER_NAME_COST = -2;
+const GUESSED_NAME_COST = 8;
+const SHORTEST_GUESSED_NAME = 4;
+const LONGEST_NAME_WORDS = 3;
+
+const keyOf = (words: readonly string[]) => words.map(stemOf).join(' ');
+const TABLE_WORDS = new Map(
+  Object.entries(OTHER_NAMES).map(([name, words]) => [
+    keyOf(searchWords(name)),
+    searchWords(words),
+  ]),
+);
+const NAME_KEYS = [...TABLE_WORDS.keys()];
+const NAMES_AS_WRITTEN = Object.keys(OTHER_NAMES).map(name => keyOf(plainWords(name)));
+
+/** Whether `text` holds a listed name that takes in `fragment`, as "7 up" does "7 up" or "mac and cheese". */
+export const isInOtherName = (fragment: string): boolean =>
+  NAMES_AS_WRITTEN.some(name => ` ${name} `.includes(` ${keyOf(plainWords(fragment))} `));
+
+function guessedName(typed: readonly string[], unfinished: boolean): string | undefined {
+  const text = typed.join(' ');
+  if (text.length < SHORTEST_GUESSED_NAME) return undefined;
+  const started = unfinished ? NAME_KEYS.find(key => key.startsWith(text)) : undefined;
+  if (typed.length > 1) return started;
+  if (isTableWord(text)) return undefined;
+  if (started || startsTableWord(text)) return started?.includes(' ') ? undefined : started;
+  return respellings(stemOf(text)).find(spelling => TABLE_WORDS.has(spelling));
+}
+
+function otherNameAt({ words, unfinished }: Wording, at: number) {
+  for (let length = Math.min(LONGEST_NAME_WORDS, words.length - at); length > 0; length--) {
+    const typed = words.slice(at, at + length);
+    const listed = TABLE_WORDS.get(keyOf(typed));
+    if (listed) return { length, words: listed, cost: OTHER_NAME_COST };
+    const guess = guessedName(typed, unfinished && at + length === words.length);
+    const guessed = guess && TABLE_WORDS.get(guess);
+    if (guessed) return { length, words: guessed, cost: GUESSED_NAME_COST };
+  }
+  return null;
+}
+
+function withOtherNames(typed: Wording): Wording[] {
+  const words: string[] = [];
+  let { unfinished } = typed;
+  let cost: number | null = null;
+  for (let at = 0; at < typed.words.length;) {
+    const name = otherNameAt(typed, at);
+    words.push(...(name?.words ?? typed.words.slice(at, at + 1)));
+    at += name?.length ?? 1;
+    if (name) cost = Math.max(cost ?? name.cost, name.cost);
+    if (name && at === typed.words.length) unfinished = false;
+  }
+  return cost === null ? [] : [{ words: [...new Set(words)], unfinished, cost }];
+}
+
+/** "Meat balls" is also "meatballs", and "icecream" is also "ice cream". */
+function respaced(typed: Wording): Wording[] {
+  const { words } = typed;
+  const replacing = (at: number, count: number, ...others: string[]): Wording => ({
+    ...typed,
+    words: [...words.slice(0, at), ...others, ...words.slice(at + count)],
+    cost: 1,
+  });
+  return words.flatMap((word, at) => {
+    const next = words[at + 1];
+    const wordings = next && isTableWord(word + next) ? [replacing(at, 2, word + next)] : [];
+    for (let cut = 3; cut <= word.length - 3; cut++) {
+      const halves = [word.slice(0, cut), word.slice(cut)];
+      if (halves.every(isTableWord)) wordings.push(replacing(at, 1, ...halves));
+    }
+    return wordings;
+  });
+}
+
+/** The words as typed, then the other ways to say them. */
+export function wordingsOf(words: string[], unfinished: boolean): Wording[] {
+  const typed = { words, unfinished, cost: 0 };
+  return [typed, ...withOtherNames(typed), ...respaced(typed)];
+}
