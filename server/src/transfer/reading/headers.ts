@@ -1,0 +1,24 @@
+import { isUnit } from './units';
+
+export interface Heading {
+  /** In lower case, without punctuation or unit. */
+  name: string;
+  unit: string | null;
+}
+
+const DATE_PATTERN_HINT = /\([dmy]+[-/.][dmy]+[-/.][dmy]+\)/;
+
+export const wordsOf = (text: string): string[] =>
+  text
+    .normalize('NFKC')
+    .toLowerCase()
+    .match(/[\p{L}\p{N}]+|%/gu) ?? [];
+
+/** `Weight (kg)`, `weight_kg` and `WEIGHT in KG` are all weight in kg. */
+export function readHeading(header: string): Heading {
+  const words = wordsOf(header.toLowerCase().replace(DATE_PATTERN_HINT, ''));
+  const last = words.at(-1) ?? '';
+  if (!isUnit(last)) return { name: words.join(' '), unit: null };
+  const name = words.slice(0, -1).join(' ').replace(/ in$/, '');
+  return { name: name || last, unit: last };
+}
