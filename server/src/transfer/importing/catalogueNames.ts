@@ -17,7 +17,16 @@ const RESPELLINGS: [RegExp, string][] = [
 
 /** Other apps' names that share too few words with ours. */
 const KNOWN_NAMES: Record<string, string[]> = {
-  'ex-barbell-row': ['Bent Over Row (Barbell)'],
+  'ex-ab-crunch-machine': ['Crunch (Machine)'],
+  'ex-ab-roller': ['Ab Wheel', 'Ab-Wheel Rollout'],
+  'ex-bent-over-two-dumbbell-row': ['Bent Over Row (Dumbbell)'],
+  'ex-cable-hammer-curls-rope-attachment': ['Hammer Curl (Cable)'],
+  'ex-cable-rope-overhead-triceps-extension': ['Overhead Triceps Extension (Cable)'],
+  'ex-incline-dumbbell-curl': ['Seated Incline Curl (Dumbbell)'],
+  'ex-seated-barbell-military-press': ['Seated Overhead Press (Barbell)'],
+  'ex-seated-calf-raise': ['Seated Calf Raise (Plate Loaded)'],
+  'ex-t-bar-row-with-handle': ['T Bar Row'],
+  'ex-triceps-pushdown-rope-attachment': ['Triceps Rope Pushdown', 'Rope Push Down'],
   'ex-cable-crossover': ['Cable Fly Crossovers'],
   'ex-cycling': ['Cycling (Outdoor)'],
   'ex-dip': ['Chest Dip', 'Parallel Bar Triceps Dip'],
@@ -26,7 +35,7 @@ const KNOWN_NAMES: Record<string, string[]> = {
   'ex-goblet-squat': ['Goblet Squat (Dumbbell)'],
   'ex-hammer-curl': ['Dumbbell Hammer Curl'],
   'ex-lat-pulldown': ['Lat Pulldown - Wide Grip (Cable)'],
-  'ex-machine-shoulder-press': ['Seated Shoulder Press (Machine)'],
+  'ex-machine-shoulder-press': ['Seated Shoulder Press (Machine)', 'Machine Overhead Press'],
   'ex-pec-deck': ['Butterfly (Pec Deck)', 'Seated Machine Fly'],
   'ex-running': ['Running (Outdoor)'],
   'ex-seated-cable-row': ['Seated Cable Row - V Grip (Cable)'],
@@ -43,6 +52,7 @@ const DOUBTFUL_NAMES = [
   'Rear Delt Fly',
   'Seated Row',
   'Shrug',
+  'Treadmill',
 ];
 
 /** A name's movement, whatever the order of its words, and the equipment that it mentions. */

@@ -58,11 +58,16 @@ function isSureMatch(exercise: Exercise, { sets, stated }: FileExercise, shown: 
   return mostly(sets, set => !setProblem(exercise, set));
 }
 
-function createMatcher({ own, chosen, earlier }: Known) {
+function createMatcher(files: FileExercise[], { own, chosen, earlier }: Known) {
   const ownById = new Map(own.map(exercise => [exercise.id, exercise]));
   const byId = (id = '') => catalogueExercise(id) ?? ownById.get(id);
   // The movement that has taken each catalogue exercise. Two that the file tells apart stay apart.
   const claims = new Map<string, string>();
+  for (const { name } of files) {
+    const found = findInCatalogue(name);
+    const { movement } = readExerciseName(name);
+    if (found && readExerciseName(found.name).movement === movement) claims.set(found.id, movement);
+  }
 
   function fromCatalogue({ name, stated }: FileExercise) {
     if (stated) return stated.isCustom ? undefined : exerciseCatalogue().find(e => e.name === name);
@@ -111,7 +116,7 @@ export async function matchExercises(exercises: FileExercise[], known: Known): P
   if (exercises.length > MAX_EXERCISES) {
     throw new Refusal(400, 'That file names over 2,000 exercises. Check the exercise column.');
   }
-  const find = createMatcher(known);
+  const find = createMatcher(exercises, known);
   const matched: Matched[] = [];
   const waiting = [...exercises].sort((a, b) => b.sets.length - a.sets.length);
 

@@ -25,6 +25,7 @@ export interface FileLayout {
   kind: ImportKind;
   columns: Column[];
   writesRealZeros: boolean;
+  leavesNamesUnquoted: boolean;
   answers: ImportOptions;
 }
 
@@ -83,6 +84,7 @@ export function settleLayout(table: Table, options: ImportOptions): FileLayout {
     kind,
     columns,
     writesRealZeros: layout?.writesRealZeros ?? false,
+    leavesNamesUnquoted: layout?.leavesNamesUnquoted ?? false,
     answers: { ...options, ...layout?.answers },
   };
 }

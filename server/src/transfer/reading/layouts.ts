@@ -55,6 +55,8 @@ export interface Layout {
   orders?: string[];
   /** Elsewhere a 0 stands for a missing value. */
   writesRealZeros?: boolean;
+  /** A comma in an exercise's name splits it over several cells. */
+  leavesNamesUnquoted?: boolean;
   /** What the layout itself settles. */
   answers?: ImportOptions;
 }
@@ -98,6 +100,7 @@ export const LAYOUTS: Layout[] = [
     kind: 'workouts',
     marks: ['exercise', 'category'],
     roles: { time: 'seconds' },
+    leavesNamesUnquoted: true,
   },
   { app: null, kind: 'workouts', marks: ['reps'], roles: { unit: 'weightUnit' } },
   { app: null, kind: 'workouts', marks: ['exercise', 'distance'] },

@@ -13,6 +13,7 @@ import { decimalMarkShownBy, readAmount, type Amount, type NumberStyle } from '.
 import type { Column, FileLayout } from './columns';
 import { createDateReader, orderShownBy, type Moment } from './dates';
 import { cellProblem, RowProblem, shortened } from './problems';
+import { createRowFitter } from './rowFitter';
 import type { Row, Table } from './table';
 import { unitName, UNITS, type Dimension } from './units';
 
@@ -58,7 +59,8 @@ export class Sheet {
   /** Reads every row. One that `read` refuses is skipped with its reason. */
   async eachRow(read: (row: Row) => void): Promise<void> {
     await this.settleStyle();
-    await eachInTurns(this.table.rows, row => this.attempt(row, () => read(row)));
+    const fit = createRowFitter(this.table, this.layout);
+    await eachInTurns(this.table.rows, row => this.attempt(row, () => read(fit(row))));
   }
 
   attempt(row: Row, read: () => void): void {

@@ -92,13 +92,6 @@ function parseRows(
   });
 }
 
-function shapeProblem(cells: string[], width: number, hasBadQuote: boolean): string | null {
-  const lines = hasBadQuote ? cells.join('').trim().split('\n').length : 1;
-  if (lines > 1) return `A quotation mark is not closed, so ${lines} lines could not be read.`;
-  if (!cells.slice(width).some(isFilled)) return null;
-  return 'This row has more cells than there are columns. A value may hold a comma.';
-}
-
 export async function readTable(bytes: Uint8Array): Promise<Table> {
   let text = decode(bytes).replace(/\r\n?/g, '\n');
   const { delimiter, first, at, hasHeader } = findStart(text);
@@ -130,8 +123,9 @@ export async function readTable(bytes: Uint8Array): Promise<Table> {
         return false;
       }
     }
-    const reason = shapeProblem(cells, table.header.length, hasBadQuote);
-    if (reason) table.skipped.push({ row: number, reason });
+    const lines = hasBadQuote ? cells.join('').split('\n').length : 1;
+    const reason = `A quotation mark is not closed, so ${lines} lines could not be read.`;
+    if (lines > 1) table.skipped.push({ row: number, reason });
     else table.rows.push({ number, cells });
     return table.rows.length + table.skipped.length <= MAX_ROWS;
   });
