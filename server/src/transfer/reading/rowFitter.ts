@@ -8,7 +8,10 @@ const SAMPLED_ROWS = 50;
 export function createRowFitter({ header, rows, delimiter }: Table, layout: FileLayout) {
   // Some files end every row, but not the header, with a separator.
   const lengths = rows.slice(0, SAMPLED_ROWS).map(({ cells }) => cells.length);
-  const width = Math.max(header.length, lengths.sort((a, b) => a - b)[(lengths.length - 1) >> 1] ?? 0);
+  const width = Math.max(
+    header.length,
+    lengths.sort((a, b) => a - b)[Math.floor((lengths.length - 1) / 2)] ?? 0,
+  );
   const nameAt = layout.columns.findIndex(({ role }) => role === 'exercise');
 
   return ({ number, cells }: Row): Row => {
@@ -21,7 +24,11 @@ export function createRowFitter({ header, rows, delimiter }: Table, layout: File
       mended.splice(nameAt, 0, mended.splice(nameAt, surplus + 1).join(`${delimiter} `));
       return { number, cells: mended };
     }
-    if (cells.length <= width && !cells.slice(header.length).some(Boolean)) return { number, cells };
-    throw new RowProblem('This row has more cells than there are columns. A value may hold a comma.');
+    if (cells.length <= width && !cells.slice(header.length).some(Boolean)) {
+      return { number, cells };
+    }
+    throw new RowProblem(
+      'This row has more cells than there are columns. A value may hold a comma.',
+    );
   };
 }

@@ -123,7 +123,7 @@ export async function readTable(bytes: Uint8Array): Promise<Table> {
         return false;
       }
     }
-    const lines = hasBadQuote ? cells.join('').split('\n').length : 1;
+    const lines = hasBadQuote ? cells.join('').trim().split('\n').length : 1;
     const reason = `A quotation mark is not closed, so ${lines} lines could not be read.`;
     if (lines > 1) table.skipped.push({ row: number, reason });
     else table.rows.push({ number, cells });
