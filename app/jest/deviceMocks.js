@@ -42,7 +42,9 @@ jest.mock('expo-image', () => ({
 
 jest.mock('react-native-haptic-feedback', () => {
   const trigger = jest.fn();
-  const { HapticFeedbackTypes } = require('../../node_modules/react-native-haptic-feedback/src/types');
+  const {
+    HapticFeedbackTypes,
+  } = require('../../node_modules/react-native-haptic-feedback/src/types');
   return { __esModule: true, default: { trigger }, trigger, HapticFeedbackTypes };
 });
 

@@ -53,6 +53,9 @@ class File extends Entry {
   }
 }
 
-const Paths = { cache: new Directory('file:///cache'), document: new Directory('file:///documents') };
+const Paths = {
+  cache: new Directory('file:///cache'),
+  document: new Directory('file:///documents'),
+};
 
 module.exports = { Directory, File, Paths };
