@@ -26,7 +26,7 @@ export const palette = {
   slate: '#8FABC4',
   slateDeep: '#5B7A95',
   blue: '#7FB2F5',
-  red: '#F07C78',
+  red: '#F28682',
   redFill: '#C23B37',
 } as const;
 
@@ -74,7 +74,7 @@ export const PILL_TINT = 0.14;
 
 /** Gradient cards fade from `strength` of their colour. Muted text is too faint on them. */
 export const washes = {
-  mint: { color: palette.mint, strength: 0.24, base: palette.mintDeep },
+  mint: { color: palette.mint, strength: 0.24, base: '#15241C' },
   slate: { color: palette.slateDeep, strength: 0.26, base: palette.card },
   gold: { color: palette.gold, strength: 0.14, base: palette.card },
 } as const;

@@ -38,7 +38,8 @@ export function Card({
   testID,
   children,
 }: CardProps) {
-  const surface = [
+  // Flattened, or a browser would let `padding` beat a caller's `paddingHorizontal`.
+  const surface = StyleSheet.flatten([
     styles.plain,
     styles[variant],
     wash && { backgroundColor: washes[wash].base, borderColor: tint(washes[wash].color, 0.3) },
@@ -46,7 +47,7 @@ export function Card({
     { padding: sizeOf(padding), gap: sizeOf(gap) },
     grow && styles.grow,
     style,
-  ];
+  ]);
   const content = (
     <OnWashContext value={wash !== undefined}>
       {wash && <WashFill wash={wash} />}

@@ -34,11 +34,7 @@ export function ChipGroup<Value extends ChoiceValue>({
   flow = 'wrap',
 }: ChipGroupProps<Value>) {
   const group = (
-    <View
-      role="radiogroup"
-      aria-label={label}
-      style={[styles.pills, flow === 'wrap' && styles.wrap]}
-    >
+    <View role="radiogroup" aria-label={label} style={[styles.pills, styles[flow]]}>
       {options.map(option => {
         const chosen = option.value === value;
         return (
@@ -109,6 +105,9 @@ export function Segmented<Value extends ChoiceValue>({
 
 const styles = StyleSheet.create({
   pills: { flexDirection: 'row', columnGap: space.xs + 2 },
+  // The gaps move inside the targets, so that six still fit a small phone.
+  fill: { columnGap: 0, marginHorizontal: -2 },
+  scroll: { flexWrap: 'nowrap' },
   wrap: { flexWrap: 'wrap' },
   scroller: { flexGrow: 0, flexShrink: 0 },
   target: { justifyContent: 'center', maxWidth: '100%', paddingVertical: space.xs },
@@ -119,7 +118,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.pill,
     backgroundColor: tint(palette.ink, 0.07),
   },
-  narrow: { paddingHorizontal: space.xs },
+  narrow: { paddingHorizontal: space.xs, marginHorizontal: 2 },
   chosenPill: { backgroundColor: palette.mint },
   trough: {
     flexDirection: 'row',

@@ -1,10 +1,12 @@
 import { Component, type ReactNode } from 'react';
 import { i18n } from '../../locales';
+import { reportError } from '../../services/crashReports';
 import { EmptyState } from './States';
 
 interface ErrorBoundaryProps {
   /** Shown instead of the usual message and its button. */
   fallback?: ReactNode;
+  /** Called instead of sending a crash report. */
   onError?: (error: Error) => void;
   children: ReactNode;
 }
@@ -18,7 +20,7 @@ export class ErrorBoundary extends Component<ErrorBoundaryProps, { failed: boole
   }
 
   override componentDidCatch(error: Error) {
-    this.props.onError?.(error);
+    (this.props.onError ?? reportError)(error);
   }
 
   override render() {

@@ -1,3 +1,4 @@
+import type { Ref } from 'react';
 import { type FlexStyle, StyleSheet, View, type ViewProps } from 'react-native';
 import { layout, palette, type Space, space } from '../../theme';
 
@@ -8,6 +9,7 @@ interface BoxProps extends ViewProps {
   wrap?: boolean;
   /** Takes the free space of its parent; siblings that all grow share it equally. */
   grow?: boolean;
+  ref?: Ref<View>;
 }
 
 /** Children one under another. */

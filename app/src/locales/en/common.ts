@@ -71,7 +71,6 @@ export const common = {
     keepEditing: 'Keep editing',
   },
   problem: {
-    unknown: 'That did not work. Please try again.',
     notLoaded: 'We could not load this.',
     crashTitle: 'This part could not be shown',
     crashMessage: 'Everything you saved is safe.',

@@ -2,7 +2,7 @@ import { type FormikValues, useFormik } from 'formik';
 import { useRef, useState } from 'react';
 import type { z } from 'zod';
 import { translateMessage } from '../../../locales';
-import { errorMessage } from '../../../utils/errorMessage';
+import { explainAndReport } from '../../../utils/errorMessage';
 import { useSheetGuard } from '../overlays/sheetContext';
 
 /** Where a problem goes when it belongs to no field. */
@@ -89,7 +89,7 @@ export function useForm<Values extends FormikValues, Parsed>({
       try {
         await formik.submitForm();
       } catch (thrown) {
-        setFailure(errorMessage(thrown));
+        setFailure(explainAndReport(thrown));
       } finally {
         inFlight.current = false;
       }

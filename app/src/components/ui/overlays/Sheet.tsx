@@ -13,6 +13,7 @@ import { Text } from '../Text';
 import { Layer, LayerContext, SLIDE_MS } from './Layer';
 import { confirmDiscard, SheetContext } from './sheetContext';
 import { useDismissKey } from './useDismissKey';
+import { useSheetFocus } from './useSheetFocus';
 
 const MAX_WIDTH = 560;
 const SLIDE = { duration: SLIDE_MS };
@@ -72,6 +73,7 @@ function SheetFrame({
   };
   useDismissKey(onTop, requestClose);
   useAnnouncement(title);
+  const content = useSheetFocus();
 
   useEffect(() => {
     if (leaving) sheet.current?.forceClose();
@@ -102,6 +104,7 @@ function SheetFrame({
       >
         <BottomSheetScrollView keyboardShouldPersistTaps="handled">
           <Stack
+            ref={content}
             role="dialog"
             aria-label={title}
             onAccessibilityEscape={requestClose}

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { palette, radius, space } from '../../../theme';
-import { errorMessage } from '../../../utils/errorMessage';
+import { explainAndReport } from '../../../utils/errorMessage';
 import { Icon } from '../../icons';
 import { useAnnouncement } from '../announce';
 import { type Action, Button } from '../Button';
@@ -31,7 +31,7 @@ export const showToast = (toast: Toast): void => currentToast.update(() => ({ ..
 
 /** For a failure that has no form to show it in: `save().catch(showError)`. */
 export const showError = (thrown: unknown): void =>
-  showToast({ message: errorMessage(thrown), tone: 'error' });
+  showToast({ message: explainAndReport(thrown), tone: 'error' });
 
 const dismiss = () => currentToast.update(() => null);
 
