@@ -1,0 +1,1 @@
+export { SkiaShapes as ShapeCanvas } from './SkiaShapes';
