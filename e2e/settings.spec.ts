@@ -17,7 +17,7 @@ test('changing units or the name never alters the stored height', async ({ progr
   await expect(text(page, '5 ft 7 in')).toBeVisible();
   await expectAccessible(page);
 
-  await button(page, /Edit profile/).click();
+  await button(page, new RegExp(patient.email)).click();
   await field(page, 'Name').fill('');
   await button(page, 'Save').click();
   await expect(text(page, 'Enter a name of 1 to 80 characters.')).toBeVisible();

@@ -1,7 +1,9 @@
 #!/usr/bin/env node
 import { Command } from 'commander';
 import { errorCode } from '../errors';
+import { deleteAccountCommand } from './deleteAccount';
 import { demoCommand } from './demo';
+import { handOverCommand } from './handOver';
 import { inviteCommand } from './invite';
 import { serveCommand } from './serve';
 
@@ -9,7 +11,9 @@ const coachfit = new Command('coachfit')
   .description('The CoachFit server. Settings come from the environment.')
   .addCommand(demoCommand)
   .addCommand(serveCommand)
-  .addCommand(inviteCommand);
+  .addCommand(inviteCommand)
+  .addCommand(handOverCommand)
+  .addCommand(deleteAccountCommand);
 
 try {
   await coachfit.parseAsync();

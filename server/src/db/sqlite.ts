@@ -60,6 +60,8 @@ export function sqliteDialect(path: string): Dialect {
   file.pragma('journal_mode = WAL');
   file.pragma('synchronous = FULL');
   file.pragma('foreign_keys = ON');
+  // Otherwise a deleted member's records would stay readable in the file's free pages.
+  file.pragma('secure_delete = ON');
   const config = { database: { prepare: cachingPrepare(file), close: () => file.close() } };
 
   class Driver extends SqliteDriver {

@@ -1,6 +1,5 @@
 export const settings = {
   editProfile: 'Edit profile',
-  editProfileOf: 'Edit profile: {{name}}',
   name: 'Name',
   nameHint: 'Other members see this name in the community.',
   coach: 'Your coach',

@@ -59,7 +59,6 @@ export function ProfileSection() {
           leading={<Avatar name={displayName} size={48} />}
           title={displayName}
           detail={email}
-          label={t('settings.editProfileOf', { name: displayName })}
           onPress={edit}
         />
         {coachName !== null && <ListRow title={t('settings.coach')} value={coachName} />}

@@ -44,6 +44,28 @@ test('invitations work before and beside a running server, which stops cleanly',
   expect((await server.finished).code).toBe(0);
 });
 
+test('patients are handed over, and then their old coach can be deleted', async () => {
+  const program = await startProgram();
+  onTestFinished(() => program.stop());
+  const run = (...args) => coachfit(args, program.env).finished;
+  const [leaving, staying] = [await program.addCoach(), await program.addCoach()];
+  const [first, second] = [await program.addPatient(leaving), await program.addPatient(leaving)];
+  const statuses = coach =>
+    Promise.all([first, second].map(async ({ id }) => (await coach.get(`/patients/${id}`)).status));
+
+  await run('hand-over', leaving.email, staying.email, '--patient', first.email);
+  expect([await statuses(leaving), await statuses(staying)]).toEqual([
+    [404, 200],
+    [200, 404],
+  ]);
+  expect((await run('delete-account', leaving.email)).output).toContain('still has patients');
+
+  await run('hand-over', leaving.email, staying.email);
+  expect(await run('delete-account', leaving.email)).toMatchObject({ code: 0 });
+  expect(await statuses(staying)).toEqual([200, 200]);
+  expect((await leaving.get('/me')).status).toBe(401);
+});
+
 test.each([
   [['serve'], { MAIL_DIR: '' }, 'set SMTP_URL or MAIL_DIR'],
   [['serve'], { PORT: 'eighty' }, 'PORT must be a whole number'],
