@@ -24,11 +24,19 @@ export const formatSetTime = (seconds: number): string =>
     ? i18n.t('common.seconds', { seconds: formatNumber(seconds, 1) })
     : formatClock(seconds);
 
-/** `400 m`, `5 km` or `3.11 mi`. */
-export const formatDistance = (distanceM: number, system: UnitSystem): string =>
-  system === 'metric' && distanceM < UNIT_SIZES.km
-    ? i18n.t('history.metres', { value: formatNumber(distanceM) })
+/** Below `underM`, hundredths of a kilometre or a mile are too coarse to read. */
+const SHORT_UNITS = {
+  metric: { key: 'history.metres', sizeM: 1, underM: 1000 },
+  imperial: { key: 'history.yards', sizeM: 0.9144, underM: 160 },
+} as const;
+
+/** `400 m`, `5 km`, `50 yd` or `3.11 mi`. */
+export function formatDistance(distanceM: number, system: UnitSystem): string {
+  const { key, sizeM, underM } = SHORT_UNITS[system];
+  return distanceM < underM
+    ? i18n.t(key, { value: formatNumber(distanceM / sizeM) })
     : formatQuantity(distanceM, 'distance', system);
+}
 
 /** Seconds per km as seconds per km or per mile. */
 export const toShownPace = (secondsPerKm: number, system: UnitSystem): number =>
@@ -97,7 +105,7 @@ export function formatBestValue(
     case 'max_load':
       return formatLoad(value, system);
     case 'est_1rm':
-      return formatLoad(value, system, value < 1 ? 2 : 1);
+      return formatLoad(value, system, 1);
     case 'max_reps':
       return formatReps(value);
     case 'longest':
@@ -107,22 +115,24 @@ export function formatBestValue(
   }
 }
 
+function formatGain(exercise: ExerciseRules, best: BeatenBest, system: UnitSystem): string {
+  const { kind, previous, value } = best;
+  if (kind === 'fastest') {
+    const [before, now] = [toShownPace(previous, system), toShownPace(value, system)];
+    const time = formatSetTime(Math.round(before) - Math.round(now));
+    return i18n.t('history.faster', { time, unit: unitLabel('distance', system) });
+  }
+  const amount = formatBestValue(exercise, kind, value - previous, system);
+  return i18n.t('history.gain', { amount });
+}
+
 /** The words for a best that was beaten: its kind, old value, new value and gain (`+5 kg`). */
 export function describeBest(exercise: ExerciseRules, best: BeatenBest, system: UnitSystem) {
-  const { kind, previous, value } = best;
-  const format = (amount: number) => formatBestValue(exercise, kind, amount, system);
-  const secondsSaved = toShownPace(previous - value, system);
-  return {
-    kind: formatBestKind(best, system),
-    previous: format(previous),
-    value: format(value),
-    gain:
-      kind === 'fastest'
-        ? i18n.t('history.faster', {
-            time: formatSetTime(secondsSaved < 1 ? secondsSaved : Math.round(secondsSaved)),
-          })
-        : i18n.t('history.gain', { amount: format(value - previous) }),
-  };
+  const previous = formatBestValue(exercise, best.kind, best.previous, system);
+  const value = formatBestValue(exercise, best.kind, best.value, system);
+  const gain =
+    value === previous ? i18n.t('history.justAhead') : formatGain(exercise, best, system);
+  return { kind: formatBestKind(best, system), previous, value, gain };
 }
 
 /** How long a workout took, if that is known. */

@@ -1,12 +1,13 @@
 import {
   catalogueExercise,
   compareText,
+  dayAt,
   type Exercise,
   type SetLog,
   type WorkoutLog,
 } from '@coachfit/core';
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
-import { localDay } from '../../utils/useClock';
+import { deviceTimeZone } from '../../services/timeZone';
 import type { RootState } from '../createStore';
 import { createRecordIndex, selectRecord, selectRecords } from '../records/selectors';
 
@@ -14,9 +15,9 @@ import { createRecordIndex, selectRecord, selectRecords } from '../records/selec
 export const selectExercise = (state: RootState, id: string): Exercise | undefined =>
   catalogueExercise(id) ?? selectRecord(state, 'exercise', id);
 
-/** A workout saved on this phone has no `date` of the server's yet. */
+/** The server dates a workout that was saved without a day. */
 export const workoutDay = (workout: WorkoutLog): string =>
-  workout.date ?? localDay(workout.startedAt);
+  workout.date ?? dayAt(workout.startedAt, deviceTimeZone());
 
 /** Every workout, drafts included, the latest first. */
 export const selectWorkouts = createSelector(

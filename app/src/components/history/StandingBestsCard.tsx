@@ -1,0 +1,46 @@
+import { standingBests } from '@coachfit/core';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useUnitSystem } from '../../store/hooks';
+import type { TrainedExercise } from '../../store/training/overview';
+import { formatDay } from '../../utils/format';
+import { formatBestValue, formatSet } from '../../utils/formatTraining';
+import { ShareBestButton } from '../messages/ShareBestButton';
+import { Card, Row, Stat, Text } from '../ui';
+
+export function StandingBestsCard({ exercise, history }: TrainedExercise) {
+  const { t } = useTranslation();
+  const system = useUnitSystem();
+  const bests = standingBests(history.state);
+  const [headline] = bests;
+  if (!headline) return null;
+  return (
+    <Card wash="gold" gap="md" label={t('history.exercise.bests')}>
+      <Row gap="md" align="flex-start" wrap>
+        {bests.map(best => {
+          const value = formatBestValue(exercise, best.kind, best.value, system);
+          const set = formatSet(exercise, best, system);
+          const date = history.sets.find(({ id }) => id === best.setLogId)?.date;
+          const details = [set !== value && set, date && formatDay(date, 'dated')];
+          return (
+            <View key={best.kind} style={styles.best}>
+              <Stat
+                tone="gold"
+                label={t(`history.kinds.${best.kind}`)}
+                value={value}
+                detail={details.filter(Boolean).join('\n')}
+              />
+            </View>
+          );
+        })}
+      </Row>
+      {history.state.held.est_1rm && <Text variant="detail">{t('history.exercise.estimate')}</Text>}
+      <ShareBestButton
+        exerciseName={exercise.name}
+        result={formatSet(exercise, headline, system)}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ best: { flexGrow: 1, flexBasis: 130 } });

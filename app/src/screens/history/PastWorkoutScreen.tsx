@@ -1,0 +1,97 @@
+import { groupBy, type RecordWrite, type WorkoutLog } from '@coachfit/core';
+import { useTranslation } from 'react-i18next';
+import { PastExerciseCard } from '../../components/history/PastExerciseCard';
+import { useSelectorInView } from '../../components/history/useSelectorInView';
+import { WorkoutOverview } from '../../components/history/WorkoutOverview';
+import { Screen } from '../../components/Screen';
+import { useSave, WhenLoaded } from '../../components/sync';
+import { Button, EmptyState, Row } from '../../components/ui';
+import { useAppNavigation } from '../../navigation/navigate';
+import type { ScreenProps } from '../../navigation/screenTable';
+import { useAppSelector, useIsCoach, usePatient, useRecord } from '../../store/hooks';
+import { selectHistoryReady } from '../../store/records/selectors';
+import { selectWorkoutSets, workoutDay } from '../../store/training/selectors';
+import { formatRelativeDay, formatTime } from '../../utils/format';
+import { useToday } from '../../utils/useClock';
+
+function WorkoutDetails({ workout }: { workout: WorkoutLog }) {
+  const sets = useSelectorInView(state => selectWorkoutSets(state, workout.id));
+  const setsByExercise = groupBy(sets, set => set.exerciseId);
+  const listedIds = workout.exercises.map(item => item.exerciseId);
+  return (
+    <>
+      <WorkoutOverview workout={workout} />
+      {[...new Set([...listedIds, ...setsByExercise.keys()])].map(id => (
+        <PastExerciseCard
+          key={id}
+          exerciseId={id}
+          planned={workout.exercises.find(item => item.exerciseId === id)}
+          sets={setsByExercise.get(id) ?? []}
+        />
+      ))}
+    </>
+  );
+}
+
+function WorkoutActions({ workoutId }: { workoutId: string }) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const save = useSave();
+  const sets = useSelectorInView(state => selectWorkoutSets(state, workoutId));
+
+  async function remove() {
+    const writes: RecordWrite[] = [
+      { type: 'workoutLog', id: workoutId, data: null },
+      ...sets.map(({ id }): RecordWrite => ({ type: 'setLog', id, data: null })),
+    ];
+    if (await save(writes, { undoMessage: t('history.workout.deleted') })) navigation.goBack();
+  }
+
+  return (
+    <Row>
+      <Button
+        variant="danger"
+        icon="trash"
+        title={t('common.delete')}
+        label={t('history.workout.delete')}
+        onPress={remove}
+      />
+      <Button
+        grow
+        variant="secondary"
+        icon="edit"
+        title={t('history.workout.edit')}
+        onPress={() => navigation.navigate('Logger', { workoutId })}
+      />
+    </Row>
+  );
+}
+
+export function PastWorkoutScreen({ route }: ScreenProps<'PastWorkout'>) {
+  const { t } = useTranslation();
+  const today = useToday();
+  const isCoach = useIsCoach();
+  const { timeZone } = usePatient();
+  const isReady = useAppSelector(selectHistoryReady);
+  const workout = useRecord('workoutLog', route.params.workoutId);
+  const when = workout && [
+    formatRelativeDay(workoutDay(workout), today),
+    formatTime(workout.startedAt, isCoach ? timeZone : undefined),
+  ];
+
+  return (
+    <Screen
+      title={workout?.title ?? t('history.untitled')}
+      eyebrow={when?.join(' · ')}
+      footer={workout && isReady && !isCoach && <WorkoutActions workoutId={workout.id} />}
+    >
+      <WhenLoaded>
+        {workout ? (
+          <WorkoutDetails workout={workout} />
+        ) : (
+          <EmptyState icon="history" title={t('history.workout.gone')} />
+        )}
+      </WhenLoaded>
+    </Screen>
+  );
+}

@@ -1,0 +1,82 @@
+import {
+  compareSets,
+  type Exercise,
+  groupBy,
+  mondayOf,
+  shiftDay,
+  sumBy,
+  type WorkoutLog,
+} from '@coachfit/core';
+import { createSelector } from '@reduxjs/toolkit';
+import type { RootState } from '../createStore';
+import { selectRecords } from '../records/selectors';
+import { type ExerciseHistory, type PastSet, selectExerciseHistory } from './exerciseHistory';
+import { selectExercise, selectWorkouts, workoutDay } from './selectors';
+import { selectWorkoutTotals, selectWorkoutVolume } from './totals';
+
+export const selectFinishedWorkouts = createSelector([selectWorkouts], workouts =>
+  workouts.filter(workout => workout.status === 'completed'),
+);
+
+const selectWorkoutsByDay = createSelector([selectWorkouts], workouts =>
+  groupBy(workouts, workoutDay),
+);
+
+export const selectWorkoutsOn = (state: RootState, days: string[]): WorkoutLog[] =>
+  days.flatMap(day => selectWorkoutsByDay(state).get(day) ?? []);
+
+const weekFrom = (firstDay: string) => Array.from({ length: 7 }, (_, at) => shiftDay(firstDay, at));
+
+/** The Monday-to-Sunday week around `day`. A draft's sets count before the draft itself does. */
+export function selectWeekTotals(state: RootState, day: string) {
+  const workouts = selectWorkoutsOn(state, weekFrom(mondayOf(day)));
+  const totals = workouts.map(workout => selectWorkoutTotals(state, workout.id));
+  return {
+    workouts: workouts.filter(workout => workout.status === 'completed').length,
+    bests: sumBy(totals, total => total.bests),
+    volumeKg: sumBy(totals, total => total.volumeKg),
+  };
+}
+
+/** The volume of each of the last `count` spans of seven days, oldest first. */
+export const selectWeeklyVolumes = (state: RootState, today: string, count: number): number[] =>
+  Array.from({ length: count }, (_, at) =>
+    sumBy(selectWorkoutsOn(state, weekFrom(shiftDay(today, 1 - 7 * (count - at)))), workout =>
+      selectWorkoutVolume(state, workout.id),
+    ),
+  );
+
+const selectTrainedIds = createSelector(
+  [(state: RootState) => selectRecords(state, 'setLog')],
+  sets => [...new Set(sets.map(set => set.exerciseId))],
+);
+
+export interface TrainedExercise {
+  exercise: Exercise;
+  history: ExerciseHistory;
+}
+
+/** Every exercise with a working set, in no order. Select it with `haveSameHistories`. */
+export const selectTrainedExercises = (state: RootState): TrainedExercise[] =>
+  selectTrainedIds(state).flatMap(id => {
+    const exercise = selectExercise(state, id);
+    const history = selectExerciseHistory(state, id);
+    return exercise && history.state.last ? [{ exercise, history }] : [];
+  });
+
+export const haveSameHistories = (a: TrainedExercise[], b: TrainedExercise[]): boolean =>
+  a.length === b.length && a.every(({ history }, at) => history === b[at]?.history);
+
+export interface BestMoment extends TrainedExercise {
+  set: PastSet;
+}
+
+/** Every set that beat a best, the latest first. */
+export const bestMoments = (trained: TrainedExercise[]): BestMoment[] =>
+  trained
+    .flatMap(item =>
+      item.history.sets
+        .filter(set => item.history.beaten.has(set.id))
+        .map(set => ({ ...item, set })),
+    )
+    .sort((a, b) => compareSets(b.set, a.set));
