@@ -20,7 +20,7 @@ export const goalsReplySchema = z.object({
   ),
 });
 
-/** The body of `POST /patients/{id}/measurements`. The ids make a retry harmless. */
+/** The body of `POST /patients/{id}/readings`. The ids make a retry harmless. */
 export const coachReadingsSchema = z.object({
   readings: z
     .array(measurementSchema.safeExtend({ id: idField }), 'Send the readings as a list.')

@@ -1,6 +1,6 @@
 import { GOAL_TYPES, METRIC_KEYS, measurementSourceField } from '@coachfit/core';
 import type { Migration } from 'kysely';
-import { addIndex, oneOf, recordTable, required } from '../db/schema';
+import { addIndex, oneOf, ownedByUser, recordTable, required } from '../db/schema';
 
 export const bodyMigration: Migration = {
   async up({ schema }) {
@@ -15,6 +15,15 @@ export const bodyMigration: Migration = {
       .addColumn('recordedBy', 'text')
       .execute();
     await addIndex(schema, 'measurements', 'ByMetric', ['patientId', 'metricKey', 'date']);
+    await addIndex(schema, 'measurements', 'ByExternalId', ['patientId', 'externalId']);
+
+    await schema
+      .createTable('dismissedReadings')
+      .addColumn('patientId', 'text', ownedByUser)
+      .addColumn('externalId', 'text', required)
+      .addColumn('source', 'text', oneOf('source', measurementSourceField.options))
+      .addPrimaryKeyConstraint('dismissedReadingsKey', ['patientId', 'externalId', 'source'])
+      .execute();
 
     await recordTable(schema, 'goals')
       .addColumn('type', 'text', oneOf('type', GOAL_TYPES))

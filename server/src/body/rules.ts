@@ -1,23 +1,34 @@
-import { dayAt, type MeasurementSource } from '@coachfit/core';
-import type { RecordRules } from '../sync/rules';
+import { dayAt } from '@coachfit/core';
+import type { Incoming, RecordRules } from '../sync/rules';
+import { dismissReadings, isFromPhone, mergeRepeats } from './externalIds';
 
-const isFromPhone = (source: MeasurementSource) => source === 'manual' || source === 'health_store';
+/** Why a patient may not push this. They may delete any reading, a provider's too. */
+function refusalOf({ data, stored }: Incoming<'measurement'>): string | null {
+  if (!data) return null;
+  if (!isFromPhone(data.source)) return 'Readings from that service arrive by themselves.';
+  return stored && !isFromPhone(stored.source)
+    ? 'A reading from a linked service cannot be changed. Add your own instead.'
+    : null;
+}
 
 export const bodyRules: RecordRules = {
   measurement: {
-    admit(changes) {
-      for (const { data, stored, refuse } of changes) {
-        // A patient may delete any reading, a provider's too.
-        if (!data) continue;
-        if (!isFromPhone(data.source)) refuse('Readings from that service arrive by themselves.');
-        else if (stored && !isFromPhone(stored.source)) {
-          refuse('A reading from a linked service cannot be changed. Add your own instead.');
-        }
-        data.recordedBy = stored?.recordedBy ?? null;
+    async admit(changes, batch) {
+      const admitted = changes.filter(change => {
+        const refusal = refusalOf(change);
+        if (refusal) change.refuse(refusal);
+        return !refusal;
+      });
+      for (const { data, stored } of admitted) {
+        if (data) data.recordedBy = stored?.value === data.value ? stored.recordedBy : null;
       }
+      await dismissReadings(admitted, batch);
     },
-    prepare(changes, { patient }) {
-      for (const { data } of changes) if (data) data.date ??= dayAt(data.takenAt, patient.timeZone);
+    async prepare(changes, batch) {
+      for (const { data } of changes) {
+        if (data) data.date ??= dayAt(data.takenAt, batch.patient.timeZone);
+      }
+      await mergeRepeats(changes, batch);
     },
   },
   goal: {
