@@ -57,9 +57,10 @@ export function ExerciseChart({ exercise, history }: TrainedExercise) {
       label: t('history.figures.volume'),
       points: tops.map(({ date }) => ({ date, value: shown(volumeOf(exercise, setsOn(date))) })),
     };
+    const label = t(kind === 'fastest' ? 'history.exercise.topPace' : 'history.exercise.top');
     return [
       ...(isLoad ? [volume] : []),
-      { kind: 'line', points, color: palette.mint, dots: true, label: t('history.exercise.top') },
+      { kind: 'line', points, color: palette.mint, dots: true, label },
       { kind: 'markers', points: bestDays, label: t('history.personalBest') },
     ];
   }, [beaten, exercise, isLoad, kind, setsByDay, system, t, tops]);

@@ -40,7 +40,7 @@ export function VolumeTile() {
 
   return (
     <Card grow wash="slate" padding="md" onPress={() => openTab('TrainTab', { pane: 'bests' })}>
-      <Stat label={t('history.figures.volume')} {...figure} />
+      <Stat label={t('history.volume.title')} {...figure} />
       {recentKg > 0 && <Sparkline points={points} />}
     </Card>
   );

@@ -34,8 +34,9 @@ export const history = {
 
   week: { title: 'This week', last: 'Last week {{value}}', ahead: '↑ from {{value}}' },
   volume: {
-    change: 'Last 4 weeks on the 4 before',
-    total: 'Lifted in the last 4 weeks',
+    title: 'Volume · 4 wk',
+    change: 'vs the 4 weeks before',
+    total: 'lifted in all',
     none: 'Log a lift to see it grow',
   },
   views: { label: 'Show history as', list: 'List', calendar: 'Calendar' },
@@ -74,6 +75,7 @@ export const history = {
     chartOf: 'Chart of',
     chart: '{{kind}} of {{name}} on each day it was done. Every set is listed below.',
     top: 'Top set',
+    topPace: 'Pace (lower is faster)',
     volume: '{{volume}} in all',
     nothingInPeriod: 'Not done in this period',
     loadPerReps: 'Best load by reps',

@@ -38,13 +38,19 @@ export function selectWeekTotals(state: RootState, day: string) {
   };
 }
 
-/** The volume of each of the last `count` spans of seven days, oldest first. */
-export const selectWeeklyVolumes = (state: RootState, today: string, count: number): number[] =>
-  Array.from({ length: count }, (_, at) =>
-    sumBy(selectWorkoutsOn(state, weekFrom(shiftDay(today, 1 - 7 * (count - at)))), workout =>
+/**
+ * The volume of each of the last `count` spans of seven days, oldest first. Today counts only once
+ * it has a finished workout, or every training day would begin with a dip.
+ */
+export function selectWeeklyVolumes(state: RootState, today: string, count: number): number[] {
+  const hasTrained = selectWorkoutsOn(state, [today]).some(log => log.status === 'completed');
+  const firstDay = shiftDay(today, (hasTrained ? 1 : 0) - 7 * count);
+  return Array.from({ length: count }, (_, at) =>
+    sumBy(selectWorkoutsOn(state, weekFrom(shiftDay(firstDay, 7 * at))), workout =>
       selectWorkoutVolume(state, workout.id),
     ),
   );
+}
 
 const selectTrainedIds = createSelector(
   [(state: RootState) => selectRecords(state, 'setLog')],
