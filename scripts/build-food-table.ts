@@ -2,7 +2,7 @@ import { writeFileSync } from 'node:fs';
 import { clamp, compareText, groupBy, sumBy } from '@coachfit/core';
 import { pack, ROW_WIDTH, SMALL_WIDTH } from '../core/src/foods/table/packing';
 import { everydayName, fitted } from './food-table/names';
-import { householdPortions, usualPortion } from './food-table/portions';
+import { householdPortions, usualAmount } from './food-table/portions';
 import { readSource, type SourceFood } from './food-table/source';
 import { baseCost, familyKey, isStaple, wordWeights } from './food-table/weights';
 
@@ -32,8 +32,8 @@ function foodsModule(entries: Entry[], families: Map<string, Entry[]>) {
       ? egg
       : families.get(family)?.find(other => other.source.source === 'sr28');
     const portions = householdPortions(source, twin?.source);
-    const usual = usualPortion(source, portions);
-    const usualFirst = new Set(usual ? [usual.portion, ...portions] : portions);
+    const usual = usualAmount(source, portions);
+    const usualFirst = new Set(usual.portion ? [usual.portion, ...portions] : portions);
     return [
       source.id,
       name,
@@ -42,7 +42,7 @@ function foodsModule(entries: Entry[], families: Map<string, Entry[]>) {
       source.protein_g,
       source.carbs_g,
       source.fat_g,
-      usual?.amount ?? '',
+      usual.portion ? usual.amount : `${usual.amount}g`,
       ...[...usualFirst].map(({ label, grams }) => `${labelNumber(label)}:${grams}`),
     ].join('|');
   });
@@ -66,13 +66,14 @@ function indexModule(entries: Entry[], families: Map<string, Entry[]>) {
   );
   const words = [...usesByWord.keys()].sort(compareText);
   const numbers = new Map(words.map((word, number) => [word, pack(number, SMALL_WIDTH)]));
-  const entriesWith = (word: string) => (usesByWord.get(word) ?? []).map(({ entry }) => entry);
+  const usesOf = (word: string) => usesByWord.get(word) ?? [];
+  const entriesWith = (word: string) => usesOf(word).map(({ entry }) => entry);
   return {
     WORDS: words,
     WORD_RARITY: words.map(word => pack(rarity(word, entriesWith(word)), 1)).join(''),
     WORD_FOODS: words.map(word =>
-      entriesWith(word)
-        .map(({ row }) => pack(row, ROW_WIDTH))
+      usesOf(word)
+        .map(({ entry, cost }) => pack(entry.row, ROW_WIDTH) + pack(cost, SMALL_WIDTH))
         .join(''),
     ),
     FOOD_WORDS: entries.map(

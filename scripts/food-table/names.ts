@@ -49,6 +49,10 @@ const REWORDINGS: [RegExp, string][] = [
   [/\bRTE\b/g, 'ready-to-eat'],
   [/\bRTF\b/g, 'ready-to-feed'],
   [/\bw\/ ?/g, 'with '],
+  [/, (excluding honey roasted|includes skin|prepared with (calcium sulfate|nigari).*)/g, ''],
+  [/^Chocolate candy, other/, 'Chocolate candy'],
+  [/^Carbonated, /i, 'Soft drink, '],
+  [/baked, broiled, or roasted/g, 'roasted or baked'],
   [/Turrnip/g, 'Turnip'],
 ];
 
@@ -63,7 +67,7 @@ const withoutShouting = (name: string) =>
 export function everydayName(tableName: string): string {
   const reworded = REWORDINGS.reduce((name, [from, to]) => name.replace(from, to), tableName);
   const name = withoutShouting(reworded)
-    .replace(/ *,[ ,]*(?!\d)/g, ', ')
+    .replace(/ *,[ ,]+/g, ', ')
     .replace(/[ ,]+$/, '');
   return name.charAt(0).toUpperCase() + name.slice(1);
 }

@@ -22,8 +22,8 @@ const LABEL_REWORDINGS: [RegExp, string][] = [
   [/medium or regular/, 'medium'],
   [/^fruit\b/, 'whole'],
   [/,? (without|excluding) refuse/, ''],
-  [/^(\d+) oz container/, 'container ($1 oz)'],
-  [/^100.calorie/, 'snack'],
+  [/^([\d.]+) oz container/, 'container ($1 oz)'],
+  [/^100 calorie/, '100-calorie'],
   [/\b[A-Z]{3,}\b/g, ''],
   [/ {2,}/g, ' '],
   [/^[ ,]+|[ ,]+$/g, ''],
@@ -48,8 +48,13 @@ export function householdPortions(food: SourceFood, twin?: SourceFood): Househol
   const portions = food.portions.flatMap(forOneUnit);
   if (twin && !portions.some(isSize)) portions.push(...householdPortions(twin).filter(isSize));
   const fluidOunce = portions.find(({ label }) => label === 'fl oz');
-  const mlPerOunce = VOLUMES.get('fl oz') ?? 1;
-  if (fluidOunce) portions.push({ label: 'ml', grams: roundTo(fluidOunce.grams / mlPerOunce, 4) });
+  if (fluidOunce) {
+    const mlPerOunce = VOLUMES.get('fl oz') ?? 1;
+    portions.push(
+      { label: 'cup', grams: roundTo(fluidOunce.grams * 8, 4) },
+      { label: 'ml', grams: roundTo(fluidOunce.grams / mlPerOunce, 4) },
+    );
+  }
   return portions.filter(
     ({ label }, at) => portions.findIndex(other => other.label === label) === at,
   );
@@ -81,30 +86,38 @@ const AMOUNT_COSTS = [
   [10, 0.9],
 ] as const;
 
-function labelCost({ label }: HouseholdPortion, amount: number, food: SourceFood): number {
-  if (label === 'ml') return Infinity;
-  if (amount < 1 && !/^(cup|whole|medium$)/.test(label)) return 1;
+const WHOLE_ITEM = /^(medium|whole)$/;
+const MAX_USUAL_COST = 0.75;
+
+function labelCost({ label, grams }: HouseholdPortion, amount: number, food: SourceFood): number {
+  const isDrink = food.portions.some(portion => portion.label.startsWith('1 fl oz'));
+  if (label === 'ml' || label === 'fl oz') return Infinity;
+  if (amount < 1 && !label.startsWith('cup') && !WHOLE_ITEM.test(label)) return 1;
   if (label === 'large' && /^Egg/.test(food.name)) return -0.6;
-  if (/^medium$|^whole$/.test(label)) return /Coffee|Tea/.test(food.category) ? 0.2 : -0.35;
-  if (/^cup(, cooked)?$|^medium slice|^can\b/.test(label)) return -0.25;
-  return /small|large|thin|thick|mini|100|not eaten|dry|melted|mashed|pureed/.test(label)
-    ? 0.25
-    : 0;
+  if (WHOLE_ITEM.test(label) && !isDrink) {
+    const isHandSized = amount === 1 && /, raw/.test(food.name) && grams >= 45 && grams <= 260;
+    return isHandSized ? -2 : -0.35;
+  }
+  if (label === 'glass') return -0.35;
+  if (/^cup(, cooked)?$/.test(label)) return isDrink || label !== 'cup' ? -0.35 : 0.1;
+  if (/^medium slice|^can\b|^tbsp$|regular/.test(label)) return -0.2;
+  if (
+    /^leaf|mini|fun size|individual|packet|package|pouch|single serving|personal|100-/.test(label)
+  ) {
+    return 0.8;
+  }
+  return /small|large|thin|thick|not eaten|dry|melted|mashed|pureed/.test(label) ? 0.25 : 0;
 }
 
-/** The portion and count that come closest to what people typically eat, if any is close. */
-export function usualPortion(food: SourceFood, portions: readonly HouseholdPortion[]) {
+/** The portion and count closest to what people typically eat. With none close, that many grams. */
+export function usualAmount(food: SourceFood, portions: readonly HouseholdPortion[]) {
   const typical = typicalGrams(food);
   const options = portions.flatMap(portion =>
-    AMOUNT_COSTS.map(([amount, cost]) => ({
-      portion,
-      amount,
-      cost:
-        Math.abs(Math.log((amount * portion.grams) / typical)) +
-        cost +
-        labelCost(portion, amount, food),
-    })),
+    AMOUNT_COSTS.map(([amount, countCost]) => {
+      const distance = Math.abs(Math.log((amount * portion.grams) / typical));
+      return { portion, amount, cost: distance + countCost + labelCost(portion, amount, food) };
+    }),
   );
   const [best] = options.sort((a, b) => a.cost - b.cost);
-  return best && best.cost < 1.5 ? best : null;
+  return best && best.cost < MAX_USUAL_COST ? best : { portion: null, amount: Math.ceil(typical) };
 }

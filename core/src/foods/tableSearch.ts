@@ -3,9 +3,9 @@ import { addRespellings, meaningsOf } from './table/vocabulary';
 import { wordingsOf, type Wording } from './wordings';
 
 /** Words that people add and that make no difference when the table does not use them. */
-const PASSING_WORDS = new Set(
+export const PASSING_WORDS = new Set(
   (
-    'baby chopped cold cooked diced fillet fillets free-range fresh homemade hot lean my natural ' +
+    'baby chopped cold cooked diced fillet fillets  fresh homemade hot lean my natural ' +
     'organic plain raw regular ripe shredded sliced some steamed tinned warm whole'
   ).split(' '),
 );

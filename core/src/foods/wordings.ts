@@ -10,8 +10,10 @@ export interface Wording {
   cost: number;
 }
 
-// Listed names beat a chance match on the typed words; a half-typed or misspelt one does not.
-const OTHER_NAME_COST = -2;
+// A listed name typed alone beats a chance match on its words. Among other words it does not:
+// "French toast" is not French bread, toasted.
+const WHOLE_NAME_COST = -2;
+const PART_NAME_COST = 4;
 const GUESSED_NAME_COST = 8;
 const SHORTEST_GUESSED_NAME = 4;
 const LONGEST_NAME_WORDS = 3;
@@ -26,7 +28,7 @@ const TABLE_WORDS = new Map(
 const NAME_KEYS = [...TABLE_WORDS.keys()];
 const NAMES_AS_WRITTEN = Object.keys(OTHER_NAMES).map(name => keyOf(plainWords(name)));
 
-/** Whether `text` holds a listed name that takes in `fragment`, as "7 up" does "7 up" or "mac and cheese". */
+/** Whether a listed name has `fragment` in it, word for word. */
 export const isInOtherName = (fragment: string): boolean =>
   NAMES_AS_WRITTEN.some(name => ` ${name} `.includes(` ${keyOf(plainWords(fragment))} `));
 
@@ -44,7 +46,13 @@ function otherNameAt({ words, unfinished }: Wording, at: number) {
   for (let length = Math.min(LONGEST_NAME_WORDS, words.length - at); length > 0; length--) {
     const typed = words.slice(at, at + length);
     const listed = TABLE_WORDS.get(keyOf(typed));
-    if (listed) return { length, words: listed, cost: OTHER_NAME_COST };
+    if (listed) {
+      return {
+        length,
+        words: listed,
+        cost: length === words.length ? WHOLE_NAME_COST : PART_NAME_COST,
+      };
+    }
     const guess = guessedName(typed, unfinished && at + length === words.length);
     const guessed = guess && TABLE_WORDS.get(guess);
     if (guessed) return { length, words: guessed, cost: GUESSED_NAME_COST };

@@ -16,7 +16,7 @@ export const plainWords = (text: string): string[] =>
 
 /** The form that a word shares with its plural. */
 export function stemOf(word: string): string {
-  if (word.length < 3) return word;
+  if (word.length < 3 || !'sey'.includes(word.slice(-1))) return word;
   return word
     .replace(/(lea|loa|hal)ves$/, '$1f')
     .replace(/(..[^s])s$/, '$1')

@@ -10,21 +10,24 @@ export interface Measured extends FoodAmount {
 }
 
 /** What stands in, openly, for a vessel that the table has no weight for. */
-const STAND_INS = new Map([
-  ['glass', 'cup'],
-  ['mug', 'cup'],
-  ['bowl', 'cup'],
-  ['spoon', 'tbsp'],
-  ['handful', 'oz'],
-  ['slice', 'piece'],
-  ['piece', 'slice'],
-  ['square', 'piece'],
-  ['strip', 'slice'],
+const STAND_INS = new Map<string, [times: number, unit: string]>([
+  ['glass', [1, 'cup']],
+  ['mug', [1, 'cup']],
+  ['bowl', [1, 'cup']],
+  ['can', [12, 'fl oz']],
+  ['bottle', [500, 'ml']],
+  ['spoon', [1, 'tbsp']],
+  ['handful', [1, 'oz']],
+  ['slice', [1, 'piece']],
+  ['piece', [1, 'slice']],
+  ['square', [1, 'piece']],
+  ['strip', [1, 'slice']],
 ]);
 const WHOLE_ITEM = /^(medium|whole|fruit|berry|nut|item|regular)\b(?! (slice|piece))/;
 const MOST_SERVINGS_COUNTED = 6;
 
 const labelStems = (label: string) => plainWords(label).map(stemOf);
+const sizesIn = (label: string): string[] => label.match(/(extra )?[a-z]+/g) ?? [];
 const isBulk = (label: string) => /^(g|oz|lb|ml|fl oz|cup|tbsp|tsp|pint)\b/.test(label);
 
 /** The first portion, so the usual one if it fits, whose label has these words. */
@@ -32,14 +35,7 @@ function portionCalled(food: Food, size: string | null, unit: string | null) {
   const isUnit = (stem: string) => measureNamed(stem)?.unit === unit;
   const fitting = food.portions.filter(({ label }) => {
     const name = label.replace(/ \(.*/, '');
-    if (
-      size &&
-      !` ${name.replace(/extra /, 'extra-')} `
-        .replace(/[,/]/g, ' ')
-        .includes(` ${size.replace(' ', '-')} `)
-    ) {
-      return false;
-    }
+    if (size && !sizesIn(name).includes(size)) return false;
     if (unit === null) return !isBulk(name);
     return VOLUMES.has(unit) ? name.startsWith(unit) : labelStems(name).some(isUnit);
   });
@@ -65,6 +61,7 @@ function inUnit(food: Food, amount: number, size: string | null, unit: string): 
   if (portion) return { amount, unit: portion.label };
   if (!size && measureNamed(food.per.unit)?.unit === unit) return { amount, unit: food.per.unit };
   const ml = VOLUMES.get(unit);
+  if (ml && !size && units.includes('ml')) return { amount: roundTo(amount * ml, 1), unit: 'ml' };
   const density = size ? null : gramsPerMl(food);
   return ml && density ? { amount: roundTo(amount * ml * density, 2), unit: 'g' } : null;
 }
@@ -95,13 +92,16 @@ export function chooseUnit(food: Food, { amount, size, unit }: Quantity): Measur
     const exact = inUnit(food, count, size, unit);
     if (exact) return { ...exact, isAssumed: false };
     if (unit === 'serving') return usualTimes(food, count);
+    const [times, standIn] = STAND_INS.get(unit) ?? [1, unit];
+    // A cup of tuna says nothing about a can of it.
+    const fits = times === 1 || unitsOfFood(food).includes(standIn);
     const near =
-      inUnit(food, count, null, unit) ?? inUnit(food, count, null, STAND_INS.get(unit) ?? unit);
+      inUnit(food, count, null, unit) ?? (fits ? inUnit(food, count * times, null, standIn) : null);
     return near && { ...near, isAssumed: true };
   }
   const sized = size === null ? undefined : portionCalled(food, size, null);
   if (sized) return { amount: count, unit: sized.label, isAssumed: false };
-  if (amount === null && size === null) return usualTimes(food, 1);
+  if (amount === null) return usualTimes(food, 1);
   const counted = countedUnit(food);
   if (counted) return { amount: count, unit: counted, isAssumed: size !== null };
   // "150 rice" has lost its unit; it is not 150 servings.

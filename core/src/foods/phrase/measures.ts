@@ -1,4 +1,4 @@
-import { plainWords, stemOf } from '../words';
+import { stemOf } from '../words';
 
 /** Millilitres in each US measure of volume. */
 export const VOLUMES = new Map([
@@ -42,7 +42,7 @@ const ONE_SPELLING =
   'pint glass mug bowl plate bottle scoop bar stick fillet clove handful pat shot square wedge ' +
   'strip link patty ear stalk spear leaf cube jar pinch dash splash bunch head loaf box';
 
-const keyOf = (text: string) => plainWords(text).map(stemOf).join(' ');
+const keyOf = (text: string) => text.split(/[. ]/).map(stemOf).join(' ');
 
 const MEASURES = new Map<string, Measure>([
   ...ONE_SPELLING.split(' ').map(unit => [keyOf(unit), { unit, times: 1 }] as const),
@@ -51,8 +51,7 @@ const MEASURES = new Map<string, Measure>([
   ),
 ]);
 
-export const measureNamed = (text: string): Measure | undefined =>
-  /^[a-z. ]+$/.test(text) ? MEASURES.get(keyOf(text)) : undefined;
+export const measureNamed = (text: string): Measure | undefined => MEASURES.get(keyOf(text));
 
 export const SIZES = new Map([
   ['extra large', 'extra large'],

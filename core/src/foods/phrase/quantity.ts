@@ -32,7 +32,7 @@ function leadingQuantity(tokens: readonly string[], opensName: OpensName): Quant
   const quantity: Quantity = { amount: null, size: null, unit: null, foodWords: '' };
   let at = 0;
   // A second round reads "2 x 150g" and "a 12 oz can", where the first number counts the second.
-  for (let round = 0; round < 2 && !quantity.unit; round++) {
+  for (let round = 0; round < 2 && !quantity.unit && (round === 0 || at > 0); round++) {
     const amount = amountAt(tokens, at);
     if (amount && !isName(at)) {
       const isMeasured = lookUpAt(tokens, amount.end, measureNamed) !== null;

@@ -1,4 +1,5 @@
 import type { OwnFood } from '../food';
+import { PASSING_WORDS } from '../tableSearch';
 import { plainWords } from '../words';
 import { chooseFood, isWithinName } from './chooseFood';
 import { quantityIn, type Quantity } from './quantity';
@@ -7,6 +8,7 @@ import { quantityIn, type Quantity } from './quantity';
 const SEPARATOR =
   /((?:[;\n+]|,(?!\d)|(?<!\d),|\.(?=\s+\S)(?<=[a-z]{5}\.)|\s(?:and|with|plus|&)(?=\s|$))(?:[\s,]|and\b|plus\b)*)/i;
 const FRACTION = /^(a (half|quarter|third)\b|[¼-¾⅐-⅞]|\d\/\d)/i;
+const DISH = /\S\s+(sandwich(es)?|(wrap|omelet|omelette|pizza|soup|pie|burrito|quiche)s?)\s*$/i;
 const LONGEST_NAME_PIECES = 6;
 
 export function quantityOf(text: string, ownFoods: readonly OwnFood[]): Quantity {
@@ -32,11 +34,14 @@ function continuesName(left: string, link: string, right: string, own: readonly 
   const before = plainWords(left).at(-1);
   const after = plainWords(right)[0];
   if (!before || !after) return false;
-  if (link.trim() !== ',') return isWithinName(`${before} ${link} ${after}`, foodWords, own);
-  // "Eggs, scrambled" is one food, but "bread, cheese" is two.
-  if (quantityOf(right, own).amount !== null) return false;
-  const whole = chooseFood(foodWords, own);
+  const isComma = link.trim() === ',';
+  if (!isComma && isWithinName(`${before} ${link} ${after}`, foodWords, own)) return true;
+  const whole = quantityOf(right, own).amount === null && chooseFood(foodWords, own);
   if (!whole) return false;
+  // "Ham and cheese sandwich" lists one dish's fillings.
+  if (!isComma) return /and|&/i.test(link) && DISH.test(right);
+  // "Eggs, scrambled" is one food, but "bread, cheese" is two.
+  if (plainWords(right).every(word => PASSING_WORDS.has(word) || /.{3}ed$/.test(word))) return true;
   const alone = chooseFood(right, own);
   const namesOwnFood =
     alone?.isClear && plainWords(alone.food.name).length <= plainWords(right).length + 1;

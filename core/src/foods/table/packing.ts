@@ -7,6 +7,9 @@ const BASE = 92;
 export const ROW_WIDTH = 3;
 export const SMALL_WIDTH = 2;
 
+/** No word weighs more, which tells a search when no better food can follow. */
+export const MAX_WORD_WEIGHT = 20;
+
 export function pack(value: number, width: number): string {
   if (!Number.isInteger(value) || value < 0 || value >= BASE ** width) {
     throw new RangeError(`${value} does not fit in ${width} characters.`);

@@ -1,5 +1,5 @@
 import { FOOD_WORDS, WORD_FOODS } from './index.generated';
-import { digitAt, ROW_WIDTH, rowAt, SMALL_WIDTH, smallAt } from './packing';
+import { digitAt, MAX_WORD_WEIGHT, ROW_WIDTH, rowAt, SMALL_WIDTH, smallAt } from './packing';
 import type { Meanings } from './vocabulary';
 
 /**
@@ -16,6 +16,8 @@ export interface Match {
 // A line of FOOD_WORDS is the family, the cost with no word matched, then each word and its weight.
 const FIRST_WORD_AT = ROW_WIDTH + SMALL_WIDTH;
 const WORD_STEP = SMALL_WIDTH + 1;
+// A line of WORD_FOODS is each food's row and its cost with that word matched, cheapest first.
+const FOOD_STEP = ROW_WIDTH + SMALL_WIDTH;
 
 export const familyOf = (row: number): number => rowAt(FOOD_WORDS[row] ?? '', 0);
 
@@ -68,23 +70,26 @@ export function collectMatches(
   extraCost: number,
   limit: number,
 ) {
-  const alone = typedWords.length === 1;
-  const rarestFirst = alone
-    ? typedWords
-    : typedWords
-        .map(meanings => ({ meanings, count: foodCount(meanings) }))
-        .sort((a, b) => a.count - b.count)
-        .map(({ meanings }) => meanings);
-  for (const [word, readingCost] of rarestFirst[0] ?? []) {
-    const rows = WORD_FOODS[word] ?? '';
-    for (let at = 0; at < rows.length; at += ROW_WIDTH) {
-      const worst = best[limit - 1]?.cost ?? Infinity;
-      if (readingCost + extraCost >= worst) break;
-      const row = rowAt(rows, at);
-      const cost = costOf(FOOD_WORDS[row] ?? '', rarestFirst) + extraCost;
-      if (cost < worst) keep(best, { row, family: familyOf(row), cost }, limit);
-      // A word's foods are listed cheapest first, so on its own it has nothing better to come.
-      else if (alone) break;
+  if (typedWords.some(meanings => meanings.size === 0)) return;
+  const [rarest = []] = typedWords
+    .map(meanings => ({ meanings, count: typedWords.length > 1 ? foodCount(meanings) : 0 }))
+    .sort((a, b) => a.count - b.count)
+    .map(({ meanings }) => meanings);
+  const mostSavedByOthers = MAX_WORD_WEIGHT * (typedWords.length - 1);
+  let worst = best[limit - 1]?.cost ?? Infinity;
+  for (const [word, readingCost] of rarest) {
+    const foods = WORD_FOODS[word] ?? '';
+    for (let at = 0; at < foods.length; at += FOOD_STEP) {
+      const costByThisWord = smallAt(foods, at + ROW_WIDTH) + readingCost + extraCost;
+      if (costByThisWord - mostSavedByOthers >= worst) break;
+      const row = rowAt(foods, at);
+      const cost =
+        typedWords.length === 1
+          ? costByThisWord
+          : costOf(FOOD_WORDS[row] ?? '', typedWords) + extraCost;
+      if (cost >= worst) continue;
+      keep(best, { row, family: familyOf(row), cost }, limit);
+      worst = best[limit - 1]?.cost ?? Infinity;
     }
   }
 }

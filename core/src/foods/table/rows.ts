@@ -3,16 +3,16 @@ import { FOOD_ROWS, PORTION_LABELS } from './foods.generated';
 import { firstAtOrAfter } from './packing';
 
 function readPortion(packed: string): HouseholdPortion {
-  const [label, grams] = packed.split(':');
-  return { label: PORTION_LABELS[Number(label)] ?? '', grams: Number(grams) };
+  const colon = packed.indexOf(':');
+  return { label: PORTION_LABELS[+packed.slice(0, colon)] ?? '', grams: +packed.slice(colon + 1) };
 }
 
 export function foodInRow(row: number): Food {
-  const [id = '', name = '', tableName, kcal, proteinG, carbsG, fatG, usualAmount, ...packed] = (
+  const [id = '', name = '', tableName, kcal, proteinG, carbsG, fatG, usual = '', ...packed] = (
     FOOD_ROWS[row] ?? ''
   ).split('|');
   const portions = packed.map(readPortion);
-  const usualPortion = usualAmount ? portions[0] : undefined;
+  const usualUnit = usual.endsWith('g') ? 'g' : (portions[0]?.label ?? 'g');
   return {
     id,
     name,
@@ -23,7 +23,7 @@ export function foodInRow(row: number): Food {
     carbsG: Number(carbsG),
     fatG: Number(fatG),
     portions,
-    usual: usualPortion ? { amount: Number(usualAmount), unit: usualPortion.label } : HUNDRED_GRAMS,
+    usual: { amount: parseFloat(usual), unit: usualUnit },
   };
 }
 
