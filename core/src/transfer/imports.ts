@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { metricKeyField } from '../body/metrics';
 import { idField, instantField } from '../common';
-import { exerciseMetricField } from '../training/planRecords';
+import { exerciseMetricField, exerciseSchema } from '../training/planRecords';
 import { setLogSchema } from '../training/workoutRecords';
 import { columnRoleField, importColumnSchema, importKindField } from './columns';
 
@@ -106,7 +106,7 @@ export const importResultSchema = z.object({
   exercises: z.array(exerciseMatchSchema),
   /** The newest additions as they are stored, so that a wrong unit or date order shows. */
   latestSets: z.array(
-    setLogSchema.pick({ reps: true, loadKg: true, seconds: true, distanceM: true }).extend({ date: z.string(), exercise: z.string() }),
+    setLogSchema.pick({ reps: true, loadKg: true, seconds: true, distanceM: true }).extend({ date: z.string(), exercise: exerciseSchema.pick({ name: true, metric: true, isAssisted: true }) }),
   ),
   latestReadings: z.array(
     z.object({ date: z.string(), metricKey: metricKeyField, value: z.number() }),

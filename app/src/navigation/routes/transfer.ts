@@ -1,3 +1,4 @@
+import { ImportScreen } from '../../screens/transfer/ImportScreen';
 import type { ScreenTable } from '../screenTable';
 
 export type TransferRoutes = {
@@ -5,5 +6,5 @@ export type TransferRoutes = {
 };
 
 export const transferScreens: ScreenTable<TransferRoutes> = {
-  Import: { component: () => null }, // SLOT
+  Import: { component: ImportScreen, coversTabs: true },
 };

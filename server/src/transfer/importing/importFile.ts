@@ -48,14 +48,13 @@ async function planFile(planner: Planner, file: ReadFile, choices: ImportOptions
 function describeAdditions(counted: Addition[], matches: Matched[]) {
   const [first, last] = [counted[0], counted.at(-1)];
   const latest = counted.slice(-LATEST_SHOWN);
-  const nameOf = (id: string) => matches.find(({ exercise }) => exercise.id === id)?.exercise.name;
   return {
     days: first && last ? { from: first.day, to: last.day } : null,
     latestSets: latest.flatMap(({ type, data, day }) => {
       if (type !== 'setLog' || !data) return [];
       const { reps = null, loadKg = null, seconds = null, distanceM = null } = data;
-      const exercise = nameOf(data.exerciseId) ?? '';
-      return { date: day, exercise, reps, loadKg, seconds, distanceM };
+      const exercise = matches.find(match => match.exercise.id === data.exerciseId)?.exercise;
+      return exercise ? { date: day, exercise, reps, loadKg, seconds, distanceM } : [];
     }),
     latestReadings: latest.flatMap(({ type, data, day }) =>
       type === 'measurement' && data

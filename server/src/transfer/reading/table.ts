@@ -29,7 +29,7 @@ const OPENING_ROWS = 40;
 const MAX_COLUMNS = 200;
 const MAX_ROWS = 400_000;
 
-const isFilled = (cell: string) => cell.trim() !== '';
+const isFilled = (cell: string) => /[^\s-]/.test(cell);
 const hasDigit = (cell: string) => /\p{Nd}/u.test(cell);
 
 function decode(bytes: Uint8Array): string {
