@@ -9,6 +9,7 @@ import { restWatcher } from './logger/restWatcher';
 import { messagesWatcher } from './messages/messagesWatcher';
 import { remindersWatcher } from './schedule/remindersWatcher';
 import { syncWatcher } from './sync/syncWatcher';
+import { exportsWatcher } from './transfer/exportsWatcher';
 
 /** The one store, shared by the screens and the background task. */
 export const appStore = createStore({
@@ -25,5 +26,6 @@ export const appStore = createStore({
     restWatcher,
     messagesWatcher,
     uploadsWatcher,
+    exportsWatcher,
   ],
 });

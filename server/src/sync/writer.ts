@@ -161,18 +161,18 @@ export async function lockPatient(tx: Db, patientId: string) {
   return patient;
 }
 
-/** The one way in which records are written, for devices and for the server alike. */
-export function applyEdits(
+type Writer = Omit<SyncNudge, 'type'>;
+
+function runWrite(
   context: Context,
   db: Db,
-  { patientId, deviceId }: Omit<SyncNudge, 'type'>,
-  edits: Edit[],
-): Promise<Pick<Write, 'written' | 'dropped'>> {
-  if (edits.length === 0) return Promise.resolve({ written: [], dropped: [] });
+  { patientId, deviceId }: Writer,
+  store: (write: Write) => Promise<void>,
+): Promise<Write> {
   return inTransaction(db, async tx => {
     const patient = await lockPatient(tx, patientId);
     const write: Write = { context, tx, patient, written: [], dropped: [] };
-    await storeParentsFirst(write, edits);
+    await store(write);
     await runHooks(write);
     if (write.written.length > 0) {
       const nudge: SyncNudge = { type: 'sync.nudge', patientId, deviceId };
@@ -180,6 +180,29 @@ export function applyEdits(
       afterCommit(tx, () => context.bus.publish(readers, nudge));
     }
     return write;
+  });
+}
+
+/** The one way in which records are written, for devices and for the server alike. */
+export function applyEdits(
+  context: Context,
+  db: Db,
+  writer: Writer,
+  edits: Edit[],
+): Promise<Pick<Write, 'written' | 'dropped'>> {
+  if (edits.length === 0) return Promise.resolve({ written: [], dropped: [] });
+  return runWrite(context, db, writer, write => storeParentsFirst(write, edits));
+}
+
+/** Shows the hooks a record again, unchanged, so that they catch up with work they put off. */
+export async function revisitRecord(
+  context: Context,
+  patientId: string,
+  { type, id }: Pick<Edit, 'type' | 'id'>,
+): Promise<void> {
+  await runWrite(context, context.db, { patientId, deviceId: null }, async write => {
+    const record = (await readVersions(write.tx, patientId, type, [id])).get(id)?.record ?? null;
+    write.written.push({ type, id, before: record, after: record });
   });
 }
 

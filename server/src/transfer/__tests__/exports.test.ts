@@ -1,6 +1,9 @@
+import { RECORD_TYPES } from '@coachfit/core';
 import Papa from 'papaparse';
 import { afterAll, beforeAll, expect, it } from 'vitest';
+import { tableOf } from '../../sync/tables';
 import { startProgram } from '../../test-utils';
+import { OWNED_ROWS } from '../exporting/ownedRows';
 import { sendFile } from './files';
 
 const FORMULA = '=HYPERLINK("x")\nsecond line';
@@ -135,3 +138,23 @@ it.each(['workouts', 'bests', 'food', 'measurements'])(
     }
   },
 );
+
+it('gives the patient everything of theirs, with no secrets and nothing of anyone else’s', async () => {
+  const { body } = await patient.get('/me/export');
+  expect(body.profile).toMatchObject({ email: patient.email, timeZone: 'Asia/Kolkata' });
+  expect([body.setLogs.length, body.measurements.length, body.foodEntries.length]).toEqual([7, 6, 1]);
+  expect(body.catalogueExercises).toContainEqual({ id: 'ex-running', name: 'Running' });
+  const rows = Object.values(body).filter(Array.isArray).flat();
+  expect(rows.filter(({ patientId = patient.id }) => patientId !== patient.id)).toEqual([]);
+  expect(rows.flatMap(Object.keys).filter(key => /token|hash|secret|credential/i.test(key))).toEqual([]);
+});
+
+it('leaves no table that names a member out of that download unawares', async () => {
+  const camelCase = name => name.replace(/_(.)/g, (_, letter) => letter.toUpperCase());
+  const tables = (await program.context.db.introspection.getTables())
+    .filter(({ columns }) => columns.some(({ name }) => /^(patient|user|member|owner|author|sender|reporter)_id$/.test(name)))
+    .map(({ name }) => camelCase(name));
+  const accountedFor = [...RECORD_TYPES.map(tableOf), ...Object.keys(OWNED_ROWS)];
+  expect(tables).toContain('setLogs');
+  expect(tables.filter(table => !accountedFor.includes(table))).toEqual([]);
+});

@@ -4,6 +4,7 @@ import type { FastifyReply } from 'fastify';
 import type { Context } from '../../context';
 import { patientParams } from '../../http/access';
 import type { Api } from '../../http/api';
+import { everythingOf } from './everything';
 import { SHEETS } from './sheets';
 
 const sendFile = (reply: FastifyReply, name: string, type: string, text: AsyncIterable<string>) =>
@@ -21,4 +22,7 @@ export function exportRoutes(api: Api, context: Context): void {
         sendFile(reply, `${kind}.csv`, 'text/csv', SHEETS[kind](context.db, patient)),
     );
   }
+  api.get('/me/export', { config: { access: 'patient' } }, ({ member }, reply) =>
+    sendFile(reply, 'everything.json', 'application/json', everythingOf(context, member)),
+  );
 }
