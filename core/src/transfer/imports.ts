@@ -106,7 +106,10 @@ export const importResultSchema = z.object({
   exercises: z.array(exerciseMatchSchema),
   /** The newest additions as they are stored, so that a wrong unit or date order shows. */
   latestSets: z.array(
-    setLogSchema.pick({ reps: true, loadKg: true, seconds: true, distanceM: true }).extend({ date: z.string(), exercise: exerciseSchema.pick({ name: true, metric: true, isAssisted: true }) }),
+    setLogSchema.pick({ reps: true, loadKg: true, seconds: true, distanceM: true }).extend({
+      date: z.string(),
+      exercise: exerciseSchema.pick({ name: true, metric: true, isAssisted: true }),
+    }),
   ),
   latestReadings: z.array(
     z.object({ date: z.string(), metricKey: metricKeyField, value: z.number() }),

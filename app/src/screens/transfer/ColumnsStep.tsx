@@ -25,17 +25,26 @@ export function ColumnsStep({ flow, columns }: { flow: ImportFlow; columns: Impo
   const [kind, setKind] = useState(importKindOf(chosen));
   const [editing, setEditing] = useState({ index: 0, visible: false });
   const otherKind = kind === 'workouts' ? 'measurements' : 'workouts';
-  const roles = chosen.map(role => (isChoiceOf(otherKind, role) && !isChoiceOf(kind, role) ? null : role));
+  const roles = chosen.map(role =>
+    isChoiceOf(otherKind, role) && !isChoiceOf(kind, role) ? null : role,
+  );
   const problem = columnsProblem(kind, roles);
 
   const close = () => setEditing({ ...editing, visible: false });
-  const titleOf = (index: number) => columns[index]?.header || t('transfer.columns.untitled', { number: index + 1 });
-  const samplesOf = (index: number) => columns[index]?.samples.join(' · ') || t('transfer.columns.empty');
-  const labelOf = (role: ColumnRole | null | undefined) => t(role ? `transfer.columns.roles.${role}` : 'transfer.columns.ignore');
+  const titleOf = (index: number) =>
+    columns[index]?.header || t('transfer.columns.untitled', { number: index + 1 });
+  const samplesOf = (index: number) =>
+    columns[index]?.samples.join(' · ') || t('transfer.columns.empty');
+  const labelOf = (role: ColumnRole | null | undefined) =>
+    t(role ? `transfer.columns.roles.${role}` : 'transfer.columns.ignore');
 
   function choose(role: ColumnRole | null) {
     // A role moves to this column from any other that had it.
-    setChosen(chosen.map((other, index) => (index === editing.index ? role : other === role ? null : other)));
+    setChosen(
+      chosen.map((other, index) =>
+        index === editing.index ? role : other === role ? null : other,
+      ),
+    );
     close();
   }
 
@@ -43,12 +52,19 @@ export function ColumnsStep({ flow, columns }: { flow: ImportFlow; columns: Impo
     <StepScreen
       flow={flow}
       problem={problem ? translateMessage(problem) : undefined}
-      action={{ title: t('transfer.continue'), disabled: problem !== null, onPress: () => flow.answer({ columns: roles }) }}
+      action={{
+        title: t('transfer.continue'),
+        disabled: problem !== null,
+        onPress: () => flow.answer({ columns: roles }),
+      }}
     >
       <Text tone="soft">{t('transfer.columns.intro')}</Text>
       <Segmented
         label={t('transfer.columns.kind')}
-        options={importKindField.options.map(value => ({ value, label: t(`transfer.columns.${value}`) }))}
+        options={importKindField.options.map(value => ({
+          value,
+          label: t(`transfer.columns.${value}`),
+        }))}
         value={kind}
         onChange={setKind}
       />
@@ -58,7 +74,6 @@ export function ColumnsStep({ flow, columns }: { flow: ImportFlow; columns: Impo
             key={index}
             title={titleOf(index)}
             detail={samplesOf(index)}
-            label={`${titleOf(index)}: ${labelOf(role)}`}
             trailing={<Chip label={labelOf(role)} tone={role ? 'mint' : 'muted'} />}
             onPress={() => setEditing({ index, visible: true })}
           />
@@ -68,7 +83,10 @@ export function ColumnsStep({ flow, columns }: { flow: ImportFlow; columns: Impo
         <Text variant="detail">{samplesOf(editing.index)}</Text>
         <ChipGroup<ColumnRole | typeof IGNORE>
           label={titleOf(editing.index)}
-          options={[null, ...COLUMN_CHOICES[kind]].map(role => ({ value: role ?? IGNORE, label: labelOf(role) }))}
+          options={[null, ...COLUMN_CHOICES[kind]].map(role => ({
+            value: role ?? IGNORE,
+            label: labelOf(role),
+          }))}
           value={roles[editing.index] ?? IGNORE}
           onChange={value => choose(value === IGNORE ? null : value)}
         />

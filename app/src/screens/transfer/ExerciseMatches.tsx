@@ -1,4 +1,10 @@
-import { type ExerciseMatch, KEEP_AS_CUSTOM, searchExercises, setProblem, type SetValues } from '@coachfit/core';
+import {
+  type ExerciseMatch,
+  KEEP_AS_CUSTOM,
+  searchExercises,
+  setProblem,
+  type SetValues,
+} from '@coachfit/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -11,7 +17,12 @@ const RESULTS_SHOWN = 30;
 /** A set with the values that the file has for this name. */
 function typicalSet({ metric }: ExerciseMatch): SetValues {
   const isCounted = metric === 'weight_reps' || metric === 'reps';
-  return { reps: isCounted ? 1 : null, seconds: isCounted ? null : 1, loadKg: null, distanceM: null };
+  return {
+    reps: isCounted ? 1 : null,
+    seconds: isCounted ? null : 1,
+    loadKg: null,
+    distanceM: null,
+  };
 }
 
 function MatchPicker({ match, onPick }: { match: ExerciseMatch; onPick: (id: string) => void }) {
@@ -23,9 +34,18 @@ function MatchPicker({ match, onPick }: { match: ExerciseMatch; onPick: (id: str
     .slice(0, RESULTS_SHOWN);
   return (
     <>
-      <SearchField label={t('transfer.preview.searchExercises')} value={query} onChange={setQuery} />
+      <SearchField
+        label={t('transfer.preview.searchExercises')}
+        value={query}
+        onChange={setQuery}
+      />
       <View>
-        <ListRow icon="plus" title={t('transfer.preview.keepAsCustom')} chevron={false} onPress={() => onPick(KEEP_AS_CUSTOM)} />
+        <ListRow
+          icon="plus"
+          title={t('transfer.preview.keepAsCustom')}
+          chevron={false}
+          onPress={() => onPick(KEEP_AS_CUSTOM)}
+        />
         {results.map(({ id, name, muscleGroup }) => (
           <ListRow
             key={id}
@@ -63,7 +83,11 @@ export function ExerciseMatches({ matches, disabled, onChange }: ExerciseMatches
             icon={match.match ? 'link' : 'plus'}
             tone={match.match ? 'mint' : 'slate'}
             title={match.name}
-            detail={match.match ? t('transfer.preview.matchedTo', match.match) : t('transfer.preview.newExercise')}
+            detail={
+              match.match
+                ? t('transfer.preview.matchedTo', match.match)
+                : t('transfer.preview.newExercise')
+            }
             trailing={<Text variant="detail">{formatAmount('workouts', match.sets)}</Text>}
             disabled={disabled}
             onPress={() => setEditing({ match, visible: true })}

@@ -24,15 +24,24 @@ function useSavedCount(total: number): number {
 export function SavingStep({ flow, total }: { flow: ImportFlow; total: number }) {
   const { t } = useTranslation();
   const saved = useSavedCount(total);
-  const progress = saved < total ? t('transfer.saving.progress', progressOf(saved, total)) : t('transfer.saving.syncing');
+  const progress =
+    saved < total
+      ? t('transfer.saving.progress', progressOf(saved, total))
+      : t('transfer.saving.syncing');
   return (
     <StepScreen flow={flow}>
       <Card gap="md">
         <Text variant="title">{t('transfer.saving.title')}</Text>
-        <ProgressBar percent={(saved / total) * 100} label={t('transfer.saving.label')} valueText={progress} />
+        <ProgressBar
+          percent={(saved / total) * 100}
+          label={t('transfer.saving.label')}
+          valueText={progress}
+        />
         <Text tone="soft">{progress}</Text>
       </Card>
-      <Text variant="detail" align="center">{t('transfer.saving.hint')}</Text>
+      <Text variant="detail" align="center">
+        {t('transfer.saving.hint')}
+      </Text>
     </StepScreen>
   );
 }
@@ -45,7 +54,10 @@ export function DoneStep({ flow, result }: { flow: ImportFlow; result: ImportRes
   const title = t('transfer.done.title', { amount: formatAmount(kind, added) });
   useAnnouncement(title);
   return (
-    <StepScreen flow={flow} action={{ title: t('common.done'), onPress: () => navigation.goBack() }}>
+    <StepScreen
+      flow={flow}
+      action={{ title: t('common.done'), onPress: () => navigation.goBack() }}
+    >
       <Card wash="mint" gap="sm">
         <IconDisc icon="check" tone="mint" />
         <Text variant="title">{title}</Text>
@@ -53,7 +65,15 @@ export function DoneStep({ flow, result }: { flow: ImportFlow; result: ImportRes
       </Card>
       <SkippedRows rows={skipped} />
       <Button variant="neutral" title={t('transfer.preview.otherFile')} onPress={flow.chooseFile} />
-      {id && <Button variant="quiet" icon="undo" title={t('transfer.past.undo')} busy={undoingId === id} onPress={() => undo(id)} />}
+      {id && (
+        <Button
+          variant="quiet"
+          icon="undo"
+          title={t('transfer.past.undo')}
+          busy={undoingId === id}
+          onPress={() => undo(id)}
+        />
+      )}
     </StepScreen>
   );
 }

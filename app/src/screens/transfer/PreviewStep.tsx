@@ -3,9 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { Button, Card, ListCard, ListRow, SectionHeading, Text } from '../../components/ui';
 import { useUnitSystem } from '../../store/hooks';
 import { formatDay } from '../../utils/format';
-import { formatReading, metricLabel } from '../../utils/formatBody';
 import { formatSet } from '../../utils/formatTraining';
-import { counted, formatAmount } from './amounts';
+import { counted, formatAmount, formatReading, metricLabel } from './amounts';
 import { ExerciseMatches } from './ExerciseMatches';
 import { SkippedRows } from './SkippedRows';
 import { StepScreen } from './StepScreen';
@@ -17,14 +16,22 @@ function Summary({ result: { app, kind, added, duplicates, days } }: { result: I
   const { t } = useTranslation();
   return (
     <Card wash={added > 0 ? 'mint' : 'slate'} gap="xs">
-      <Text variant="eyebrow">{app ? t('transfer.preview.fromApp', { app }) : t('transfer.preview.fromFile')}</Text>
-      <Text variant="headline">{added > 0 ? formatAmount(kind, added) : t('transfer.preview.nothingNew')}</Text>
+      <Text variant="eyebrow">
+        {app ? t('transfer.preview.fromApp', { app }) : t('transfer.preview.fromFile')}
+      </Text>
+      <Text variant="headline">
+        {added > 0 ? formatAmount(kind, added) : t('transfer.preview.nothingNew')}
+      </Text>
       {days && (
         <Text tone="soft">
-          {days.from === days.to ? fullDate(days.to) : t('transfer.preview.days', { from: fullDate(days.from), to: fullDate(days.to) })}
+          {days.from === days.to
+            ? fullDate(days.to)
+            : t('transfer.preview.days', { from: fullDate(days.from), to: fullDate(days.to) })}
         </Text>
       )}
-      {duplicates > 0 && <Text tone="soft">{t('transfer.preview.duplicates', counted(duplicates))}</Text>}
+      {duplicates > 0 && (
+        <Text tone="soft">{t('transfer.preview.duplicates', counted(duplicates))}</Text>
+      )}
     </Card>
   );
 }
@@ -33,8 +40,16 @@ function Latest({ result: { latestSets, latestReadings } }: { result: ImportResu
   const { t } = useTranslation();
   const system = useUnitSystem();
   const rows = [
-    ...latestSets.map(set => ({ date: set.date, title: set.exercise.name, value: formatSet(set.exercise, set, system) })),
-    ...latestReadings.map(({ date, metricKey, value }) => ({ date, title: metricLabel(metricKey), value: formatReading(metricKey, value, system) })),
+    ...latestSets.map(set => ({
+      date: set.date,
+      title: set.exercise.name,
+      value: formatSet(set.exercise, set, system),
+    })),
+    ...latestReadings.map(({ date, metricKey, value }) => ({
+      date,
+      title: metricLabel(metricKey),
+      value: formatReading(metricKey, value, system),
+    })),
   ];
   if (rows.length === 0) return null;
   return (
@@ -58,22 +73,34 @@ interface PreviewStepProps {
 export function PreviewStep({ flow, result, choices }: PreviewStepProps) {
   const { t } = useTranslation();
   const { kind, added, columns } = result;
-  const leftOut = columns.filter(({ role, header, samples }) => !role && header && samples.length > 0);
+  const leftOut = columns.filter(
+    ({ role, header, samples }) => !role && header && samples.length > 0,
+  );
   return (
     <StepScreen
       flow={flow}
       action={
         added > 0
-          ? { title: t('transfer.preview.confirm', { amount: formatAmount(kind, added) }), onPress: flow.save }
+          ? {
+              title: t('transfer.preview.confirm', { amount: formatAmount(kind, added) }),
+              onPress: flow.save,
+            }
           : { title: t('transfer.preview.otherFile'), onPress: flow.chooseFile }
       }
     >
       <Summary result={result} />
       <Latest result={result} />
       {leftOut.length > 0 && (
-        <Text variant="detail">{t('transfer.preview.leftOut', { names: leftOut.map(({ header }) => header).join(', ') })}</Text>
+        <Text variant="detail">
+          {t('transfer.preview.leftOut', { names: leftOut.map(({ header }) => header).join(', ') })}
+        </Text>
       )}
-      <Button variant="neutral" title={t('transfer.preview.changeColumns')} disabled={flow.busy} onPress={flow.changeColumns} />
+      <Button
+        variant="neutral"
+        title={t('transfer.preview.changeColumns')}
+        disabled={flow.busy}
+        onPress={flow.changeColumns}
+      />
       <SkippedRows rows={result.skipped} />
       {added > 0 && (
         <ExerciseMatches

@@ -24,11 +24,16 @@ export function QuestionsStep({ flow, reply }: { flow: ImportFlow; reply: Import
         <Card key={question} gap="md">
           <Stack gap="xs">
             <Text variant="heading">{t(`transfer.questions.${question}`)}</Text>
-            <Text variant="detail">{t('transfer.questions.example', { value: reply.examples[question] })}</Text>
+            <Text variant="detail">
+              {t('transfer.questions.example', { value: reply.examples[question] ?? '' })}
+            </Text>
           </Stack>
           <ChipGroup
             label={t(`transfer.questions.${question}`)}
-            options={IMPORT_QUESTIONS[question].map(value => ({ value, label: t(`transfer.questions.answers.${value}`) }))}
+            options={IMPORT_QUESTIONS[question].map(value => ({
+              value,
+              label: t(`transfer.questions.answers.${value}`),
+            }))}
             value={answers[question] ?? null}
             onChange={value => setAnswers({ ...answers, [question]: value })}
           />

@@ -17,11 +17,19 @@ export function SkippedRows({ rows }: { rows: SkippedRow[] }) {
       <SectionHeading title={t('transfer.skipped.title', counted(rows.length))} />
       <ListCard>
         {rows.slice(0, shown).map(({ row, reason }) => (
-          <ListRow key={row} title={t('transfer.skipped.row', { row })} detail={translateMessage(reason)} />
+          <ListRow
+            key={row}
+            title={t('transfer.skipped.row', { row })}
+            detail={translateMessage(reason)}
+          />
         ))}
       </ListCard>
       {rows.length > shown && (
-        <Button variant="quiet" title={t('transfer.skipped.showMore')} onPress={() => setShown(shown + MORE_SHOWN)} />
+        <Button
+          variant="quiet"
+          title={t('transfer.skipped.showMore')}
+          onPress={() => setShown(shown + MORE_SHOWN)}
+        />
       )}
     </>
   );

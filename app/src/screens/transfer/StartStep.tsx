@@ -1,7 +1,15 @@
 import type { PastImport } from '@coachfit/core';
 import { useTranslation } from 'react-i18next';
 import { QueryView } from '../../components/sync';
-import { Button, Card, IconDisc, ListCard, ListRow, SectionHeading, Text } from '../../components/ui';
+import {
+  Button,
+  Card,
+  IconDisc,
+  ListCard,
+  ListRow,
+  SectionHeading,
+  Text,
+} from '../../components/ui';
 import { usePastImportsQuery } from '../../store/transfer/api';
 import { formatTimeAgo } from '../../utils/format';
 import { useNow } from '../../utils/useClock';
@@ -22,7 +30,10 @@ function PastImports({ imports }: { imports: PastImport[] }) {
 
   const detailOf = ({ status, kind, added, total, createdAt }: PastImport) =>
     status === 'done'
-      ? t('transfer.past.detail', { amount: formatAmount(kind, added), when: formatTimeAgo(createdAt, now) })
+      ? t('transfer.past.detail', {
+          amount: formatAmount(kind, added),
+          when: formatTimeAgo(createdAt, now),
+        })
       : t(`transfer.past.${status}`, progressOf(added, total));
 
   return (
@@ -60,15 +71,28 @@ export function StartStep({ flow }: { flow: ImportFlow }) {
   const { t } = useTranslation();
   const past = usePastImportsQuery();
   return (
-    <StepScreen flow={flow} action={{ title: t('transfer.start.choose'), icon: 'file', onPress: flow.chooseFile }}>
+    <StepScreen
+      flow={flow}
+      action={{ title: t('transfer.start.choose'), icon: 'file', onPress: flow.chooseFile }}
+    >
       <Card wash="mint" gap="sm">
         <IconDisc icon="history" tone="mint" />
         <Text variant="title">{t('transfer.start.heading')}</Text>
         <Text tone="soft">{t('transfer.start.message')}</Text>
       </Card>
       <ListCard>
-        <ListRow icon="dumbbell" tone="slate" title={t('transfer.start.workouts')} detail={t('transfer.start.workoutApps')} />
-        <ListRow icon="scale" tone="slate" title={t('transfer.start.measurements')} detail={t('transfer.start.measurementApps')} />
+        <ListRow
+          icon="dumbbell"
+          tone="slate"
+          title={t('transfer.start.workouts')}
+          detail={t('transfer.start.workoutApps')}
+        />
+        <ListRow
+          icon="scale"
+          tone="slate"
+          title={t('transfer.start.measurements')}
+          detail={t('transfer.start.measurementApps')}
+        />
       </ListCard>
       <QueryView query={past}>{({ imports }) => <PastImports imports={imports} />}</QueryView>
     </StepScreen>

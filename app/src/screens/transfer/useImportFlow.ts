@@ -82,7 +82,11 @@ export function useImportFlow() {
       if (step.name !== 'preview') return;
       advance(async () => {
         setStep({ ...step, name: 'saving' });
-        return { ...step, name: 'done', result: await dispatch(sendImport(step.file, step.options)) };
+        return {
+          ...step,
+          name: 'done',
+          result: await dispatch(sendImport(step.file, step.options)),
+        };
       });
     },
     restart() {

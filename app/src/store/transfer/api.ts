@@ -74,7 +74,11 @@ export const shareExport =
     const { url, extension, mimeType } =
       kind === 'everything'
         ? { url: '/me/export', extension: 'json', mimeType: 'application/json' }
-        : { url: `/patients/${patientId}/exports/${kind}.csv`, extension: 'csv', mimeType: 'text/csv' };
+        : {
+            url: `/patients/${patientId}/exports/${kind}.csv`,
+            extension: 'csv',
+            mimeType: 'text/csv',
+          };
     await dispatch(syncNow());
     const bytes = await api.request<ArrayBuffer>({
       url,

@@ -142,17 +142,25 @@ it.each(['workouts', 'bests', 'food', 'measurements'])(
 it('gives the patient everything of theirs, with no secrets and nothing of anyone else’s', async () => {
   const { body } = await patient.get('/me/export');
   expect(body.profile).toMatchObject({ email: patient.email, timeZone: 'Asia/Kolkata' });
-  expect([body.setLogs.length, body.measurements.length, body.foodEntries.length]).toEqual([7, 6, 1]);
+  expect([body.setLogs.length, body.measurements.length, body.foodEntries.length]).toEqual([
+    7, 6, 1,
+  ]);
   expect(body.catalogueExercises).toContainEqual({ id: 'ex-running', name: 'Running' });
   const rows = Object.values(body).filter(Array.isArray).flat();
   expect(rows.filter(({ patientId = patient.id }) => patientId !== patient.id)).toEqual([]);
-  expect(rows.flatMap(Object.keys).filter(key => /token|hash|secret|credential/i.test(key))).toEqual([]);
+  expect(
+    rows.flatMap(Object.keys).filter(key => /token|hash|secret|credential/i.test(key)),
+  ).toEqual([]);
 });
 
 it('leaves no table that names a member out of that download unawares', async () => {
   const camelCase = name => name.replace(/_(.)/g, (_, letter) => letter.toUpperCase());
   const tables = (await program.context.db.introspection.getTables())
-    .filter(({ columns }) => columns.some(({ name }) => /^(patient|user|member|owner|author|sender|reporter)_id$/.test(name)))
+    .filter(({ columns }) =>
+      columns.some(({ name }) =>
+        /^(patient|user|member|owner|author|sender|reporter)_id$/.test(name),
+      ),
+    )
     .map(({ name }) => camelCase(name));
   const accountedFor = [...RECORD_TYPES.map(tableOf), ...Object.keys(OWNED_ROWS)];
   expect(tables).toContain('setLogs');

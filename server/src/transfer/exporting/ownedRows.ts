@@ -17,6 +17,7 @@ export const OWNED_ROWS: { [Table in keyof Tables]?: RowsOf | null } = {
       .where('patientId', '=', id),
 
   bestsStates: null,
+  dismissedReadings: null,
   importedRecords: null,
   recordVersions: null,
   sessions: null,
