@@ -3,6 +3,7 @@ export * from './body';
 export * from './common';
 export * from './devices';
 export * from './foods';
+export * from './logging';
 export * from './nutrition';
 export * from './schedule';
 export * from './social';

@@ -1,4 +1,63 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { LogPastWorkoutButton } from '../../components/logger/LogPastWorkoutButton';
+import { StartWorkoutButton } from '../../components/logger/StartWorkoutButton';
+import { Pane } from '../../components/Pane';
+import { PlanCard } from '../../components/plans/PlanCard';
+import { WhenLoaded } from '../../components/sync';
+import { Button, Card, EmptyState, SectionHeading } from '../../components/ui';
+import { useAppSelector } from '../../store/hooks';
+import { selectPlanProgress } from '../../store/logger/plans';
+import { useToday } from '../../utils/useClock';
+
+function Plans() {
+  const { t } = useTranslation();
+  const today = useToday();
+  const plans = useAppSelector(selectPlanProgress);
+  const [showsEarlier, setShowsEarlier] = useState(false);
+  const cardsOf = (status: 'active' | 'archived') =>
+    plans
+      .filter(({ plan }) => plan.status === status)
+      .map(progress => <PlanCard key={progress.plan.id} progress={progress} today={today} />);
+  const [active, earlier] = [cardsOf('active'), cardsOf('archived')];
+
+  return (
+    <>
+      {active}
+      {active.length === 0 && (
+        <Card variant="dashed">
+          <EmptyState
+            compact
+            icon="dumbbell"
+            title={t('plans.none')}
+            message={t('plans.noneHelp')}
+          />
+        </Card>
+      )}
+      <SectionHeading title={t('plans.ownWorkouts')} />
+      <StartWorkoutButton variant={active.length > 0 ? 'secondary' : 'primary'} />
+      <LogPastWorkoutButton />
+      {earlier.length > 0 && (
+        <Button
+          variant="quiet"
+          icon={showsEarlier ? 'chevronUp' : 'chevronDown'}
+          aria-expanded={showsEarlier}
+          title={t('plans.earlier')}
+          onPress={() => setShowsEarlier(!showsEarlier)}
+        />
+      )}
+      {showsEarlier && earlier}
+    </>
+  );
+}
+
 /** The Plans part of the Train tab. It scrolls itself. */
 export function PlansPane() {
-  return null; // SLOT
+  return (
+    <Pane>
+      <WhenLoaded>
+        <Plans />
+      </WhenLoaded>
+    </Pane>
+  );
 }

@@ -1,0 +1,123 @@
+import type { SetLog } from '@coachfit/core';
+import { type ReactNode, useCallback, useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  useReducedMotion,
+  useSharedValue,
+  withSpring,
+  withTiming,
+} from 'react-native-reanimated';
+import { haptics } from '../../services/haptics';
+import { useAppSelector, useUnitSystem } from '../../store/hooks';
+import { selectHistoryReady } from '../../store/records/selectors';
+import { selectBeatenBy } from '../../store/training/exerciseHistory';
+import { selectExercise } from '../../store/training/selectors';
+import { palette, radius, space, tint } from '../../theme';
+import { describeBest, formatSet } from '../../utils/formatTraining';
+import { columnStyle, Row, Stack, Text, Touchable, useAnnouncement } from '../ui';
+import { BestChanges } from './BestChanges';
+import { Trophy } from './Trophy';
+
+const SHOWN_MS = 5000;
+const FADE_MS = 250;
+const DROP = { damping: 15, stiffness: 220, mass: 0.8 };
+
+function Banner({ set, onDone }: { set: SetLog; onDone: (id: string) => void }) {
+  const { t } = useTranslation();
+  const system = useUnitSystem();
+  const exercise = useAppSelector(state => selectExercise(state, set.exerciseId));
+  const bests = useAppSelector(state => selectBeatenBy(state, set));
+  const still = useReducedMotion();
+  const arrival = useSharedValue(still ? 1 : 0);
+  const motion = useAnimatedStyle(() => ({
+    opacity: Math.min(1, arrival.value * 2),
+    transform: [{ translateY: (arrival.value - 1) * 48 }, { scale: 0.92 + arrival.value * 0.08 }],
+  }));
+
+  useEffect(() => {
+    haptics.celebrate();
+    if (!still) arrival.value = withSpring(1, DROP);
+    const leave = () => void (still || (arrival.value = withTiming(0, { duration: FADE_MS })));
+    const timers = [
+      setTimeout(leave, SHOWN_MS),
+      setTimeout(() => onDone(set.id), SHOWN_MS + FADE_MS),
+    ];
+    return () => timers.forEach(clearTimeout);
+  }, [arrival, onDone, set.id, still]);
+
+  const spoken =
+    exercise &&
+    [
+      t('logger.best.title'),
+      exercise.name,
+      ...bests.map(best => t('logger.best.spoken', describeBest(exercise, best, system))),
+    ].join('. ');
+  useAnnouncement(spoken);
+  if (!exercise) return null;
+
+  return (
+    <Animated.View testID="best-banner" style={[columnStyle, styles.place, motion]}>
+      <Touchable
+        accessibilityHint={t('common.dismiss')}
+        onPress={() => onDone(set.id)}
+        style={styles.banner}
+      >
+        <Row gap="lg">
+          <Trophy size={42} sparks={14} />
+          <Stack gap="none" grow>
+            <Text variant="title" tone="gold">
+              {t('logger.best.title')}
+            </Text>
+            <Text variant="label">{`${exercise.name} · ${formatSet(exercise, set, system)}`}</Text>
+          </Stack>
+        </Row>
+        <View>
+          <BestChanges exercise={exercise} bests={bests} />
+        </View>
+      </Touchable>
+    </Animated.View>
+  );
+}
+
+/**
+ * Celebrates, one at a time, each best among the sets logged since it was mounted. The banner lies
+ * over `children`, the header, and shares its room, so it can never cover anything below.
+ */
+export function BestBanner({ sets, children }: { sets: readonly SetLog[]; children: ReactNode }) {
+  const [seen, setSeen] = useState(() => new Set(sets.map(set => set.id)));
+  const best = useAppSelector(state =>
+    selectHistoryReady(state)
+      ? sets.find(set => !seen.has(set.id) && selectBeatenBy(state, set).length > 0)
+      : undefined,
+  );
+  const markSeen = useCallback((id: string) => setSeen(ids => new Set(ids).add(id)), []);
+  return (
+    <View style={styles.layers}>
+      <View style={styles.layer}>{children}</View>
+      <View aria-live="assertive" pointerEvents="box-none" style={[styles.layer, styles.above]}>
+        {best && <Banner key={best.id} set={best} onDone={markSeen} />}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  layers: { flexDirection: 'row', zIndex: 1 },
+  layer: { width: '100%' },
+  above: { marginLeft: '-100%' },
+  place: { flexGrow: 1, paddingHorizontal: space.sm, paddingVertical: space.xs },
+  banner: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    gap: space.sm,
+    paddingVertical: space.sm + 2,
+    paddingHorizontal: space.lg,
+    borderRadius: radius.hero,
+    borderWidth: 1,
+    borderColor: tint(palette.gold, 0.55),
+    backgroundColor: palette.goldDeep,
+    boxShadow: `0 4px 24px ${tint(palette.gold, 0.22)}`,
+  },
+});

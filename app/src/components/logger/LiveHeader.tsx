@@ -1,0 +1,123 @@
+import type { WorkoutLog } from '@coachfit/core';
+import { memo, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  useReducedMotion,
+  useSharedValue,
+  withRepeat,
+  withTiming,
+} from 'react-native-reanimated';
+import { shallowEqual } from 'react-redux';
+import { useAppNavigation } from '../../navigation/navigate';
+import { useAppSelector, useUnitSystem } from '../../store/hooks';
+import { selectWorkoutTotals } from '../../store/training/totals';
+import { palette, radius, space } from '../../theme';
+import { formatNumber, quantityParts } from '../../utils/format';
+import { Button, columnStyle, IconButton, Row, Stack, Stat, Text } from '../ui';
+import { useIsLeftOpen, WorkoutClock } from './Clocks';
+
+const PULSE_MS = 700;
+
+function LiveTitle({ draft }: { draft: WorkoutLog }) {
+  const { t } = useTranslation();
+  const isLeftOpen = useIsLeftOpen(draft);
+  const still = useReducedMotion() || isLeftOpen;
+  const glow = useSharedValue(1);
+  const pulse = useAnimatedStyle(() => ({ opacity: glow.value }));
+  useEffect(() => {
+    glow.value = still ? 1 : withRepeat(withTiming(0.35, { duration: PULSE_MS }), -1, true);
+  }, [glow, still]);
+  return (
+    <Row>
+      <Animated.View style={[styles.dot, pulse]} />
+      <Text role="heading" variant="eyebrow" tone="mint" numberOfLines={1}>
+        {t(isLeftOpen ? 'logger.paused' : 'logger.live', {
+          title: draft.title ?? t('logger.free'),
+        })}
+      </Text>
+    </Row>
+  );
+}
+
+function Totals({ workoutId }: { workoutId: string }) {
+  const { t } = useTranslation();
+  const system = useUnitSystem();
+  const totals = useAppSelector(state => selectWorkoutTotals(state, workoutId), shallowEqual);
+  return (
+    <Row style={[columnStyle, styles.totals]}>
+      <Stat
+        grow
+        size="small"
+        align="center"
+        label={t('history.figures.volume')}
+        {...quantityParts(totals.volumeKg, 'mass', system, { decimals: 0 })}
+      />
+      <View style={styles.rule} />
+      <Stat
+        grow
+        size="small"
+        align="center"
+        label={t('history.figures.sets')}
+        value={formatNumber(totals.sets)}
+      />
+      <View style={styles.rule} />
+      <Stat
+        grow
+        size="small"
+        align="center"
+        label={t('history.figures.bests')}
+        tone={totals.bests > 0 ? 'gold' : 'plain'}
+        value={formatNumber(totals.bests)}
+      />
+    </Row>
+  );
+}
+
+interface LiveHeaderProps {
+  draft: WorkoutLog;
+  onOptions: () => void;
+  onFinish: () => void;
+}
+
+export const LiveHeader = memo(function Header({ draft, onOptions, onFinish }: LiveHeaderProps) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  return (
+    <View style={styles.header}>
+      <Row gap="xs" style={columnStyle}>
+        <IconButton
+          icon="chevronDown"
+          variant="raised"
+          tone="plain"
+          label={t('logger.leave')}
+          onPress={() => navigation.goBack()}
+          style={styles.leave}
+        />
+        <Stack gap="none" grow>
+          <LiveTitle draft={draft} />
+          <WorkoutClock draft={draft} role="timer" variant="headline" style={styles.clock} />
+        </Stack>
+        <IconButton icon="more" label={t('logger.options')} onPress={onOptions} />
+        <Button compact variant="secondary" title={t('logger.finish.short')} onPress={onFinish} />
+      </Row>
+      <Totals workoutId={draft.id} />
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  header: {
+    flexGrow: 1,
+    gap: space.sm,
+    paddingTop: space.md,
+    borderBottomWidth: 1,
+    borderBottomColor: palette.hairline,
+  },
+  leave: { marginLeft: -3, marginRight: space.xs },
+  dot: { width: 6, height: 6, borderRadius: radius.pill, backgroundColor: palette.mint },
+  clock: { fontVariant: ['tabular-nums'] },
+  totals: { paddingBottom: space.sm + 2 },
+  rule: { width: 1, height: 28, backgroundColor: palette.rule },
+});

@@ -1,0 +1,100 @@
+import type { Exercise, SetLog } from '@coachfit/core';
+import { memo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useAppSelector, useUnitSystem } from '../../store/hooks';
+import { selectIsBest } from '../../store/training/totals';
+import { palette, radius, space, tint, tones } from '../../theme';
+import { formatSet, formatSetPace } from '../../utils/formatTraining';
+import { UnsentMark } from '../sync/UnsentMark';
+import { Chip, Icon, Text, Touchable } from '../ui';
+import { SetEditorSheet } from './SetEditorSheet';
+
+interface SetProps {
+  exercise: Exercise;
+  set: SetLog;
+}
+
+function useSetLook({ exercise, set }: SetProps) {
+  const system = useUnitSystem();
+  const isBest = useAppSelector(state => selectIsBest(state, set));
+  const workingTone = isBest ? 'gold' : 'mint';
+  return {
+    isBest,
+    tone: set.isWarmup ? 'slate' : workingTone,
+    result: formatSet(exercise, set, system),
+    pace: formatSetPace(set, system),
+  } as const;
+}
+
+/** A set on a closed card. */
+export function SetChip(props: SetProps) {
+  const { t } = useTranslation();
+  const { isBest, tone, result } = useSetLook(props);
+  const label = props.set.isWarmup ? t('history.warmUpOf', { result }) : result;
+  return (
+    <View accessible role="img" aria-label={isBest ? t('history.bestOf', { result }) : label}>
+      <Chip tone={tone} icon={isBest ? 'star' : undefined} label={label} />
+    </View>
+  );
+}
+
+/** A set on the open card. A tap edits it. */
+export const SetRow = memo(function EditableSet({
+  number,
+  ...props
+}: SetProps & { number: number }) {
+  const { t } = useTranslation();
+  const [isEditing, setIsEditing] = useState(false);
+  const { isBest, tone, result, pace } = useSetLook(props);
+  const { set } = props;
+  const name = set.isWarmup ? t('history.warmUp') : t('logger.set.number', { number });
+  const label = [t('logger.set.row', { name, result }), pace].filter(Boolean).join(', ');
+  return (
+    <>
+      <Touchable
+        label={isBest ? t('history.bestOf', { result: label }) : label}
+        accessibilityHint={t('logger.set.editHint')}
+        onPress={() => setIsEditing(true)}
+        style={[styles.row, isBest && styles.best]}
+      >
+        <View style={[styles.disc, { backgroundColor: tones[tone] }]}>
+          <Icon name={set.isWarmup ? 'flame' : 'check'} size={14} tone="onBright" />
+        </View>
+        <Text variant="detail" tone="soft">
+          {name}
+        </Text>
+        <Text variant="value" tone={isBest ? 'gold' : 'plain'} grow>
+          {result}
+        </Text>
+        <UnsentMark type="setLog" id={set.id} />
+        {isBest && <Icon name="trophy" size={18} tone="gold" />}
+        {pace ? (
+          <Text variant="detail" tone="soft">
+            {pace}
+          </Text>
+        ) : null}
+        <Icon name="edit" size={14} tone="muted" />
+      </Touchable>
+      {isEditing && <SetEditorSheet set={set} onClose={() => setIsEditing(false)} />}
+    </>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm + 2,
+    paddingHorizontal: space.md,
+    borderRadius: radius.control,
+  },
+  best: { backgroundColor: tint(palette.gold, 0.08) },
+  disc: {
+    width: 24,
+    height: 24,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+  },
+});

@@ -1,0 +1,107 @@
+import {
+  type Exercise,
+  inputsOf,
+  inputUnit,
+  type SetInput,
+  type SetValues,
+  shownInput,
+  stepInput,
+} from '@coachfit/core';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { haptics } from '../../services/haptics';
+import { useUnitSystem } from '../../store/hooks';
+import { palette, radius, space } from '../../theme';
+import { formatClock, formatNumber, withUnit } from '../../utils/format';
+import { IconButton, Row, Text, Touchable } from '../ui';
+import { NumberPadSheet } from './NumberPadSheet';
+
+interface SetInputsProps {
+  exercise: Exercise;
+  values: SetValues;
+  onChange: (changes: Partial<SetValues>) => void;
+}
+
+function InputWell({ exercise, input, values, onChange }: SetInputsProps & { input: SetInput }) {
+  const { t } = useTranslation();
+  const system = useUnitSystem();
+  const [isPadOpen, setIsPadOpen] = useState(false);
+  const value = values[input];
+  const name = t(
+    `logger.input.names.${input === 'loadKg' && exercise.isAssisted ? 'help' : input}`,
+  );
+  const unit = inputUnit(input, system);
+  const unitName = unit ? t(`common.units.${unit}`) : '';
+  const shown = shownInput(input, value ?? 0, system);
+  const text = input === 'seconds' ? formatClock(shown) : formatNumber(shown, 2);
+  const spoken = value === null ? t('logger.input.notSet') : withUnit(text, unitName).trim();
+
+  function step(direction: 1 | -1) {
+    haptics.light();
+    onChange({ [input]: stepInput(input, value, direction, system) });
+  }
+
+  return (
+    <Row gap="none" style={styles.well}>
+      <Touchable
+        label={t('logger.input.value', { name, value: spoken })}
+        onPress={() => setIsPadOpen(true)}
+        style={styles.value}
+      >
+        <Text variant="eyebrow" style={styles.name}>
+          {name}
+        </Text>
+        <Text variant="figure" tone={value === null ? 'muted' : 'plain'}>
+          {value === null ? t('logger.input.blank') : text}
+        </Text>
+        <Text variant="label" tone="muted">
+          {unitName}
+        </Text>
+      </Touchable>
+      <IconButton
+        icon="minus"
+        variant="raised"
+        label={t('logger.input.less', { name })}
+        onPress={() => step(-1)}
+      />
+      <IconButton
+        icon="plus"
+        variant="tinted"
+        label={t('logger.input.more', { name })}
+        onPress={() => step(1)}
+      />
+      {isPadOpen && (
+        <NumberPadSheet
+          eyebrow={exercise.name}
+          input={input}
+          name={name}
+          value={value}
+          onConfirm={entered => onChange({ [input]: entered })}
+          onClose={() => setIsPadOpen(false)}
+        />
+      )}
+    </Row>
+  );
+}
+
+/** A well for each value of a set: tap it to type, or step it up and down. */
+export function SetInputs({ without, ...props }: SetInputsProps & { without?: SetInput }) {
+  return inputsOf(props.exercise)
+    .filter(input => input !== without)
+    .map(input => <InputWell key={input} input={input} {...props} />);
+}
+
+const styles = StyleSheet.create({
+  well: { padding: space.xs, borderRadius: radius.button, backgroundColor: palette.page },
+  value: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    columnGap: space.xs,
+    paddingLeft: space.sm,
+  },
+  name: { minWidth: 76 },
+});

@@ -1,0 +1,58 @@
+import { isSettled, type WorkoutEntry, type WorkoutLog } from '@coachfit/core';
+import { useEffect, useRef, useState } from 'react';
+import { useStore } from 'react-redux';
+import { haptics } from '../../services/haptics';
+import type { RootState } from '../../store/createStore';
+import { useAppDispatch } from '../../store/hooks';
+import {
+  clearStopwatch,
+  selectRestLength,
+  selectStopwatch,
+  startRest,
+} from '../../store/logger/timers';
+import { type EnteredSet, logSet } from '../../store/logger/workouts';
+import { showError } from '../ui';
+
+/** Nobody does a set this quickly, so a tap within it is the second half of a double tap. */
+const DOUBLE_TAP_MS = 450;
+
+/** Logs a set and starts the rest. While `isSettling`, further taps must be held off. */
+export function useLogSet(workout: WorkoutLog, entries: readonly WorkoutEntry[]) {
+  const dispatch = useAppDispatch();
+  const store = useStore<RootState>();
+  const [isSettling, setIsSettling] = useState(false);
+  // Also a ref, because the second tap can arrive before anything is redrawn.
+  const isBusy = useRef(false);
+  const timer = useRef<ReturnType<typeof setTimeout>>(undefined);
+  useEffect(() => () => clearTimeout(timer.current), []);
+
+  async function startTimers(entry: WorkoutEntry, set: EnteredSet) {
+    const { item, sets } = entry;
+    const setsDone = [...sets, set].filter(({ isWarmup }) => !isWarmup).length;
+    const wasLastOfAll =
+      setsDone === item.targetSets && entries.every(other => other === entry || isSettled(other));
+    const state = store.getState();
+    await Promise.all([
+      dispatch(startRest(workout.id, wasLastOfAll ? 0 : selectRestLength(state, item))),
+      selectStopwatch(state)?.entryKey === entry.key && dispatch(clearStopwatch()),
+    ]);
+  }
+
+  async function log(entry: WorkoutEntry, set: EnteredSet): Promise<void> {
+    if (isBusy.current) return;
+    isBusy.current = true;
+    setIsSettling(true);
+    try {
+      await dispatch(logSet(workout, entry.item.exerciseId, set));
+    } finally {
+      timer.current = setTimeout(() => {
+        isBusy.current = false;
+        setIsSettling(false);
+      }, DOUBLE_TAP_MS);
+    }
+    haptics.medium();
+    if (workout.status === 'draft') startTimers(entry, set).catch(showError);
+  }
+
+  return { log, isSettling };
+}

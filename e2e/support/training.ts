@@ -1,0 +1,46 @@
+import { expect } from '@playwright/test';
+import { savePlan } from '../../server/src/training/savePlan';
+import { button } from './app';
+
+/** A patient with an active plan. `days` maps each day's title to its items. */
+export async function patientWithPlan(program, days, profile) {
+  const coach = await program.addCoach();
+  const patient = await program.addPatient(coach, profile);
+  await savePlan(program.context, patient.id, {
+    name: 'Foundations',
+    coachId: coach.id,
+    startDate: '2020-01-06',
+    status: 'active',
+    days: Object.entries(days).map(([title, items], dayIndex) => ({
+      weekIndex: 0,
+      dayIndex,
+      title,
+      items,
+    })),
+  });
+  return patient;
+}
+
+/** Types a value on the number pad, key by key, and confirms it. */
+export async function typeOnPad(page, name, keys) {
+  await button(page, new RegExp(`^${name}: `))
+    .last()
+    .click();
+  const pad = page.getByRole('dialog', { name, exact: true });
+  for (const key of keys) await button(pad, key === '.' ? 'Decimal point' : key).click();
+  await button(pad, 'Confirm').click();
+}
+
+export const logButton = page => button(page, /^Log set \d+$/);
+
+export async function logLift(page, weight) {
+  await typeOnPad(page, 'Weight', String(weight));
+  await logButton(page).click();
+}
+
+export async function addExercise(page, name) {
+  await button(page, 'Add exercise').click();
+  await page.getByLabel('Search exercises', { exact: true }).fill(name);
+  await button(page.getByRole('dialog'), name).click();
+  await expect(page.getByRole('group', { name })).toBeVisible();
+}
