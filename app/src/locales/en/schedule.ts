@@ -1,1 +1,4 @@
-export const schedule = {} as const;
+export const schedule = {
+  title: 'Schedule',
+  nothingToday: 'Nothing scheduled today',
+} as const;
