@@ -5,6 +5,7 @@ import { FlatList } from 'react-native';
 import { MonthCalendar } from '../../components/history/MonthCalendar';
 import { useSelectorInView } from '../../components/history/useSelectorInView';
 import { WorkoutCard } from '../../components/history/WorkoutCard';
+import { LogPastWorkoutButton } from '../../components/logger/LogPastWorkoutButton';
 import { usePaneListProps } from '../../components/Pane';
 import { WhenLoaded } from '../../components/sync';
 import { ChipGroup, EmptyState, Row, SectionHeading, Stack } from '../../components/ui';
@@ -49,6 +50,7 @@ function History() {
           value={view}
           onChange={setView}
         />
+        {!isCoach && <LogPastWorkoutButton compact />}
       </Row>
       {view === 'calendar' && (
         <MonthCalendar
