@@ -8,7 +8,7 @@ import {
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { ListCard, ListRow, SearchField, SectionHeading, Sheet, Text } from '../../components/ui';
+import { Icon, ListCard, ListRow, SearchField, SectionHeading, Sheet, Text } from '../../components/ui';
 import { useRecords } from '../../store/hooks';
 import { formatAmount } from './amounts';
 
@@ -32,6 +32,7 @@ function MatchPicker({ match, onPick }: { match: ExerciseMatch; onPick: (id: str
   const results = searchExercises(query, own)
     .filter(exercise => !setProblem(exercise, typicalSet(match)))
     .slice(0, RESULTS_SHOWN);
+  const tick = <Icon name="check" tone="mint" />;
   return (
     <>
       <SearchField
@@ -44,6 +45,7 @@ function MatchPicker({ match, onPick }: { match: ExerciseMatch; onPick: (id: str
           icon="plus"
           title={t('transfer.preview.keepAsCustom')}
           chevron={false}
+          trailing={!match.match && tick}
           onPress={() => onPick(KEEP_AS_CUSTOM)}
         />
         {results.map(({ id, name, muscleGroup }) => (
@@ -52,6 +54,7 @@ function MatchPicker({ match, onPick }: { match: ExerciseMatch; onPick: (id: str
             title={name}
             detail={muscleGroup ? t(`common.muscles.${muscleGroup}`) : undefined}
             chevron={false}
+            trailing={match.match?.id === id && tick}
             onPress={() => onPick(id)}
           />
         ))}
