@@ -1,10 +1,11 @@
-import { bestsReplySchema } from '@coachfit/core';
+import { bestsReplySchema, MINUTE_MS } from '@coachfit/core';
 import type { Area } from '../area';
 import { patientParams } from '../http/access';
 import type { WrittenBatch } from '../sync/rules';
 import { seedTraining } from './demo/seed';
 import { copyPlannedExercises } from './exercises';
 import { keepBests } from './keepBests';
+import { replayPostponed } from './postponedReplays';
 import { readBests, readSetsBy } from './queries';
 import { trainingRules } from './rules';
 
@@ -31,5 +32,7 @@ export const training: Area = {
       async ({ patient }) => ({ bests: await readBests(db, patient.id) }),
     );
   },
+  // An import finishes its own replays. This is for one whose server stopped first.
+  jobs: [{ name: 'replay-bests', everyMs: MINUTE_MS, run: context => replayPostponed(context) }],
   seedDemo: seedTraining,
 };

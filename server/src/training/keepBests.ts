@@ -10,6 +10,7 @@ import {
 } from '@coachfit/core';
 import type { WrittenBatch } from '../sync/rules';
 import { findExercises } from './exercises';
+import { scheduleReplays } from './postponedReplays';
 import { readSetsBy, readStarts, readStates, replaceBests, saveStates } from './queries';
 
 /** The write's new sets, and the exercises whose earlier history it changed. */
@@ -55,21 +56,19 @@ async function placeByExercise(batch: WrittenBatch, sets: SetLog[]) {
 export async function keepBests(batch: WrittenBatch): Promise<void> {
   const { added, rewritten } = await whatChanged(batch);
   const appended = await placeByExercise(batch, added);
-  const exerciseIds = [...new Set([...rewritten, ...appended.keys()])];
-  const stored = await readStates(batch, exerciseIds);
+  const stored = await readStates(batch, [...new Set([...rewritten, ...appended.keys()])]);
   for (const [exerciseId, sets] of appended) {
     const state = stored.get(exerciseId) ?? NO_BESTS;
     if (!sets.every(set => set.isWarmup || comesAfter(state, set))) rewritten.add(exerciseId);
   }
-  const replayed = await placeByExercise(
-    batch,
-    await readSetsBy(batch, 'exerciseId', [...rewritten]),
-  );
+  const { now, later } = await scheduleReplays(batch, rewritten);
+  const exerciseIds = [...now, ...appended.keys()].filter(id => !later.has(id));
+  const replayed = await placeByExercise(batch, await readSetsBy(batch, 'exerciseId', [...now]));
 
   const states: { exerciseId: string; state: BestsState }[] = [];
   const reflagged: SetLog[] = [];
   for (const [exerciseId, exercise] of await findExercises(batch, exerciseIds)) {
-    const isReplay = rewritten.has(exerciseId);
+    const isReplay = now.has(exerciseId);
     const sets = (isReplay ? replayed : appended).get(exerciseId) ?? [];
     const from = isReplay ? NO_BESTS : stored.get(exerciseId);
     const { state, beaten } = replayBests(exercise, sets, from);

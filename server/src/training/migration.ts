@@ -104,5 +104,12 @@ export const trainingMigration: Migration = {
       .addColumn('state', 'json', required)
       .addPrimaryKeyConstraint('bestsStatesKey', ['patientId', 'exerciseId'])
       .execute();
+
+    await schema
+      .createTable('postponedReplays')
+      .addColumn('patientId', 'text', ownedByUser)
+      .addColumn('exerciseId', 'text', required)
+      .addPrimaryKeyConstraint('postponedReplaysKey', ['patientId', 'exerciseId'])
+      .execute();
   },
 };

@@ -9,4 +9,6 @@ export interface TrainingTables {
     exerciseId: string;
     state: ColumnType<BestsState, string, string>;
   };
+  /** Exercises whose bests are behind their sets until an import or its undo has ended. */
+  postponedReplays: { patientId: string; exerciseId: string };
 }

@@ -139,7 +139,8 @@ export const transfer = {
     unnamed: 'Imported file',
     detail: '{{amount}} · {{when}}',
     running: 'In progress: {{added}} of {{total}}',
-    interrupted: 'Stopped at {{added}} of {{total}}. Choose the file again to add the rest.',
+    interrupted:
+      'Stopped at {{added}} of {{total}}. Importing the file again adds any that are missing.',
     undo: 'Undo import',
     undoNamed: 'Undo the import of {{name}}',
     undoTitle: 'Undo this import?',

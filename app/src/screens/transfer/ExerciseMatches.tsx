@@ -8,7 +8,15 @@ import {
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Icon, ListCard, ListRow, SearchField, SectionHeading, Sheet, Text } from '../../components/ui';
+import {
+  Icon,
+  ListCard,
+  ListRow,
+  SearchField,
+  SectionHeading,
+  Sheet,
+  Text,
+} from '../../components/ui';
 import { useRecords } from '../../store/hooks';
 import { formatAmount } from './amounts';
 

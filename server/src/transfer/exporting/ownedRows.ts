@@ -19,6 +19,7 @@ export const OWNED_ROWS: { [Table in keyof Tables]?: RowsOf | null } = {
   bestsStates: null,
   dismissedReadings: null,
   importedRecords: null,
+  postponedReplays: null,
   recordVersions: null,
   sessions: null,
   signInStates: null,

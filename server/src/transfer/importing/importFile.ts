@@ -13,6 +13,7 @@ import { ROWS_PER_STATEMENT } from '../../db/database';
 import { inTransaction } from '../../db/transactions';
 import { readRecords } from '../../sync/store';
 import { writeRecords } from '../../sync/writer';
+import { postponeReplays, replayPostponed } from '../../training/postponedReplays';
 import { readFile, type ReadFile } from '../reading/readFile';
 import { matchExercises, type Matched } from './matching';
 import type { Addition, Planner } from './plan';
@@ -67,6 +68,7 @@ function describeAdditions(counted: Addition[], matches: Matched[]) {
 /** A batch is stored together with the note of it, so a stopped import can be undone or resumed. */
 function saveBatch(context: Context, patientId: string, importId: string, batch: Addition[]) {
   return inTransaction(context.db, async tx => {
+    postponeReplays(tx);
     await writeRecords(context, patientId, batch, tx);
     for (const some of chunk(batch, ROWS_PER_STATEMENT)) {
       const notes = some.map(({ id: recordId, type, day, fingerprint }) => {
@@ -126,6 +128,7 @@ export async function importFile(
       await saveBatch(context, patient.id, id, batch);
       await nextTurn();
     }
+    await replayPostponed(context, patient.id);
   }
   return {
     id,

@@ -5,6 +5,7 @@ import type { Db } from '../../db/database';
 import { inTransaction } from '../../db/transactions';
 import { NOT_FOUND, Refusal } from '../../errors';
 import { lockPatient, writeRecords } from '../../sync/writer';
+import { postponeReplays, replayPostponed } from '../../training/postponedReplays';
 import type { ImportedRecord } from '../tables';
 import { BATCH_SIZE } from './plan';
 
@@ -48,6 +49,7 @@ export async function undoImport(context: Context, patientId: string, importId: 
     for (const some of chunk(records, BATCH_SIZE)) {
       await inTransaction(db, async tx => {
         await lockPatient(tx, patientId);
+        postponeReplays(tx);
         const ids = await withoutThoseInUse(
           tx,
           patientId,
@@ -76,5 +78,6 @@ export async function undoImport(context: Context, patientId: string, importId: 
       await nextTurn();
     }
   }
+  await replayPostponed(context, patientId);
   await db.deleteFrom('imports').where('id', '=', importId).execute();
 }
