@@ -1,0 +1,65 @@
+import { startProgram, type TestMember, type TestOptions } from '../../test-utils';
+import { startSimulator } from '../simulator';
+
+export const NOW = '2026-03-20T15:00:00.000Z';
+export const WEBHOOK_SECRET = 'a-webhook-secret-that-is-long-enough';
+export const PUBLIC_URL = 'https://coachfit.example';
+
+/** A program whose two providers are loopback simulators. */
+export async function startWearables(options: TestOptions = {}) {
+  const simulator = await startSimulator(() => program.clock.now());
+  const { clientId, clientSecret, baseUrl } = simulator.settings;
+  const program = await startProgram({
+    now: NOW,
+    ...options,
+    env: {
+      FITBIT_CLIENT_ID: clientId,
+      FITBIT_CLIENT_SECRET: clientSecret,
+      FITBIT_BASE_URL: baseUrl,
+      FITBIT_WEBHOOK_SECRET: WEBHOOK_SECRET,
+      WITHINGS_CLIENT_ID: clientId,
+      WITHINGS_CLIENT_SECRET: clientSecret,
+      WITHINGS_BASE_URL: baseUrl,
+      PUBLIC_URL,
+      ...options.env,
+    },
+  });
+
+  /** Opens the consent page, and gives the path on our server to which a button leads. */
+  async function consent(member: TestMember, source: string, button = 'Allow') {
+    const { body } = await member.post(`/devices/${source}/link`);
+    const page = await (await fetch(body.authorizeUrl)).text();
+    const href = page.match(new RegExp(`href="([^"]+)">${button}<`))![1]!;
+    const { pathname, search } = new URL(href.replaceAll('&#38;', '&'));
+    return pathname + search;
+  }
+  const sync = () => program.runJob('syncDevices');
+
+  return {
+    program,
+    simulator,
+    consent,
+    sync,
+    async link(member: TestMember, source: string) {
+      return program.stranger.get(await consent(member, source));
+    },
+    syncAfter(minutes: number) {
+      program.clock.advance(minutes * 60_000);
+      return sync();
+    },
+    async stop() {
+      await program.stop();
+      await simulator.stop();
+    },
+  };
+}
+export type Wearables = Awaited<ReturnType<typeof startWearables>>;
+
+export const statusOf = async (member: TestMember, source: string) =>
+  (await member.records('deviceLink')).find(link => link.source === source)?.status;
+
+export const valuesOf = async (member: TestMember, metricKey: string) =>
+  (await member.records('measurement'))
+    .filter(reading => reading.metricKey === metricKey)
+    .map(({ value }) => value)
+    .sort((a, b) => a - b);
