@@ -56,11 +56,16 @@ export async function finishLink(
   if (!attempt || !provider) return OUT_OF_DATE;
   const { name } = provider;
   const title = `${name} is not linked`;
-  if (!code) return { status: 200, title, text: 'Nothing was shared. You can go back to CoachFit.' };
+  if (!code)
+    {return { status: 200, title, text: 'Nothing was shared. You can go back to CoachFit.' };}
 
   try {
     const authorization = { ...attempt, codeVerifier: verifierOf(context, state) };
-    const member = await saveGrant(context, attempt, await provider.exchangeCode(code, authorization));
+    const member = await saveGrant(
+      context,
+      attempt,
+      await provider.exchangeCode(code, authorization),
+    );
     if (!member) return OUT_OF_DATE;
     return {
       status: 200,

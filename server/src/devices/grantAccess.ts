@@ -46,7 +46,9 @@ export async function grantAccess(
       // Stored before use, since using it may kill the old refresh token.
       await renewLease({ credentials: await sealCredentials(context.keys, credentials) });
       return request(credentials.accessToken).catch(error => {
-        throw failedWith(error, 'refused') ? new ProviderError('outage', 'new token refused') : error;
+        throw failedWith(error, 'refused')
+          ? new ProviderError('outage', 'new token refused')
+          : error;
       });
     },
   };

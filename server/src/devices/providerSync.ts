@@ -93,10 +93,12 @@ async function syncGrant(context: Context, provider: Provider, grant: Grant): Pr
   const webhookUrl = withingsWebhookUrl(context);
   if (subscribe && webhookUrl && !grant.isSubscribed) {
     // Polling works without it, and the next sync asks again.
-    await access.withToken(token => subscribe(token, webhookUrl)).then(
-      () => updateGrant(context.db, grant, { isSubscribed: true }),
-      err => context.log.warn({ err, source: grant.source }, 'Could not subscribe to webhooks'),
-    );
+    await access
+      .withToken(token => subscribe(token, webhookUrl))
+      .then(
+        () => updateGrant(context.db, grant, { isSubscribed: true }),
+        err => context.log.warn({ err, source: grant.source }, 'Could not subscribe to webhooks'),
+      );
   }
   await storeRead(context, grant, series, cursor);
 }

@@ -15,7 +15,8 @@ export function backOff(
   error: unknown,
 ) {
   const isProviders = error instanceof ProviderError;
-  if (isProviders) context.log.warn({ source, failure: error.failure, code: error.code }, 'Provider call failed');
+  if (isProviders)
+    {context.log.warn({ source, failure: error.failure, code: error.code }, 'Provider call failed');}
   else context.reportError(error, `calling ${source}`);
 
   const waitMs = Math.max(MINUTE_MS * 2 ** failures, isProviders ? error.retryAfterMs : 0);

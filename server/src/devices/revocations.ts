@@ -48,7 +48,11 @@ export async function revokeDueAccess(context: Context): Promise<void> {
       backOff(context, revocation, error),
     );
     if (retry && retry.failures < MAX_FAILURES) {
-      await db.updateTable('deviceRevocations').set(retry).where('id', '=', revocation.id).execute();
+      await db
+        .updateTable('deviceRevocations')
+        .set(retry)
+        .where('id', '=', revocation.id)
+        .execute();
     } else {
       await db.deleteFrom('deviceRevocations').where('id', '=', revocation.id).execute();
     }

@@ -103,7 +103,9 @@ describe.each(PROVIDER_SOURCES)('%s', source => {
     await world.link(patient, source);
     const { context } = world.program;
     const member = (await findMember(context.db, patient.id))!;
-    await inTransaction(context.db, tx => devices.onMemberLeaving!(context, tx, { member, reason }));
+    await inTransaction(context.db, tx =>
+      devices.onMemberLeaving!(context, tx, { member, reason }),
+    );
     await revoke();
     expect(account().refreshTokens.size).toBe(0);
     expect(await context.db.selectFrom('deviceGrants').selectAll().execute()).toEqual([]);
@@ -127,7 +129,9 @@ test('the health store links without a page, and has synced when its readings ar
   expect((await patient.post('/devices/health_store/link')).body).toEqual({ authorizeUrl: null });
   const data = { metricKey: 'weight_kg', value: 80, takenAt: NOW, source: 'health_store' };
   await patient.push([{ type: 'measurement', id: 'one', data }]);
-  expect(await patient.records('deviceLink')).toMatchObject([{ status: 'linked', lastSyncAt: NOW }]);
+  expect(await patient.records('deviceLink')).toMatchObject([
+    { status: 'linked', lastSyncAt: NOW },
+  ]);
   await patient.delete('/devices/health_store/link');
   expect(await statusOf(patient, 'health_store')).toBe('revoked');
 });
@@ -140,7 +144,10 @@ test('only patients link, and only what the program has set up', async () => {
   await world.program.restart(() =>
     Object.assign(world.program.env, { FITBIT_CLIENT_ID: '', FITBIT_CLIENT_SECRET: '' }),
   );
-  expect((await patient.get('/devices')).body).toEqual({ providers: ['withings'], simulated: false });
+  expect((await patient.get('/devices')).body).toEqual({
+    providers: ['withings'],
+    simulated: false,
+  });
   expect((await patient.post('/devices/fitbit/link')).body.message).toMatch(/not set up/);
 });
 

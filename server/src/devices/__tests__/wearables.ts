@@ -1,25 +1,26 @@
 import { startProgram, type TestMember, type TestOptions } from '../../test-utils';
-import { startSimulator } from '../simulator';
+import { startSimulator, type Simulator } from '../simulator';
 
 export const NOW = '2026-03-20T15:00:00.000Z';
 export const WEBHOOK_SECRET = 'a-webhook-secret-that-is-long-enough';
 export const PUBLIC_URL = 'https://coachfit.example';
 
+export const providerSettings = ({ settings }: Simulator, prefix: string) => ({
+  [`${prefix}_CLIENT_ID`]: settings.clientId,
+  [`${prefix}_CLIENT_SECRET`]: settings.clientSecret,
+  [`${prefix}_BASE_URL`]: settings.baseUrl,
+});
+
 /** A program whose two providers are loopback simulators. */
 export async function startWearables(options: TestOptions = {}) {
   const simulator = await startSimulator(() => program.clock.now());
-  const { clientId, clientSecret, baseUrl } = simulator.settings;
   const program = await startProgram({
     now: NOW,
     ...options,
     env: {
-      FITBIT_CLIENT_ID: clientId,
-      FITBIT_CLIENT_SECRET: clientSecret,
-      FITBIT_BASE_URL: baseUrl,
+      ...providerSettings(simulator, 'FITBIT'),
+      ...providerSettings(simulator, 'WITHINGS'),
       FITBIT_WEBHOOK_SECRET: WEBHOOK_SECRET,
-      WITHINGS_CLIENT_ID: clientId,
-      WITHINGS_CLIENT_SECRET: clientSecret,
-      WITHINGS_BASE_URL: baseUrl,
       PUBLIC_URL,
       ...options.env,
     },

@@ -46,13 +46,11 @@ export const LISTED_TYPES = [
     filterFrom: fromInstant('weight'),
     point: z
       .object({ name: pointId, weight: z.object({ sampleTime, weightGrams: z.number() }) })
-      .transform(
-        ({ name, weight }): DeviceSample => ({
-          id: name,
-          ...weight.sampleTime,
-          value: weight.weightGrams / 1000,
-        }),
-      ),
+      .transform(({ name, weight }): DeviceSample => ({
+        id: name,
+        ...weight.sampleTime,
+        value: weight.weightGrams / 1000,
+      })),
   },
   {
     metricKey: 'body_fat_pct',
@@ -60,13 +58,11 @@ export const LISTED_TYPES = [
     filterFrom: fromInstant('body_fat'),
     point: z
       .object({ name: pointId, bodyFat: z.object({ sampleTime, percentage: z.number() }) })
-      .transform(
-        ({ name, bodyFat }): DeviceSample => ({
-          id: name,
-          ...bodyFat.sampleTime,
-          value: bodyFat.percentage,
-        }),
-      ),
+      .transform(({ name, bodyFat }): DeviceSample => ({
+        id: name,
+        ...bodyFat.sampleTime,
+        value: bodyFat.percentage,
+      })),
   },
   {
     metricKey: 'resting_hr',
@@ -74,12 +70,10 @@ export const LISTED_TYPES = [
     filterFrom: (day: string) => `daily_resting_heart_rate.date >= "${day}"`,
     point: z
       .object({ dailyRestingHeartRate: z.object({ date: civilDate, beatsPerMinute: integer }) })
-      .transform(
-        ({ dailyRestingHeartRate: { date, beatsPerMinute } }): DeviceSample => ({
-          date,
-          value: beatsPerMinute,
-        }),
-      ),
+      .transform(({ dailyRestingHeartRate: { date, beatsPerMinute } }): DeviceSample => ({
+        date,
+        value: beatsPerMinute,
+      })),
   },
 ] as const;
 

@@ -20,7 +20,8 @@ const REAL_MEASURES = '1';
 
 function failureOf(status: number, error = ''): Failure {
   if (status === RATE_LIMITED) return 'rateLimited';
-  const isRefused = REFUSED_STATUSES.includes(status) || /invalid (refresh_token|code)/i.test(error);
+  const isRefused =
+    REFUSED_STATUSES.includes(status) || /invalid (refresh_token|code)/i.test(error);
   return isRefused ? 'refused' : 'outage';
 }
 
@@ -53,7 +54,10 @@ export function createWithings(settings: ProviderSettings, now: () => Date): Pro
 
   async function requestTokens(grant: Record<string, string>): Promise<Credentials> {
     const client = { action: 'requesttoken', client_id: clientId, client_secret: clientSecret };
-    const tokens = expectShape(shapes.tokenReply, await call('/v2/oauth2', { ...client, ...grant }));
+    const tokens = expectShape(
+      shapes.tokenReply,
+      await call('/v2/oauth2', { ...client, ...grant }),
+    );
     const { userid, access_token: accessToken, refresh_token: refreshToken, scope } = tokens;
     return { accountId: userid, accessToken, refreshToken, scope };
   }
