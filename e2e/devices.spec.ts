@@ -3,7 +3,6 @@ import { startSimulator } from '../server/src/devices/simulator';
 import { button, expect, expectAccessible, test as base, text } from './support/fixtures';
 
 const test = base.extend({
-  // eslint-disable-next-line no-empty-pattern
   async simulator({}, provide) {
     const simulator = await startSimulator(() => new Date());
     await provide(simulator);

@@ -35,7 +35,10 @@ const callHealthKit = <Result>(method: string, ...inputs: object[]) =>
 const withColon = (time: string) => time.replace(/([+-]\d\d)(\d\d)$/, '$1:$2');
 const quantity = z.object({
   value: z.number(),
-  startDate: z.string().transform(withColon).pipe(z.iso.datetime({ offset: true })),
+  startDate: z
+    .string()
+    .transform(withColon)
+    .pipe(z.iso.datetime({ offset: true })),
 });
 const identifiedQuantity = quantity.extend({ id: z.string() });
 

@@ -56,8 +56,9 @@ export async function finishLink(
   if (!attempt || !provider) return OUT_OF_DATE;
   const { name } = provider;
   const title = `${name} is not linked`;
-  if (!code)
-    {return { status: 200, title, text: 'Nothing was shared. You can go back to CoachFit.' };}
+  if (!code) {
+    return { status: 200, title, text: 'Nothing was shared. You can go back to CoachFit.' };
+  }
 
   try {
     const authorization = { ...attempt, codeVerifier: verifierOf(context, state) };

@@ -15,9 +15,9 @@ export function backOff(
   error: unknown,
 ) {
   const isProviders = error instanceof ProviderError;
-  if (isProviders)
-    {context.log.warn({ source, failure: error.failure, code: error.code }, 'Provider call failed');}
-  else context.reportError(error, `calling ${source}`);
+  if (isProviders) {
+    context.log.warn({ source, failure: error.failure, code: error.code }, 'Provider call failed');
+  } else context.reportError(error, `calling ${source}`);
 
   const waitMs = Math.max(MINUTE_MS * 2 ** failures, isProviders ? error.retryAfterMs : 0);
   const spreadMs = Math.min(waitMs, LONGEST_WAIT_MS) * (1 + Math.random() * JITTER);

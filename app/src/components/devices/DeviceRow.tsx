@@ -5,12 +5,7 @@ import { useNow } from '../../utils/useClock';
 import { Button, confirm, type IconName, ListRow, showError } from '../ui';
 
 export type DeviceState =
-  | 'linked'
-  | 'unlinked'
-  | 'expired'
-  | 'notPermitted'
-  | 'notSetUp'
-  | 'phoneOnly';
+  'linked' | 'unlinked' | 'expired' | 'notPermitted' | 'notSetUp' | 'phoneOnly';
 
 interface DeviceRowProps {
   name: string;

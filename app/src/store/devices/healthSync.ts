@@ -52,7 +52,12 @@ const saveReadings =
     const user = selectUser(state);
     if (!user) return;
     const stored = selectRecords(state, 'measurement').filter(({ source }) => source === SOURCE);
-    const holdings = { source: SOURCE, stored, timeZone: user.timeZone, today: localDay() } as const;
+    const holdings = {
+      source: SOURCE,
+      stored,
+      timeZone: user.timeZone,
+      today: localDay(),
+    } as const;
     const seenIds = new Set(Object.values(healthLink.select(state).seenIds).flat());
 
     const writes = deviceWrites(read, holdings).filter(({ id, data }) => {

@@ -1,5 +1,5 @@
 import { dayValues } from '@coachfit/core';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, cleanup, fireEvent, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { openHealthConnectSettings } from 'react-native-health-connect';
 import { ExpectedError } from '../../../services/errors';
@@ -32,7 +32,11 @@ function usePhone(platform) {
     mockPlatform = platform;
     phone = platform === 'ios' ? fakeAppleHealth() : fakeHealthConnect();
   });
-  afterEach(() => jest.useRealTimers());
+  afterEach(async () => {
+    cleanup();
+    await jest.advanceTimersByTimeAsync(1000);
+    jest.useRealTimers();
+  });
 }
 
 function add(type, value, at = march(20)) {
@@ -51,12 +55,16 @@ describe.each(['ios', 'android'])('on %s', platform => {
   beforeEach(async () => {
     store = await createTestStore();
   });
-  afterEach(() => expect(store.errors.filter(each => !(each instanceof ExpectedError))).toEqual([]));
+  afterEach(() =>
+    expect(store.errors.filter(each => !(each instanceof ExpectedError))).toEqual([]),
+  );
 
   test('acceptance 10: a manual 80.0 wins over the health store’s 80.2', async () => {
     add('Weight', 80.2, march(20, 17));
     await link();
-    expect(chart('weight_kg')).toEqual([{ date: '2026-03-20', value: 80.2, source: 'health_store' }]);
+    expect(chart('weight_kg')).toEqual([
+      { date: '2026-03-20', value: 80.2, source: 'health_store' },
+    ]);
 
     const takenAt = march(20, 7).toISOString();
     const data = { metricKey: 'weight_kg', value: 80, date: '2026-03-20', takenAt };
