@@ -40,16 +40,18 @@ export const dayAtOffset = (instant: string, offsetSeconds: number): string =>
 
 const idPrefixOf = ({ origin, metricKey }: DeviceSeries) => `${origin}:${metricKey}:`;
 
-export const externalIdOf = (series: DeviceSeries, sample: DeviceSample): string =>
+const externalIdOf = (series: DeviceSeries, sample: DeviceSample): string =>
   idPrefixOf(series) + ('id' in sample ? sample.id : sample.date);
 
 /** The same on every phone and server, so that reading a sample twice cannot make two records. */
-export const deviceReadingId = (source: DeviceSource, externalId: string): string =>
-  `${source}:${externalId}`;
+const deviceReadingId = (source: DeviceSource, externalId: string) => `${source}:${externalId}`;
+
+export const deviceReadingIds = (source: DeviceSource, series: DeviceSeries): string[] =>
+  series.samples.map(sample => deviceReadingId(source, externalIdOf(series, sample)));
 
 interface Holdings {
   source: DeviceSource;
-  /** The readings already held from this source. */
+  /** The readings already held from this source, as far as the read touches them. */
   stored: readonly Measurement[];
   /** The patient's own, so that every source times a day's total alike. */
   timeZone: string;

@@ -1,8 +1,9 @@
 import type { FastifyReply } from 'fastify';
 
-const STYLE = `:root{color-scheme:dark light;font:18px/1.5 system-ui,sans-serif}
+const STYLE = `:root{color-scheme:dark;background:#151718;color:#fff;font:18px/1.5 system-ui,sans-serif}
 main{max-width:26rem;margin:18vh auto 0;padding:0 1.5rem}h1{font-size:1.6rem;line-height:1.2}
-a{display:inline-block;padding:.6rem 1.5rem .6rem 0;font-weight:600}`;
+p{color:#bdc3cb}a{display:inline-block;margin-right:.5rem;padding:.6rem 1.6rem;border:1px solid;
+border-radius:12px;color:#8dc28a;font-weight:700;text-decoration:none}`;
 
 const escapeHtml = (text: string) => text.replace(/[&<>"']/g, sign => `&#${sign.charCodeAt(0)};`);
 

@@ -1,5 +1,6 @@
 import {
   dayAt,
+  deviceReadingIds,
   deviceWrites,
   MINUTE_MS,
   PROVIDER_SOURCES,
@@ -10,6 +11,7 @@ import type { Member } from '../auth/members';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
 import { inTransaction } from '../db/transactions';
+import { readRecords } from '../sync/store';
 import { lockPatient, writeRecords } from '../sync/writer';
 import { grantAccess, LEASE_MS, LinkEnded, updateGrant } from './grantAccess';
 import { setLinkStatus } from './links';
@@ -54,15 +56,27 @@ const ifStillLinked = (
     if (await updateGrant(tx, grant, { leasedUntil: fromNow(context, 0) })) await work(tx, patient);
   });
 
+/** The stored readings that a read can change or delete, which is never the whole history. */
+async function readingsTouched(tx: Db, { patientId, source }: Grant, read: DeviceSeries[]) {
+  const ids = read.flatMap(series => deviceReadingIds(source, series));
+  for (const { metricKey, completeFrom } of read) {
+    if (!completeFrom) continue;
+    const covered = await tx
+      .selectFrom('measurements')
+      .select('id')
+      .where(eb => eb.and({ patientId, metricKey, source }))
+      .where('date', '>', completeFrom)
+      .execute();
+    ids.push(...covered.map(({ id }) => id));
+  }
+  return readRecords(tx, patientId, 'measurement', ids);
+}
+
 const storeRead = (context: Context, grant: Grant, series: DeviceSeries[], cursor: string) =>
   ifStillLinked(context, grant, async (tx, { id: patientId, timeZone }) => {
     const { source } = grant;
     const now = fromNow(context, 0);
-    const stored = await tx
-      .selectFrom('measurements')
-      .selectAll()
-      .where(eb => eb.and({ patientId, source }))
-      .execute();
+    const stored = await readingsTouched(tx, grant, series);
     const writes = deviceWrites(series, { source, stored, timeZone, today: dayAt(now, timeZone) });
     await writeRecords(context, patientId, writes, tx);
     await setLinkStatus(context, tx, grant, { status: 'linked', lastSyncAt: now });

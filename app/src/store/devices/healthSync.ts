@@ -1,10 +1,4 @@
-import {
-  deviceReadingId,
-  type DeviceSeries,
-  deviceWrites,
-  externalIdOf,
-  shiftDay,
-} from '@coachfit/core';
+import { deviceReadingIds, type DeviceSeries, deviceWrites, shiftDay } from '@coachfit/core';
 import { ExpectedError } from '../../services/errors';
 import { healthStore } from '../../services/healthStore';
 import type { HealthStore } from '../../services/healthStoreKit';
@@ -42,9 +36,6 @@ async function readStore(store: HealthStore, link: HealthLink, onError: (error: 
   return { read, outcome };
 }
 
-const recordIdsOf = (series: DeviceSeries) =>
-  series.samples.map(sample => deviceReadingId(SOURCE, externalIdOf(series, sample)));
-
 const saveReadings =
   (read: DeviceSeries[]): AppThunk<Promise<void>> =>
   async (dispatch, getState, { account }) => {
@@ -80,7 +71,9 @@ const importReadings =
     if (account.isClosed || !healthLink.select(getState()).isLinked) return;
 
     await dispatch(saveReadings(read));
-    const seenIds = Object.fromEntries(read.map(series => [series.metricKey, recordIdsOf(series)]));
+    const seenIds = Object.fromEntries(
+      read.map(series => [series.metricKey, deviceReadingIds(SOURCE, series)]),
+    );
     const isSynced = outcome === 'readings' || outcome === 'nothing';
     await dispatch(
       healthLink.update(link =>
