@@ -98,7 +98,7 @@ function deletedReadings(series: DeviceSeries, { stored, today }: Holdings): Rec
   return stored
     .filter(({ externalId, date }) => {
       if (!externalId?.startsWith(prefix) || !date || present.has(externalId)) return false;
-      // A deletion is final, and a recent day's total may yet come back.
+      // A recent total may yet come back, and what a phone deletes stays deleted.
       const isOpenTotal = externalId === prefix + date && date >= yesterday;
       // In another time zone, the read may have begun partway through its first day.
       return date > completeFrom && !isOpenTotal;
