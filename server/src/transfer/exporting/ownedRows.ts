@@ -17,6 +17,8 @@ export const OWNED_ROWS: { [Table in keyof Tables]?: RowsOf | null } = {
       .where('patientId', '=', id),
 
   bestsStates: null,
+  deviceGrants: null,
+  deviceLinkAttempts: null,
   dismissedReadings: null,
   importedRecords: null,
   postponedReplays: null,
