@@ -13,12 +13,15 @@ const MINUS = '−';
 // Building a formatter costs far more than using one, most of all on Hermes.
 const formatters = new Map<string, Intl.NumberFormat>();
 
-/** `1,234.5`, with at most `decimals` decimals. */
-export function formatNumber(value: number, decimals = 0): string {
-  const key = `${i18n.language} ${decimals}`;
+/** `1,234.5`, with at most `decimals` decimals and at least `leastDecimals`. */
+export function formatNumber(value: number, decimals = 0, leastDecimals = 0): string {
+  const key = `${i18n.language} ${decimals} ${leastDecimals}`;
   const formatter =
     formatters.get(key) ??
-    new Intl.NumberFormat(i18n.language, { maximumFractionDigits: decimals });
+    new Intl.NumberFormat(i18n.language, {
+      minimumFractionDigits: leastDecimals,
+      maximumFractionDigits: decimals,
+    });
   formatters.set(key, formatter);
   return formatter.format(roundTo(value, decimals)).replace('-', MINUS);
 }

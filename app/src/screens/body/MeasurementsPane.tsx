@@ -1,4 +1,90 @@
+import { chunk, METRIC_KEYS, type MetricKey } from '@coachfit/core';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { shallowEqual } from 'react-redux';
+import { BodyFigures } from '../../components/body/BodyFigures';
+import { MetricCard } from '../../components/body/MetricCard';
+import { ReadingSheet } from '../../components/body/ReadingSheet';
+import { Pane } from '../../components/Pane';
+import { WhenLoaded } from '../../components/sync';
+import { EmptyState, FloatingAddButton, ListCard, ListRow, Row } from '../../components/ui';
+import { useAppNavigation } from '../../navigation/navigate';
+import { type MetricHistories, selectMetricHistories } from '../../store/body/selectors';
+import { useAppSelector, useIsCoach } from '../../store/hooks';
+
+function Overview({ histories }: { histories: MetricHistories }) {
+  const isUnused = (key: MetricKey) => Number(histories[key].points.length === 0);
+  const others = METRIC_KEYS.filter(key => key !== 'weight_kg').sort(
+    (a, b) => isUnused(a) - isUnused(b),
+  );
+  return (
+    <>
+      <MetricCard metricKey="weight_kg" look="hero" />
+      {chunk(others, 2).map(pair => (
+        <Row key={pair.join()} gap="md" align="stretch">
+          {pair.map(key => (
+            <MetricCard key={key} metricKey={key} />
+          ))}
+        </Row>
+      ))}
+      <BodyFigures histories={histories} />
+    </>
+  );
+}
+
+function Measurements() {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const isCoach = useIsCoach();
+  const histories = useAppSelector(selectMetricHistories, shallowEqual);
+  const [adding, setAdding] = useState(false);
+  const add = { label: t('body.add'), onPress: () => setAdding(true) };
+  const hasAny = METRIC_KEYS.some(key => histories[key].points.length > 0);
+  return (
+    <>
+      <Pane floating>
+        {hasAny ? (
+          <Overview histories={histories} />
+        ) : (
+          <EmptyState
+            icon="scale"
+            title={t('body.emptyTitle')}
+            message={t(isCoach ? 'body.emptyForCoach' : 'body.emptyMessage')}
+            action={add}
+          />
+        )}
+        {(hasAny || !isCoach) && (
+          <ListCard>
+            {hasAny && (
+              <ListRow
+                icon="compare"
+                title={t('body.compare.title')}
+                detail={t('body.compare.detail')}
+                onPress={() => navigation.navigate('CompareDates')}
+              />
+            )}
+            {!isCoach && (
+              <ListRow
+                icon="download"
+                title={t('body.import')}
+                detail={t('body.importDetail')}
+                onPress={() => navigation.navigate('Import')}
+              />
+            )}
+          </ListCard>
+        )}
+      </Pane>
+      {hasAny && <FloatingAddButton {...add} />}
+      <ReadingSheet visible={adding} onClose={() => setAdding(false)} />
+    </>
+  );
+}
+
 /** The Measurements part of the Progress tab and of client detail. It scrolls itself. */
 export function MeasurementsPane() {
-  return null; // SLOT
+  return (
+    <WhenLoaded>
+      <Measurements />
+    </WhenLoaded>
+  );
 }

@@ -1,4 +1,67 @@
+import { groupBy } from '@coachfit/core';
+import { Fragment, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { shallowEqual } from 'react-redux';
+import { GoalCard } from '../../components/goals/GoalCard';
+import { GoalSheet } from '../../components/goals/GoalSheet';
+import { Pane } from '../../components/Pane';
+import { WhenLoaded } from '../../components/sync';
+import { EmptyState, FloatingAddButton, SectionHeading } from '../../components/ui';
+import { selectTrackedGoals } from '../../store/body/goals';
+import { useAppSelector, useIsCoach } from '../../store/hooks';
+import { useToday } from '../../utils/useClock';
+
+const SECTIONS = ['active', 'achieved', 'abandoned'] as const;
+
+function Goals() {
+  const { t } = useTranslation();
+  const today = useToday();
+  const isCoach = useIsCoach();
+  const goals = useAppSelector(state => selectTrackedGoals(state, today), shallowEqual);
+  const [adding, setAdding] = useState(false);
+  const add = { label: t('goals.add'), onPress: () => setAdding(true) };
+
+  const byStatus = groupBy(goals, ({ status }) => status);
+  byStatus.get('achieved')?.reverse();
+  const lastWeekly = goals.findLast(
+    ({ goal, status }) => goal.type === 'workouts_per_week' && status !== 'abandoned',
+  );
+
+  return (
+    <>
+      <Pane floating={!isCoach}>
+        {goals.length === 0 && (
+          <EmptyState
+            icon="target"
+            title={t('goals.emptyTitle')}
+            message={t(isCoach ? 'goals.emptyForCoach' : 'goals.emptyMessage')}
+            action={isCoach ? undefined : add}
+          />
+        )}
+        {SECTIONS.filter(status => byStatus.has(status)).map(status => (
+          <Fragment key={status}>
+            <SectionHeading title={t(`goals.sections.${status}`)} />
+            {byStatus.get(status)?.map(tracked => (
+              <GoalCard
+                key={tracked.goal.id}
+                tracked={tracked}
+                canRepeat={status === 'achieved' && tracked === lastWeekly}
+              />
+            ))}
+          </Fragment>
+        ))}
+      </Pane>
+      {!isCoach && goals.length > 0 && <FloatingAddButton {...add} />}
+      <GoalSheet visible={adding} onClose={() => setAdding(false)} />
+    </>
+  );
+}
+
 /** The Goals part of the Progress tab and of client detail. It scrolls itself. */
 export function GoalsPane() {
-  return null; // SLOT
+  return (
+    <WhenLoaded>
+      <Goals />
+    </WhenLoaded>
+  );
 }

@@ -1,0 +1,100 @@
+import { averageBetween, changeSince, type MetricKey, shiftDay } from '@coachfit/core';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useAppNavigation } from '../../navigation/navigate';
+import { palette } from '../../theme';
+import { formatDaysAgo, formatNumber } from '../../utils/format';
+import {
+  formatReading,
+  formatShortDay,
+  metricName,
+  readingParts,
+  sourceName,
+} from '../../utils/formatBody';
+import { Sparkline } from '../chart';
+import { Card, Stack, Stat, Text } from '../ui';
+import { changeTone } from './metricLook';
+import { useMetric } from './useMetric';
+
+interface Props {
+  metricKey: MetricKey;
+  /** `hero` leads the overview, and `tile` sits on Today. */
+  look?: 'plain' | 'hero' | 'tile';
+}
+
+const SPARK_DAYS = 90;
+
+function Change({ metricKey, days }: { metricKey: MetricKey; days: number }) {
+  const { t } = useTranslation();
+  const { points, trend, goal, system, today } = useMetric(metricKey);
+  if (metricKey === 'steps') {
+    // Today's count is still growing, so it would drag the average down.
+    const average = averageBetween(points, shiftDay(today, -7), shiftDay(today, -1));
+    if (average === null) return null;
+    return (
+      <Text variant="label" tone="soft">
+        {t('body.dailyAverage', { value: formatNumber(average) })}
+      </Text>
+    );
+  }
+  // Someone who measures seldom still sees the change from their previous reading.
+  const recent = changeSince(trend, shiftDay(today, -days)) ?? changeSince(trend.slice(-2), '');
+  if (!recent) return null;
+  return (
+    <Text variant="label" tone={changeTone(recent.change, goal)}>
+      {t('body.changeSince', {
+        change: formatReading(metricKey, recent.change, system, { signed: true }),
+        day: formatShortDay(recent.since, today),
+      })}
+    </Text>
+  );
+}
+
+/** A metric at a glance: the latest value, how its trend has moved, and a sparkline. */
+export function MetricCard({ metricKey, look = 'plain' }: Props) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { points, trend, latest, system, today } = useMetric(metricKey);
+  const spark = useMemo(() => {
+    const from = shiftDay(points.at(-1)?.date ?? today, -SPARK_DAYS);
+    return trend.filter(point => point.date >= from);
+  }, [points, trend, today]);
+
+  const source =
+    latest && latest.source !== 'manual' && sourceName({ ...latest, recordedBy: null });
+  const figure = latest
+    ? {
+        ...readingParts(metricKey, latest.value, system),
+        detail: [formatDaysAgo(latest.date, today), source].filter(Boolean).join(' · '),
+      }
+    : { value: t('body.stats.none'), detail: t('body.notRecorded') };
+
+  return (
+    <Card
+      grow={look !== 'hero'}
+      wash={look === 'plain' ? undefined : 'slate'}
+      padding={look === 'hero' ? 'lg' : 'md'}
+      testID={`metric-${metricKey}`}
+      onPress={() => navigation.navigate('Metric', { metricKey })}
+    >
+      <Stack gap="xs" style={styles.figures}>
+        <Stat
+          label={metricName(metricKey)}
+          size={look === 'hero' ? 'large' : 'medium'}
+          {...figure}
+        />
+        <Change metricKey={metricKey} days={look === 'tile' ? 7 : 30} />
+      </Stack>
+      {spark.length > 1 && (
+        <Sparkline
+          points={spark}
+          height={look === 'hero' ? 56 : 32}
+          color={look === 'plain' ? palette.slate : palette.mint}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ figures: { flexGrow: 1 } });

@@ -1,0 +1,90 @@
+import {
+  averageBetween,
+  changeSince,
+  type MetricKey,
+  METRICS,
+  shiftDay,
+  weeklyRate,
+} from '@coachfit/core';
+import { useTranslation } from 'react-i18next';
+import { formatDaysAgo } from '../../utils/format';
+import { formatReading, formatShortDay, readingParts } from '../../utils/formatBody';
+import { Card, Divider, Row, Stat } from '../ui';
+import { changeTone } from './metricLook';
+import { useMetric } from './useMetric';
+
+function StepStats() {
+  const { t } = useTranslation();
+  const { points, latest, system, today } = useMetric('steps');
+  const figure = (value: number | null | undefined) => ({
+    value:
+      typeof value === 'number' ? readingParts('steps', value, system).value : t('body.stats.none'),
+  });
+  const over = (days: number) =>
+    averageBetween(points, shiftDay(today, -days), shiftDay(today, -1));
+  return (
+    <Card wash="slate" gap="md">
+      <Stat
+        size="large"
+        label={t('body.stats.latest')}
+        {...figure(latest?.value)}
+        detail={latest && formatDaysAgo(latest.date, today)}
+      />
+      <Divider />
+      <Row align="flex-start">
+        <Stat grow label={t('body.stats.weekAverage')} {...figure(over(7))} />
+        <Stat grow label={t('body.stats.monthAverage')} {...figure(over(30))} />
+      </Row>
+    </Card>
+  );
+}
+
+function TrendStats({ metricKey }: { metricKey: MetricKey }) {
+  const { t } = useTranslation();
+  const { points, trend, latest, goal, system, today } = useMetric(metricKey);
+  const level = trend.at(-1);
+  if (!latest || !level) return null;
+
+  const change = (value: number | null | undefined, decimals = METRICS[metricKey].decimals) =>
+    typeof value === 'number'
+      ? {
+          ...readingParts(metricKey, value, system, { signed: true, decimals }),
+          tone: changeTone(value, goal),
+        }
+      : { value: t('body.stats.none') };
+  const rate = weeklyRate(points, today);
+  const total = changeSince(trend, '');
+
+  return (
+    <Card wash="slate" gap="md">
+      <Stat
+        size="large"
+        testID="trend"
+        label={t(metricKey === 'weight_kg' ? 'body.stats.trendWeight' : 'body.stats.trend')}
+        {...readingParts(metricKey, level.value, system)}
+        detail={t('body.entry.last', {
+          value: formatReading(metricKey, latest.value, system),
+          day: formatShortDay(latest.date, today),
+        })}
+      />
+      <Divider />
+      <Row align="flex-start">
+        <Stat
+          grow
+          label={t('body.stats.perWeek')}
+          {...change(rate, METRICS[metricKey].decimals + 1)}
+          detail={t(rate === null ? 'body.stats.perWeekPending' : 'body.stats.lastFourWeeks')}
+        />
+        <Stat
+          grow
+          label={t('body.stats.sinceStart')}
+          {...change(total?.change)}
+          detail={total ? formatShortDay(total.since, today) : undefined}
+        />
+      </Row>
+    </Card>
+  );
+}
+
+export const MetricStats = ({ metricKey }: { metricKey: MetricKey }) =>
+  metricKey === 'steps' ? <StepStats /> : <TrendStats metricKey={metricKey} />;

@@ -1,0 +1,85 @@
+import type { Goal } from '@coachfit/core';
+import { useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Animated, { FadeOut, ZoomIn } from 'react-native-reanimated';
+import { shallowEqual } from 'react-redux';
+import { haptics } from '../../services/haptics';
+import { selectTrackedGoals } from '../../store/body/goals';
+import { useAppSelector, useUnitSystem } from '../../store/hooks';
+import { selectHistoryReady } from '../../store/records/selectors';
+import { space } from '../../theme';
+import { formatGoalAim } from '../../utils/formatBody';
+import { useToday } from '../../utils/useClock';
+import { Card, Icon, Ring, Text, useAnnouncement } from '../ui';
+import { useGoalName } from './useGoalName';
+
+const SHOWN_MS = 3500;
+
+/** Goals seen to go from active to achieved, so that old ones are not cheered at every start. */
+function useNewlyAchieved(): Goal | undefined {
+  const today = useToday();
+  const tracked = useAppSelector(
+    state => (selectHistoryReady(state) ? selectTrackedGoals(state, today) : []),
+    shallowEqual,
+  );
+  const wereActive = useRef(new Set<string>());
+  const [queue, setQueue] = useState<Goal[]>([]);
+  useEffect(() => {
+    const having = (wanted: Goal['status']) =>
+      tracked.flatMap(({ goal, status }) => (status === wanted ? goal : []));
+    const reached = having('achieved').filter(({ id }) => wereActive.current.has(id));
+    wereActive.current = new Set(having('active').map(({ id }) => id));
+    if (reached.length > 0) setQueue(waiting => [...waiting, ...reached]);
+  }, [tracked]);
+
+  const [current] = queue;
+  useEffect(() => {
+    if (!current) return;
+    haptics.celebrate();
+    const timer = setTimeout(() => setQueue(waiting => waiting.slice(1)), SHOWN_MS);
+    return () => clearTimeout(timer);
+  }, [current]);
+  return current;
+}
+
+function Cheer({ goal }: { goal: Goal }) {
+  const { t } = useTranslation();
+  const about = [useGoalName(goal), formatGoalAim(goal, useUnitSystem())];
+  useAnnouncement([t('goals.reached'), ...about].join(' '));
+  return (
+    <Animated.View role="status" entering={ZoomIn} exiting={FadeOut}>
+      <Card wash="mint" padding="xxl" style={styles.card}>
+        <Ring size={88} thickness={7} percent={100} label={t('goals.achieved')}>
+          <Icon name="flag" size={36} tone="mint" />
+        </Ring>
+        <Text variant="figure" align="center">
+          {t('goals.reached')}
+        </Text>
+        <Text tone="soft" align="center">
+          {about.join('\n')}
+        </Text>
+      </Card>
+    </Animated.View>
+  );
+}
+
+/** Floats over any screen for a moment. Taps pass through it, so it never interrupts a set. */
+export function GoalCelebration() {
+  const goal = useNewlyAchieved();
+  return (
+    <View style={[StyleSheet.absoluteFill, styles.stage]}>
+      {goal && <Cheer key={goal.id} goal={goal} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stage: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: space.section,
+    pointerEvents: 'none',
+  },
+  card: { alignItems: 'center', minWidth: 260 },
+});
