@@ -46,7 +46,8 @@ module.exports = {
     '*.generated.*',
   ],
   rules: {
-    curly: ['error', 'multi-line'],
+    // Prettier decides where lines break.
+    curly: 'off',
     'no-empty': 'error',
     'no-void': 'off',
   },

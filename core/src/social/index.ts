@@ -1,1 +1,4 @@
+export * from './community';
+export * from './media';
+export * from './messages';
 export * from './records';

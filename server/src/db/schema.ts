@@ -11,6 +11,10 @@ export const required = (column: ColumnDefinitionBuilder) => column.notNull();
 export const ownedByUser = (column: ColumnDefinitionBuilder) =>
   column.notNull().references('users.id').onDelete('cascade');
 
+/** A row that stays, without the name, when that member is erased. */
+export const outlivesUser = (column: ColumnDefinitionBuilder) =>
+  column.references('users.id').onDelete('set null');
+
 /** A required column that holds one of `values`. */
 export const oneOf =
   (name: string, values: readonly string[]) => (column: ColumnDefinitionBuilder) =>

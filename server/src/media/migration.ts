@@ -1,6 +1,6 @@
 import { POSES } from '@coachfit/core';
 import type { Migration } from 'kysely';
-import { oneOf, recordTable, required } from '../db/schema';
+import { addIndex, oneOf, outlivesUser, recordTable, required } from '../db/schema';
 
 export const mediaMigration: Migration = {
   async up({ schema }) {
@@ -11,5 +11,15 @@ export const mediaMigration: Migration = {
       .addColumn('objectKey', 'text', required)
       .addColumn('uploadState', 'text', oneOf('uploadState', ['pending', 'uploaded', 'failed']))
       .execute();
+    await addIndex(schema, 'progressPhotos', 'ByImage', ['objectKey']);
+
+    await schema
+      .createTable('images')
+      .addColumn('key', 'text', column => column.notNull().primaryKey())
+      .addColumn('ownerId', 'text', outlivesUser)
+      .addColumn('reviewAt', 'text')
+      .execute();
+    await addIndex(schema, 'images', 'ByOwner', ['ownerId']);
+    await addIndex(schema, 'images', 'ByReview', ['reviewAt']);
   },
 };

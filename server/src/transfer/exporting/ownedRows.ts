@@ -15,6 +15,21 @@ export const OWNED_ROWS: { [Table in keyof Tables]?: RowsOf | null } = {
       .selectFrom('imports')
       .select(['id', 'kind', 'fileName', 'createdAt', 'added'])
       .where('patientId', '=', id),
+  threads: (db, id) =>
+    db.selectFrom('threads').select(['id', 'patientId', 'coachId']).where('patientId', '=', id),
+  messages: (db, id) =>
+    db
+      .selectFrom('messages')
+      .innerJoin('threads', 'threads.id', 'messages.threadId')
+      .selectAll('messages')
+      .where('threads.patientId', '=', id)
+      .orderBy('threadId')
+      .orderBy('position'),
+  images: (db, id) => db.selectFrom('images').select('key').where('ownerId', '=', id),
+  posts: (db, id) => db.selectFrom('posts').selectAll().where('authorId', '=', id),
+  comments: (db, id) => db.selectFrom('comments').selectAll().where('authorId', '=', id),
+  likes: (db, id) => db.selectFrom('likes').selectAll().where('userId', '=', id),
+  reports: (db, id) => db.selectFrom('reports').selectAll().where('reporterId', '=', id),
 
   bestsStates: null,
   deviceGrants: null,
