@@ -65,6 +65,7 @@ export const history = {
     timeline: 'Every personal best',
     exercises: 'Exercises',
     group: 'Muscle group',
+    import: 'Import workouts from another app',
     allGroups: 'All',
     line: '{{kind}} {{value}}',
   },

@@ -8,6 +8,7 @@ import { useSelectorInView } from '../../components/history/useSelectorInView';
 import { Pane, usePaneListProps } from '../../components/Pane';
 import { WhenLoaded } from '../../components/sync';
 import {
+  Button,
   Card,
   ChipGroup,
   EmptyState,
@@ -49,6 +50,15 @@ function Bests() {
     return filterExercises(query, [...byExercise.keys()]).flatMap(it => byExercise.get(it) ?? []);
   }, [group, query, trained]);
 
+  const importButton = isCoach ? null : (
+    <Button
+      variant="quiet"
+      icon="download"
+      title={t('history.bests.import')}
+      onPress={() => navigation.navigate('Import')}
+    />
+  );
+
   if (trained.length === 0) {
     return (
       <Pane>
@@ -57,6 +67,7 @@ function Bests() {
           title={t('history.empty.bests')}
           message={t(isCoach ? 'history.empty.coachHelp' : 'history.empty.bestsHelp')}
         />
+        {importButton}
       </Pane>
     );
   }
@@ -102,6 +113,7 @@ function Bests() {
       data={shown}
       keyExtractor={item => item.exercise.id}
       ListHeaderComponent={header}
+      ListFooterComponent={importButton}
       ListEmptyComponent={
         <EmptyState
           compact
