@@ -2,10 +2,11 @@ export interface Frame {
   type: string;
 }
 
-export interface SocketEvents {
+export interface SocketEvents<Received extends Frame = Frame> {
   onOpen?(): void;
   onClose?(): void;
-  onFrame?(frame: Frame): void;
+  /** Gets every frame. `Received` names the kinds that this listener picks out by `type`. */
+  onFrame?(frame: Received): void;
 }
 
 // A phone that loses its signal is never told that its socket died, so it asks.
@@ -71,7 +72,7 @@ export function createSocket() {
     send,
     probe,
     isOpen: () => socket?.readyState === WebSocket.OPEN,
-    listen(events: SocketEvents): () => void {
+    listen<Received extends Frame>(events: SocketEvents<Received>): () => void {
       listeners.add(events);
       return () => listeners.delete(events);
     },

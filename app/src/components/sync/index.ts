@@ -1,3 +1,4 @@
+export { QueryFooter } from './QueryFooter';
 export { QueryView } from './QueryView';
 export { UnsentMark } from './UnsentMark';
 export { useSave } from './useSave';

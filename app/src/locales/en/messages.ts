@@ -1,1 +1,28 @@
-export const messages = {} as const;
+export const messages = {
+  with: 'With {{name}}',
+  all: 'All conversations',
+  fromCoach: 'From your coach',
+  write: 'Write a message',
+  send: 'Send',
+  sendPhoto: 'Send a photo',
+  photo: 'Photo',
+  photoRemoved: 'Photo removed',
+  typing: '{{name}} is typing…',
+  states: { queued: 'Queued', sent: 'Sent', read: 'Read', failed: 'Not sent' },
+  empty: 'No messages yet',
+  emptyHelp: {
+    patient: 'Ask your coach anything, or just say hello. For anything urgent, call your clinic.',
+    coach: 'Write the first one below.',
+  },
+  inboxHelp: 'Each patient you invite gets a conversation here.',
+  ended: 'This conversation has ended. You can still read it.',
+  best: {
+    share: 'Share',
+    shareTitle: 'Share this best',
+    toCoach: 'Tell my coach',
+    toCommunity: 'Post to the community',
+    congratulate: 'Congratulate',
+    news: 'New personal best! {{exerciseName}}: {{result}}',
+    answer: 'Well done on your personal best! {{exerciseName}}: {{result}}',
+  },
+} as const;

@@ -1,3 +1,4 @@
+import { ComparePhotosScreen } from '../../screens/photos/ComparePhotosScreen';
 import type { ScreenTable } from '../screenTable';
 
 export type PhotosRoutes = {
@@ -5,5 +6,5 @@ export type PhotosRoutes = {
 };
 
 export const photosScreens: ScreenTable<PhotosRoutes> = {
-  ComparePhotos: { component: () => null }, // SLOT
+  ComparePhotos: { component: ComparePhotosScreen },
 };

@@ -1,7 +1,6 @@
 import type { SyncNudge } from '@coachfit/core';
 import { onForeground } from '../../services/foreground';
 import { onNetworkChange } from '../../services/network';
-import type { Frame } from '../../services/socket';
 import { createBackoff } from '../../utils/backoff';
 import { coalesce } from '../../utils/taskQueue';
 import type { AppStore } from '../createStore';
@@ -15,8 +14,6 @@ import { syncNow } from './syncNow';
 
 /** Lets a burst of edits share one request, and keeps the request out of the way of the tap. */
 const PUSH_DELAY_MS = 400;
-
-const isNudge = (frame: Frame): frame is SyncNudge => frame.type === 'sync.nudge';
 
 /** Syncs now and after each local edit, and keeps trying after a failure. */
 function keepSyncing(store: AppStore) {
@@ -93,14 +90,14 @@ export const syncWatcher: Watcher = {
     const stops = [
       syncing.stop,
       connection.stop,
-      socket.listen({
+      socket.listen<SyncNudge>({
         // Nudges sent while the socket was down are gone, so ask.
         onOpen() {
           void syncing.sync();
           store.dispatch(serverApi.internalActions.onOnline());
         },
         onFrame(frame) {
-          if (!isNudge(frame) || frame.deviceId === device.id) return;
+          if (frame.type !== 'sync.nudge' || frame.deviceId === device.id) return;
           if (frame.patientId === selectPatientId(store.getState())) void syncing.sync();
         },
       }),

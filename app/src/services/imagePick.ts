@@ -1,0 +1,3 @@
+export type ImageSource = 'camera' | 'gallery';
+
+export type ImagePick = { outcome: 'picked'; uri: string } | { outcome: 'cancelled' | 'denied' };

@@ -1,0 +1,80 @@
+import {
+  button,
+  expect,
+  expectAccessible,
+  field,
+  goOffline,
+  openTab,
+  restartOffline,
+  test,
+  text,
+} from './support/fixtures';
+import { expectPictureLoaded, pickPhoto } from './support/photos';
+
+async function write(page, words) {
+  await field(page, 'Write a message').fill(words);
+  await button(page, 'Send').click();
+  await expect(field(page, 'Write a message')).toHaveValue('');
+}
+
+/** The list is drawn from the bottom up, so the page holds the newest message first. */
+const expectNewestFirst = (page, lines) => expect(page.getByTestId('message')).toHaveText(lines);
+
+async function startChat(program, open) {
+  const coach = await program.addCoach({ displayName: 'The Coach' });
+  const patient = await program.addPatient(coach, { displayName: 'The Patient' });
+  const [phone, desk] = await Promise.all([open(patient), open(coach)]);
+  await openTab(desk, 'Inbox');
+  return { phone, desk, openThread: () => button(desk, /The Patient/).click() };
+}
+
+test('acceptance 8: messages written offline queue, then arrive in order once each', async ({
+  program,
+  open,
+}) => {
+  const { phone, desk, openThread } = await startChat(program, open);
+  await openTab(phone, 'Messages');
+  await goOffline(phone);
+  await write(phone, 'First');
+  await write(phone, '<i>Second</i>');
+  await expectNewestFirst(phone, [/<i>Second<\/i>.*Queued/, /First.*Queued/]);
+
+  const reconnect = await restartOffline(phone);
+  await openTab(phone, 'Messages');
+  await expectNewestFirst(phone, [/Second.*Queued/, /First.*Queued/]);
+  await reconnect();
+  await expectNewestFirst(phone, [/Second.*Sent/, /First.*Sent/]);
+
+  await expect(desk.getByRole('tab', { name: /2 unread messages/ })).toBeVisible();
+  await expectAccessible(desk);
+  await openThread();
+  await expectNewestFirst(desk, [/<i>Second<\/i>/, /First/]);
+  await expectNewestFirst(phone, [/Second.*Read/, /First.*Read/]);
+  await expectAccessible(phone);
+});
+
+test('a conversation goes on through a server restart, with typing and photos', async ({
+  program,
+  open,
+}) => {
+  const { phone, desk, openThread } = await startChat(program, open);
+  await openThread();
+  await write(desk, 'How was it?');
+  await button(phone, /The Coach.*How was it/).click();
+
+  await field(phone, 'Write a message').fill('x'.repeat(4001));
+  await expect(text(desk, 'The Patient is typing…')).toBeVisible();
+  await button(phone, 'Send').click();
+  await expect(text(phone, 'Write a message of 1 to 4,000 characters.')).toBeVisible();
+
+  await program.restart(async () => {
+    await write(phone, 'Hard');
+    await button(phone, 'Send a photo').click();
+    await pickPhoto(phone);
+    await expect(phone.getByTestId('message')).toHaveCount(3);
+    await write(phone, 'But good');
+  });
+  await expect(desk.getByTestId('message')).toHaveCount(4, { timeout: 30_000 });
+  await expectNewestFirst(desk, [/But good/, /M$/, /Hard/, /How was it\?.*Read/]);
+  await expectPictureLoaded(desk, 'Photo');
+});
