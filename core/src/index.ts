@@ -1,5 +1,6 @@
 export * from './accounts';
 export * from './body';
+export * from './coaching';
 export * from './common';
 export * from './devices';
 export * from './foods';

@@ -1,3 +1,4 @@
+import type { InvitedReply } from '@coachfit/core';
 import type { Leaving } from '../area';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
@@ -16,8 +17,7 @@ export interface Invitation {
 export interface Invited {
   member: Member;
   isNew: boolean;
-  /** The account works whether or not the e-mail went out. */
-  mail: 'sent' | 'failed' | 'notSetUp';
+  mail: InvitedReply['mail'];
 }
 
 async function enrol(context: Context, tx: Db, { email, displayName, coach }: Invitation) {
@@ -73,6 +73,20 @@ export async function inviteMember(context: Context, invitation: Invitation): Pr
   return { member, isNew, mail: await mailInvitation(context, member, invitation.coach) };
 }
 
+/** Ends every session, closes every socket, and voids a code that was sent but not yet used. */
+async function signOutEverywhere({ bus }: Context, tx: Db, userId: string): Promise<void> {
+  await tx.deleteFrom('sessions').where('userId', '=', userId).execute();
+  await tx.deleteFrom('signInStates').where('userId', '=', userId).execute();
+  afterCommit(tx, () => bus.disconnect(userId));
+}
+
+/** Whoever reads the old address may be a stranger, so their access ends with it. */
+export const changeEmail = (context: Context, { id }: Member, email: string): Promise<void> =>
+  inTransaction(context.db, async tx => {
+    await tx.updateTable('users').set({ email }).where('id', '=', id).execute();
+    await signOutEverywhere(context, tx, id);
+  });
+
 /** Takes a member out of the program at once: their sessions end and their sockets close. */
 export function removeMember(context: Context, leaving: Leaving, db = context.db): Promise<void> {
   const { id } = leaving.member;
@@ -81,8 +95,6 @@ export function removeMember(context: Context, leaving: Leaving, db = context.db
   return inTransaction(db, async tx => {
     await tx.updateTable('users').set(change).where('id', '=', id).execute();
     for (const area of context.areas) await area.onMemberLeaving?.(context, tx, leaving);
-    await tx.deleteFrom('sessions').where('userId', '=', id).execute();
-    await tx.deleteFrom('signInStates').where('userId', '=', id).execute();
-    afterCommit(tx, () => context.bus.disconnect(id));
+    await signOutEverywhere(context, tx, id);
   });
 }

@@ -1,3 +1,8 @@
 import type { Area } from '../area';
+import { clientRoutes } from './clientRoutes';
 
-export const coaching: Area = {};
+export const coaching: Area = {
+  routes(api, context) {
+    clientRoutes(api, context);
+  },
+};

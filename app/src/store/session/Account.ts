@@ -60,6 +60,17 @@ export class Account {
     this.copies.delete(patientId);
     this.tools.dispatch(recordsDropped(patientId));
     await this.recordsFolder(patientId).clear();
+    await this.enqueue(async () => {
+      const keys = await this.replies.keys();
+      await this.replies.remove(keys.filter(key => key.includes(patientId)));
+    });
+  }
+
+  /** Drops the copies of those who have left, or have moved to another coach. */
+  async keepOnlyClients(currentIds: string[]): Promise<void> {
+    const keys = await this.cache.folder('clients').keys();
+    const copied = new Set(keys.map(key => key.slice(0, key.indexOf('/'))));
+    for (const id of copied) if (!currentIds.includes(id)) await this.dropClient(id);
   }
 
   /** Stops all writing, and leaves the storage as it is. */

@@ -1,5 +1,6 @@
 import type { Patient, User } from '@coachfit/core';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { recordsDropped } from '../records/recordsSlice';
 
 export type SignOutReason = 'asked' | 'sessionEnded' | 'accountDeleted';
 
@@ -42,6 +43,10 @@ export const sessionSlice = createSlice({
       signOutReason,
     }),
   },
+  extraReducers: builder =>
+    builder.addCase(recordsDropped, (state, { payload: patientId }) => {
+      if (state.client?.id === patientId) state.client = null;
+    }),
 });
 
 export const { sessionOpened, sessionHalted, profileChanged, clientOpened, signedOut } =

@@ -19,13 +19,14 @@ export const syncNow =
       return true;
     } catch (error) {
       if (account.isClosed) return false;
-      const unreachable = error instanceof ApiError && error.reach !== 'answered';
-      if (!unreachable) dispatch(syncEnded(messageOf(error)));
-      runtime.reportError(error);
       // No longer this coach's client, so the copy must go too.
       if (error instanceof ApiError && error.status === 404 && id !== account.userId) {
         await account.dropClient(id);
+        return false;
       }
+      const unreachable = error instanceof ApiError && error.reach !== 'answered';
+      if (!unreachable) dispatch(syncEnded(messageOf(error)));
+      runtime.reportError(error);
       return false;
     }
   };
