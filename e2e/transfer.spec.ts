@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { strongFile } from '../server/src/transfer/__tests__/files';
 import { button, choice, expect, expectAccessible, test, text } from './support/fixtures';
+import { logLift, patientWithPlan } from './support/training';
 
 async function chooseFile(page, name, content) {
   await button(page, 'Settings').click();
@@ -14,7 +15,8 @@ test('a patient imports past workouts, and then earns a best against them', asyn
   program,
   open,
 }) => {
-  const patient = await program.addPatient();
+  const bench = { exerciseId: 'ex-bench-press', targetSets: 3, targetReps: 5 };
+  const patient = await patientWithPlan(program, { Push: [bench] });
   const page = await open(patient);
   await chooseFile(
     page,
@@ -35,15 +37,25 @@ test('a patient imports past workouts, and then earns a best against them', asyn
   await expect(text(page, '1 row skipped')).toBeVisible();
   await expectAccessible(page);
   await button(page, /^Kniebeuge/).click();
-  await page.getByLabel('Search exercises').fill('squat');
-  await button(page, /^Squat\b/)
-    .first()
-    .click();
+  await page.getByLabel('Search exercises', { exact: true }).fill('squat');
+  await button(page.getByRole('dialog'), 'Squat').click();
   await expect(text(page, 'Counts as Squat')).toBeVisible();
+  await button(page, /^Kniebeuge/).click();
+  await button(page, 'Count as another exercise').click();
+  await button(page.getByRole('dialog'), 'Goblet Squat').click();
+  await expect(text(page, 'Counts as Goblet Squat')).toBeVisible();
   await button(page, 'Import 3 sets').click();
   await expect(text(page, '3 sets imported')).toBeVisible();
   await button(page, 'Done').click();
   await button(page, 'Back').click();
+
+  const banner = page.getByTestId('best-banner');
+  await expect(banner).toBeHidden();
+  await button(page, 'Start workout').click();
+  // With nothing imported, this first set would only be a baseline.
+  await logLift(page, 102.5);
+  await expect(banner).toContainText('New personal best');
+  await expect(banner).toContainText('100 kg');
 });
 
 test('a patient matches translated columns, exports the result and undoes the import', async ({

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { metricKeyField } from '../body/metrics';
 import { idField, instantField } from '../common';
-import { exerciseMetricField, exerciseSchema } from '../training/planRecords';
+import { exerciseSchema } from '../training/planRecords';
 import { setLogSchema } from '../training/workoutRecords';
 import { columnRoleField, importColumnSchema, importKindField } from './columns';
 
@@ -82,9 +82,6 @@ export const exerciseMatchSchema = z.object({
   /** As the file spells it. */
   name: z.string(),
   sets: z.int(),
-  /** How the file's values measure it. */
-  metric: exerciseMetricField,
-  isAssisted: z.boolean(),
   /** Null where it becomes a new custom exercise. */
   match: z.object({ id: idField, name: z.string() }).nullable(),
 });

@@ -3,8 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { Button, Card, ListCard, ListRow, SectionHeading, Text } from '../../components/ui';
 import { useUnitSystem } from '../../store/hooks';
 import { formatDay } from '../../utils/format';
+import { formatReading, metricName } from '../../utils/formatBody';
 import { formatSet } from '../../utils/formatTraining';
-import { counted, formatAmount, formatReading, metricLabel } from './amounts';
+import { counted, formatAmount } from './amounts';
 import { ExerciseMatches } from './ExerciseMatches';
 import { SkippedRows } from './SkippedRows';
 import { StepScreen } from './StepScreen';
@@ -47,7 +48,7 @@ function Latest({ result: { latestSets, latestReadings } }: { result: ImportResu
     })),
     ...latestReadings.map(({ date, metricKey, value }) => ({
       date,
-      title: metricLabel(metricKey),
+      title: metricName(metricKey),
       value: formatReading(metricKey, value, system),
     })),
   ];

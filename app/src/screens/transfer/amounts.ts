@@ -1,10 +1,4 @@
-import {
-  editableReading,
-  metricUnit,
-  type ImportKind,
-  type MetricKey,
-  type UnitSystem,
-} from '@coachfit/core';
+import type { ImportKind } from '@coachfit/core';
 import { i18n } from '../../locales';
 import { formatNumber } from '../../utils/format';
 
@@ -19,26 +13,3 @@ export const progressOf = (added: number, total: number) => ({
   added: formatNumber(added),
   total: formatNumber(total),
 });
-
-const ROLE_OF_METRIC = {
-  weight_kg: 'weight',
-  body_fat_pct: 'bodyFat',
-  waist_cm: 'waist',
-  chest_cm: 'chest',
-  hips_cm: 'hips',
-  arm_cm: 'arm',
-  thigh_cm: 'thigh',
-  resting_hr: 'restingHr',
-  steps: 'steps',
-} as const;
-
-export const metricLabel = (key: MetricKey): string =>
-  i18n.t(`transfer.columns.roles.${ROLE_OF_METRIC[key]}`);
-
-export function formatReading(key: MetricKey, stored: number, system: UnitSystem): string {
-  const unit = metricUnit(key, system);
-  const value = formatNumber(editableReading(key, stored, system), 1);
-  return unit === 'percent' || unit === 'bpm' || unit === 'steps'
-    ? value
-    : `${value} ${i18n.t(`common.units.${unit}`)}`;
-}

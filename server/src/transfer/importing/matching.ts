@@ -131,7 +131,7 @@ export async function matchExercises(exercises: FileExercise[], known: Known): P
     if (fileSets.length === 0) return;
     // An archived exercise comes back into use, which to the patient is a new one.
     const match = found && !found.archived ? { id: found.id, name: found.name } : null;
-    matched.push({ name, ...shown, sets: fileSets.length, match, exercise, fileSets });
+    matched.push({ name, sets: fileSets.length, match, exercise, fileSets });
   });
   return matched;
 }
