@@ -2,7 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { ScrollView } from 'react-native';
 import { useAppDispatch } from '../store/hooks';
 import { syncNow } from '../store/sync/syncNow';
-import { listProps } from './ui';
+import { FloatingCorner, listProps } from './ui';
 
 /** Gives a list the gutters of a page, and syncs when it is pulled down. */
 export function usePaneListProps({ floating = false } = {}) {
@@ -17,6 +17,11 @@ export function usePaneListProps({ floating = false } = {}) {
 }
 
 /** The scrolling body of a tab, or of one part of a client's detail. */
-export function Pane({ floating, children }: { floating?: boolean; children: ReactNode }) {
-  return <ScrollView {...usePaneListProps({ floating })}>{children}</ScrollView>;
+export function Pane({ floating, children }: { floating?: ReactNode; children: ReactNode }) {
+  return (
+    <>
+      <ScrollView {...usePaneListProps({ floating: Boolean(floating) })}>{children}</ScrollView>
+      {floating ? <FloatingCorner>{floating}</FloatingCorner> : null}
+    </>
+  );
 }

@@ -1,15 +1,13 @@
 import { clamp, compareText, groupBy, mondayOf, roundTo, shiftDay } from '../common';
 import type { DatedValue } from './dayValues';
-import { goalMetric, goalQuantity, type Goal, type GoalSubject } from './goalRecord';
-import type { MetricKey } from './metrics';
+import { goalQuantity, type Goal } from './goalRecord';
 
-/** What goals are measured against. Points run oldest first. */
+/** What a goal is measured against. */
 export interface GoalHistory {
-  dayValues(key: MetricKey): readonly DatedValue[];
-  /** An exercise's `max_load` each time that it rose. The standing best alone will also do. */
-  bestLoads(exerciseId: string): readonly DatedValue[];
+  /** Its metric's day values, or its exercise's `max_load` each time that it rose, oldest first. */
+  points: readonly DatedValue[];
   /** The day of each completed workout, in any order. */
-  workoutDays(): readonly string[];
+  workoutDays: readonly string[];
 }
 
 export interface GoalStanding {
@@ -34,25 +32,18 @@ function weeklyCounts(days: readonly string[]): DatedValue[] {
   );
 }
 
-/** The readings or bests that a goal follows. A weekly or custom goal has none. */
-export function goalPoints(goal: GoalSubject, history: GoalHistory): readonly DatedValue[] {
-  const metric = goalMetric(goal);
-  if (metric) return history.dayValues(metric);
-  return goal.type === 'exercise_load' && goal.metricKey ? history.bestLoads(goal.metricKey) : [];
-}
-
 function course(goal: GoalTerms, history: GoalHistory, today: string) {
   const began = goal.startDate ?? today;
   if (goal.type === 'custom') return { current: goal.currentValue ?? goal.startValue, past: [] };
 
   if (goal.type === 'workouts_per_week') {
     const firstMonday = mondayOf(began);
-    const past = weeklyCounts(history.workoutDays().filter(day => day >= firstMonday));
+    const past = weeklyCounts(history.workoutDays.filter(day => day >= firstMonday));
     const thisMonday = mondayOf(today);
     return { current: past.filter(({ date }) => mondayOf(date) === thisMonday).length, past };
   }
 
-  const points = goalPoints(goal, history);
+  const { points } = history;
   const current = points.at(-1)?.value ?? goal.startValue;
   return { current, past: points.filter(point => point.date >= began) };
 }

@@ -64,10 +64,10 @@ export function estimateGoalDate(
   return { kind: 'date', date: shiftDay(today, daysLeft) };
 }
 
-/** How far a series has moved since `from`, and the day that this is measured from. */
+/** How far a series has moved since `from` (or its start), and the day that this is measured from. */
 export function changeSince(
   points: readonly DatedValue[],
-  from: string,
+  from = '',
 ): { change: number; since: string } | null {
   const first = points.find(point => point.date >= from);
   const last = points.at(-1);

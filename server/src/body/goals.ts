@@ -7,7 +7,6 @@ import {
   mondayOf,
   type DatedValue,
   type Goal,
-  type GoalHistory,
   type MetricKey,
 } from '@coachfit/core';
 import { readRecords } from '../sync/store';
@@ -16,20 +15,19 @@ import { readBests } from '../training/queries';
 import { readDayValues, readWorkoutDays } from './queries';
 
 /** Reads only what these goals depend on. */
-async function readHistory(
-  { tx, patient }: Batch,
-  goals: Goal[],
-  today: string,
-): Promise<GoalHistory> {
+async function withStandings({ context, tx, patient }: Batch, goals: Goal[]) {
+  const today = dayAt(context.now().getTime(), patient.timeZone);
   const firstDayOf = (some: Goal[]) =>
     some.reduce(
       (first, { startDate }) => (startDate && startDate < first ? startDate : first),
       today,
     );
 
-  const points = new Map<MetricKey, DatedValue[]>();
+  const readings = new Map<MetricKey | null, DatedValue[]>();
   for (const [metric, following] of groupBy(goals, goalMetric)) {
-    if (metric) points.set(metric, await readDayValues(tx, patient, metric, firstDayOf(following)));
+    if (metric) {
+      readings.set(metric, await readDayValues(tx, patient, metric, firstDayOf(following)));
+    }
   }
   const weekly = goals.filter(goal => goal.type === 'workouts_per_week');
   const workoutDays =
@@ -38,20 +36,15 @@ async function readHistory(
     ? await readBests(tx, patient.id)
     : [];
 
-  return {
-    dayValues: key => points.get(key) ?? [],
-    workoutDays: () => workoutDays,
-    bestLoads: exerciseId =>
+  return goals.map(goal => {
+    // A best only rises, so the standing one tells whether a target was ever reached.
+    const points =
+      readings.get(goalMetric(goal)) ??
       bests
-        .filter(best => best.exerciseId === exerciseId && best.kind === 'max_load')
-        .map(({ achievedAt, value }) => ({ date: dayAt(achievedAt, patient.timeZone), value })),
-  };
-}
-
-async function withStandings(batch: Batch, goals: Goal[]) {
-  const today = dayAt(batch.context.now().getTime(), batch.patient.timeZone);
-  const history = await readHistory(batch, goals, today);
-  return goals.map(goal => ({ goal, ...goalStanding(goal, history, today) }));
+        .filter(best => best.exerciseId === goal.metricKey && best.kind === 'max_load')
+        .map(({ achievedAt, value }) => ({ date: dayAt(achievedAt, patient.timeZone), value }));
+    return { goal, ...goalStanding(goal, { points, workoutDays }, today) };
+  });
 }
 
 /** Every goal with its progress, the oldest first. */

@@ -24,6 +24,7 @@ interface Props {
 }
 
 const SPARK_DAYS = 90;
+const NO_BREAK_SPACE = '\u00a0';
 
 function Change({ metricKey, days }: { metricKey: MetricKey; days: number }) {
   const { t } = useTranslation();
@@ -38,14 +39,17 @@ function Change({ metricKey, days }: { metricKey: MetricKey; days: number }) {
       </Text>
     );
   }
+  // Weight and pulse swing from day to day, so their change is the trend's, and says so.
+  const isNoisy = metricKey === 'weight_kg' || metricKey === 'resting_hr';
+  const series = isNoisy ? trend : points;
   // Someone who measures seldom still sees the change from their previous reading.
-  const recent = changeSince(trend, shiftDay(today, -days)) ?? changeSince(trend.slice(-2), '');
+  const recent = changeSince(series, shiftDay(today, -days)) ?? changeSince(series.slice(-2));
   if (!recent) return null;
   return (
     <Text variant="label" tone={changeTone(recent.change, goal)}>
-      {t('body.changeSince', {
+      {t(isNoisy ? 'body.trendSince' : 'body.changeSince', {
         change: formatReading(metricKey, recent.change, system, { signed: true }),
-        day: formatShortDay(recent.since, today),
+        day: formatShortDay(recent.since, today).replace(/ /g, NO_BREAK_SPACE),
       })}
     </Text>
   );

@@ -139,7 +139,12 @@ export function MetricChart({ metricKey }: { metricKey: MetricKey }) {
         </>
       )}
       {metricKey === 'weight_kg' && (
-        <ToggleRow label={t('body.chart.showKcal')} value={showsKcal} onChange={setShowsKcal} />
+        <ToggleRow
+          label={t('body.chart.showKcal')}
+          detail={showsKcal && kcal.isEmpty ? t('body.chart.noKcal') : undefined}
+          value={showsKcal}
+          onChange={setShowsKcal}
+        />
       )}
     </Card>
   );

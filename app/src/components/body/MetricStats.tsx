@@ -53,7 +53,7 @@ function TrendStats({ metricKey }: { metricKey: MetricKey }) {
         }
       : { value: t('body.stats.none') };
   const rate = weeklyRate(points, today);
-  const total = changeSince(trend, '');
+  const total = changeSince(trend);
 
   return (
     <Card wash="slate" gap="md">

@@ -25,18 +25,18 @@ import { ReadingField } from './ReadingField';
 import { useReadingActions } from './useReadingActions';
 
 interface FormProps {
-  /** The value asked for first. Without it, the sheet opens on all of them. */
+  /** The value asked for first, which is weight unless another is named. */
   metricKey?: MetricKey;
   editing?: Measurement;
   onClose: () => void;
 }
 
-function ReadingForm({ metricKey, editing, onClose }: FormProps) {
+function ReadingForm({ metricKey = 'weight_kg', editing, onClose }: FormProps) {
   const { t } = useTranslation();
   const { save, remove } = useReadingActions();
   const [draftId] = useState(newId);
   const first = editing?.metricKey ?? metricKey;
-  const [showsAll, setShowsAll] = useState(!first);
+  const [showsAll, setShowsAll] = useState(false);
   const setting = {
     editing,
     system: useUnitSystem(),
@@ -73,15 +73,13 @@ function ReadingForm({ metricKey, editing, onClose }: FormProps) {
       {editing && editing.source !== 'manual' && (
         <Notice message={t('body.entry.fromDevice', { source: sourceName(editing) })} />
       )}
-      {first && (
-        <ReadingField
-          large
-          autoFocus={!editing}
-          metricKey={first}
-          onSubmitEditing={form.submit}
-          {...form.field(first)}
-        />
-      )}
+      <ReadingField
+        large
+        autoFocus={!editing}
+        metricKey={first}
+        onSubmitEditing={form.submit}
+        {...form.field(first)}
+      />
       <DateField label={t('body.entry.date')} max={setting.today} {...form.field('date')} />
       {rest.map(key => (
         <ReadingField

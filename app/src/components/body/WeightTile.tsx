@@ -21,7 +21,7 @@ export function WeightTile() {
           onPress={() => setWeighing(true)}
         />
       </View>
-      <ReadingSheet visible={weighing} metricKey="weight_kg" onClose={() => setWeighing(false)} />
+      <ReadingSheet visible={weighing} onClose={() => setWeighing(false)} />
     </Row>
   );
 }

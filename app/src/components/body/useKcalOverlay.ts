@@ -36,6 +36,6 @@ export function useKcalOverlay(isShown: boolean, from: string, to: string) {
           })
         : t('body.chart.kcalEaten', { eaten: formatNumber(kcal) });
     }
-    return { series, readDay };
+    return { series, readDay, isEmpty: eaten.length === 0 };
   }, [isShown, entries, targets, from, to, t]);
 }

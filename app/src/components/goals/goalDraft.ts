@@ -100,8 +100,7 @@ export function goalDraftSchema(setting: GoalSetting) {
       }
       if (!goal) return z.NEVER;
 
-      const history = { dayValues: () => points, bestLoads: () => points, workoutDays: () => [] };
-      const { status, currentValue } = goalStanding(goal, history, today);
+      const { status, currentValue } = goalStanding(goal, { points, workoutDays: [] }, today);
       if (!editing && status === 'achieved') {
         const message = i18n.t('goals.form.alreadyMet', {
           current: formatGoalValue(goal, currentValue, system),

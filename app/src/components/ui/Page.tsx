@@ -64,11 +64,7 @@ export function Page({
           ) : (
             children
           )}
-          {floating ? (
-            <View pointerEvents="box-none" style={[columnStyle, styles.floating]}>
-              {floating}
-            </View>
-          ) : null}
+          {floating ? <FloatingCorner>{floating}</FloatingCorner> : null}
         </View>
         {footer ? (
           <View style={styles.footerEdge}>
@@ -76,6 +72,15 @@ export function Page({
           </View>
         ) : null}
       </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+/** Holds a button over the bottom right corner of the body that it follows. */
+export function FloatingCorner({ children }: { children: ReactNode }) {
+  return (
+    <View pointerEvents="box-none" style={[columnStyle, styles.floating]}>
+      {children}
     </View>
   );
 }

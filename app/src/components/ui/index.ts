@@ -23,7 +23,7 @@ export { OverlayHost } from './overlays/OverlayHost';
 export { Sheet } from './overlays/Sheet';
 export { confirmDiscard, useSheetGuard } from './overlays/sheetContext';
 export { showError, showToast } from './overlays/toast';
-export { AboveTabBar, listProps, Page, type PageProps } from './Page';
+export { AboveTabBar, FloatingCorner, listProps, Page, type PageProps } from './Page';
 export { ProgressBar, Ring } from './Progress';
 export { ScreenHeader } from './ScreenHeader';
 export { SectionHeading } from './SectionHeading';

@@ -36,7 +36,8 @@ export const body = {
   importDetail: 'From a file saved by your scale’s app',
   weighIn: 'Weigh in',
   notRecorded: 'Not recorded yet',
-  changeSince: '{{change}} since {{day}}',
+  changeSince: '{{change}} since\u00a0{{day}}',
+  trendSince: 'Trend {{change}} since\u00a0{{day}}',
   dailyAverage: '{{value}} a day this week',
   emptyTitle: 'No measurements yet',
   emptyMessage:
@@ -73,7 +74,7 @@ export const body = {
     trendWeight: 'Trend weight',
     latest: 'Latest',
     perWeek: 'Per week',
-    perWeekPending: 'Needs a week of readings',
+    perWeekPending: 'Needs more readings',
     lastFourWeeks: 'Last 4 weeks',
     sinceStart: 'Since start',
     weekAverage: '7-day average',
@@ -96,6 +97,7 @@ export const body = {
     kcalEaten: '{{eaten}} kcal',
     kcalOfTarget: '{{eaten}} of {{target}} kcal',
     showKcal: 'Show daily kcal',
+    noKcal: 'No food was logged in this period.',
     noReading: 'No reading',
     summary_one: '{{metric}} chart. One reading, {{last}}, on {{to}}.',
     summary_other:

@@ -42,7 +42,7 @@ function Measurements() {
   const hasAny = METRIC_KEYS.some(key => histories[key].points.length > 0);
   return (
     <>
-      <Pane floating>
+      <Pane floating={hasAny && <FloatingAddButton {...add} />}>
         {hasAny ? (
           <Overview histories={histories} />
         ) : (
@@ -74,7 +74,6 @@ function Measurements() {
           </ListCard>
         )}
       </Pane>
-      {hasAny && <FloatingAddButton {...add} />}
       <ReadingSheet visible={adding} onClose={() => setAdding(false)} />
     </>
   );

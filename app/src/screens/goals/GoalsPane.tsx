@@ -1,4 +1,4 @@
-import { groupBy } from '@coachfit/core';
+import { GOAL_TYPES, groupBy } from '@coachfit/core';
 import { Fragment, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { shallowEqual } from 'react-redux';
@@ -22,6 +22,9 @@ function Goals() {
   const add = { label: t('goals.add'), onPress: () => setAdding(true) };
 
   const byStatus = groupBy(goals, ({ status }) => status);
+  byStatus
+    .get('active')
+    ?.sort((a, b) => GOAL_TYPES.indexOf(a.goal.type) - GOAL_TYPES.indexOf(b.goal.type));
   byStatus.get('achieved')?.reverse();
   const lastWeekly = goals.findLast(
     ({ goal, status }) => goal.type === 'workouts_per_week' && status !== 'abandoned',
@@ -29,7 +32,7 @@ function Goals() {
 
   return (
     <>
-      <Pane floating={!isCoach}>
+      <Pane floating={!isCoach && goals.length > 0 && <FloatingAddButton {...add} />}>
         {goals.length === 0 && (
           <EmptyState
             icon="target"
@@ -51,7 +54,6 @@ function Goals() {
           </Fragment>
         ))}
       </Pane>
-      {!isCoach && goals.length > 0 && <FloatingAddButton {...add} />}
       <GoalSheet visible={adding} onClose={() => setAdding(false)} />
     </>
   );

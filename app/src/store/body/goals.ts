@@ -53,14 +53,10 @@ const trackGoal = weakMapMemoize(
     points: readonly DatedValue[],
     workoutDays: readonly string[],
     today: string,
-  ): TrackedGoal => {
-    const history = {
-      dayValues: () => points,
-      bestLoads: () => points,
-      workoutDays: () => workoutDays,
-    };
-    return { goal, ...goalStanding(goal, history, today) };
-  },
+  ): TrackedGoal => ({
+    goal,
+    ...goalStanding(goal, { points, workoutDays }, today),
+  }),
 );
 
 const selectTrackedGoal = (state: RootState, goal: Goal, today: string) =>

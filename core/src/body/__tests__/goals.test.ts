@@ -21,11 +21,7 @@ const WEEKLY = {
 const june = day => `2026-06-${String(day).padStart(2, '0')}`;
 function standing(goal, { values = {}, workouts = [] } = {}, today = WEDNESDAY) {
   const points = Object.entries(values).map(([day, value]) => ({ date: june(day), value }));
-  const history = {
-    dayValues: () => points,
-    bestLoads: () => points,
-    workoutDays: () => workouts.map(june),
-  };
+  const history = { points, workoutDays: workouts.map(june) };
   return goalStanding(goalSchema.parse(goal), history, today);
 }
 

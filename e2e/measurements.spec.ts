@@ -1,0 +1,157 @@
+import { dayAt, shiftDay } from '@coachfit/core';
+import {
+  button,
+  choice,
+  countActions,
+  expect,
+  expectAccessible,
+  field,
+  goOffline,
+  openTab,
+  restartOffline,
+  test,
+  text,
+} from './support/fixtures';
+
+const NOW = '2026-06-17T09:00:00Z';
+const TODAY = dayAt(NOW, 'UTC');
+test.use({ programOptions: { now: NOW } });
+
+const reading = (daysAgo, value, more = {}) => {
+  const date = shiftDay(TODAY, -daysAgo);
+  const data = { metricKey: 'weight_kg', takenAt: `${date}T07:00:00Z`, value, ...more };
+  return { type: 'measurement', id: `${data.metricKey}-${daysAgo}`, data };
+};
+const routePoints = async (patient, metric = 'weight_kg') =>
+  (await patient.get(`/patients/${patient.id}/measurements/${metric}`)).body.points;
+const openMetric = (page, key = 'weight_kg') =>
+  page.getByTestId(`metric-${key}`).filter({ visible: true }).last().click();
+const dateField = page => page.getByRole('dialog').getByLabel('Date');
+
+test('acceptance 7: a weight of 500 kg is refused with its range, and nothing is saved', async ({
+  program,
+  open,
+}) => {
+  const patient = await program.addPatient();
+  const page = await open(patient, { now: NOW });
+  await openTab(page, 'Progress');
+  await button(page, 'Add measurement').click();
+  await button(page, /More measurements/).click();
+  await field(page, 'Weight').fill('500');
+  await field(page, 'Waist').fill('91');
+  await button(page, 'Save').click();
+  await expect(text(page, 'Enter a weight between 20 and 400 kg.')).toBeVisible();
+  await expectAccessible(page);
+  expect(await patient.records('measurement')).toEqual([]);
+
+  await field(page, 'Weight').clear();
+  await field(page, 'Weight').pressSequentially('93,5');
+  await button(page, 'Save').click();
+  await expect
+    .poll(() => routePoints(patient))
+    .toEqual([{ date: TODAY, value: 93.5, source: 'manual' }]);
+  expect(await patient.records('measurement')).toHaveLength(2);
+  await expect(page.getByTestId('metric-waist_cm')).toContainText('91.0 cm');
+  await expectAccessible(page);
+});
+
+test('acceptance 10: a manual 80.0, in three actions from Today, counts over 80.2 from the health store', async ({
+  program,
+  open,
+}) => {
+  const patient = await program.addPatient();
+  await patient.push([
+    reading(0, 80.2, { source: 'health_store', externalId: 'h1', takenAt: `${TODAY}T20:00:00Z` }),
+  ]);
+  const page = await open(patient, { now: NOW });
+  await expect(page.getByTestId('metric-weight_kg')).toContainText('Health store');
+
+  const actions = await countActions(page, async () => {
+    await button(page, 'Weigh in').click();
+    await expect(field(page, 'Weight')).toBeFocused();
+    await page.keyboard.type('80');
+    await button(page, 'Save').click();
+  });
+  expect(actions).toBe(3);
+
+  await openMetric(page);
+  await expect(page.getByTestId('chart-readout')).toContainText('80.0 kg');
+  await expect(page.getByTestId('chart').locator('canvas')).toBeVisible({ timeout: 20_000 });
+  await expect(page.getByTestId('reading')).toHaveText([
+    /80\.0 kg.*Counts/,
+    /80\.2 kg.*Health store/,
+  ]);
+  await expect(text(page, /entered by hand counts over/)).toBeVisible();
+  await expectAccessible(page);
+  await expect
+    .poll(() => routePoints(patient))
+    .toEqual([{ date: TODAY, value: 80, source: 'manual' }]);
+});
+
+test('readings are back-dated, edited and deleted offline, in pounds, far from the home zone', async ({
+  program,
+  open,
+}) => {
+  const patient = await program.addPatient(undefined, { unitSystem: 'imperial' });
+  await patient.push([reading(3, 84.123), reading(2, 84.5)]);
+  const page = await open(patient, { now: NOW, timezoneId: 'America/New_York' });
+  await expect(page.getByTestId('metric-weight_kg')).toContainText('186.3 lb');
+  await openMetric(page);
+  await goOffline(page);
+
+  await button(page, 'Add measurement').click();
+  await field(page, 'Weight').fill('84');
+  await dateField(page).fill(shiftDay(TODAY, -1));
+  await button(page, 'Save').click();
+  await expect(text(page, /If you meant 84\.0 kg, enter 185\.2 lb/)).toBeVisible();
+  await button(page, 'Change it').click();
+  await field(page, 'Weight').fill('185.2');
+  await button(page, 'Save').click();
+
+  await button(page, /^185\.5 lb/).click();
+  await field(page, /Note/).fill('After a holiday');
+  await button(page, 'Save').click();
+  for (const afterwards of ['Undo', 'Dismiss']) {
+    await button(page, /^186\.3 lb/).click();
+    await button(page, 'Delete reading').click();
+    await expect(page.getByTestId('reading')).toHaveCount(2);
+    await button(page.getByTestId('toast'), afterwards).click();
+  }
+
+  const reconnect = await restartOffline(page);
+  await expect(page.getByTestId('metric-weight_kg')).toContainText('185.2 lb');
+  await reconnect();
+  await expect
+    .poll(() => routePoints(patient))
+    .toMatchObject([
+      { date: shiftDay(TODAY, -3), value: 84.123 },
+      { date: shiftDay(TODAY, -1), value: expect.closeTo(84.005) },
+    ]);
+});
+
+test('ten years of weight are read by dragging and by keyboard, and two dates compared', async ({
+  program,
+  open,
+}) => {
+  const patient = await program.addPatient(undefined, { heightCm: 180 });
+  const recent = Array.from({ length: 28 }, (_, daysAgo) => reading(daysAgo, 81 + daysAgo / 10));
+  await patient.push([reading(3650, 104), ...recent]);
+  const page = await open(patient, { now: NOW });
+  await openTab(page, 'Progress');
+  await expect(text(page, '25.0')).toBeVisible();
+  await button(page, /Compare two dates/).click();
+  await expect(page.getByRole('group', { name: 'Weight' })).toContainText('−23 kg');
+  await button(page, 'Back').click();
+
+  await openMetric(page);
+  await expect(text(page, '−0.7 kg')).toBeVisible();
+  await choice(page, 'All time').click();
+  const chart = page.getByRole('slider', { name: /29 days recorded, from 104\.0 kg/ });
+  await chart.hover();
+  await page.mouse.down();
+  await page.mouse.move(60, (await chart.boundingBox()).y + 100, { steps: 6 });
+  await page.mouse.up();
+  await expect(page.getByTestId('chart-readout')).toContainText(/104\.0 kg.*2016/);
+  await chart.press('ArrowRight');
+  await expect(chart).toHaveAttribute('aria-valuetext', /May 21, 2026, 83\.7 kg/);
+});
