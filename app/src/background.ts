@@ -1,2 +1,8 @@
 // Handlers that the system may call while no screen is open. They must exist as the bundle loads.
-export {}; // SLOT
+import { backgroundTask } from './services/backgroundTask';
+import { notifications } from './services/notifications';
+import { appStore } from './store/appStore';
+import { catchUpInBackground } from './store/backgroundWatcher';
+
+notifications.listenForTaps();
+backgroundTask.define(() => catchUpInBackground(appStore));

@@ -2,6 +2,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect } from 'react';
 import { useStore } from 'react-redux';
 import { GoalCelebration } from '../components/goals/GoalCelebration';
+import { PageNotifications } from '../components/schedule/PageNotifications';
 import { HaltedScreen } from '../screens/signIn/HaltedScreen';
 import { OnboardingScreen } from '../screens/signIn/OnboardingScreen';
 import { SignInScreen } from '../screens/signIn/SignInScreen';
@@ -34,12 +35,15 @@ export function RootNavigator() {
   if (user.role === 'patient' && !user.onboarded) return <OnboardingScreen />;
   return (
     <>
-      <Root.Navigator screenOptions={{ headerShown: false }}>
-        <Root.Screen name="Tabs" component={Tabs} />
-        {ALL_SCREENS.map(({ name, component }) => (
-          <Root.Screen key={name} name={name} component={component} />
-        ))}
-      </Root.Navigator>
+      <>
+        <PageNotifications />
+        <Root.Navigator screenOptions={{ headerShown: false }}>
+          <Root.Screen name="Tabs" component={Tabs} />
+          {ALL_SCREENS.map(({ name, component }) => (
+            <Root.Screen key={name} name={name} component={component} />
+          ))}
+        </Root.Navigator>
+      </>
       {user.role === 'patient' && <GoalCelebration />}
     </>
   );

@@ -3,10 +3,12 @@ import { reportError } from '../services/crashReports';
 import { storage } from '../services/storage';
 import { tokenVault } from '../services/tokenVault';
 import { uploadsWatcher } from './photos/uploadsWatcher';
+import { backgroundWatcher } from './backgroundWatcher';
 import { createStore } from './createStore';
 import { healthStoreWatcher } from './devices/healthStoreWatcher';
 import { restWatcher } from './logger/restWatcher';
 import { messagesWatcher } from './messages/messagesWatcher';
+import { notificationsWatcher } from './notifications/notificationsWatcher';
 import { remindersWatcher } from './schedule/remindersWatcher';
 import { syncWatcher } from './sync/syncWatcher';
 import { exportsWatcher } from './transfer/exportsWatcher';
@@ -27,5 +29,7 @@ export const appStore = createStore({
     messagesWatcher,
     uploadsWatcher,
     exportsWatcher,
+    notificationsWatcher,
+    backgroundWatcher,
   ],
 });

@@ -1,1 +1,4 @@
 export * from './records';
+export * from './reminders';
+export * from './requests';
+export * from './status';

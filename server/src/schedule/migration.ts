@@ -1,5 +1,5 @@
 import type { Migration } from 'kysely';
-import { addIndex, oneOf, recordTable, required } from '../db/schema';
+import { addIndex, oneOf, ownedByUser, recordTable, required } from '../db/schema';
 
 export const scheduleMigration: Migration = {
   async up({ schema }) {
@@ -13,5 +13,19 @@ export const scheduleMigration: Migration = {
       .addColumn('reminderMin', 'integer', required)
       .execute();
     await addIndex(schema, 'scheduledItems', 'ByStart', ['patientId', 'startsAt']);
+    await addIndex(schema, 'workoutLogs', 'ByScheduledItem', ['patientId', 'scheduledItemId']);
+    await addIndex(schema, 'scheduledItems', 'ByStatus', ['status', 'startsAt']);
+
+    await schema
+      .createTable('pushTokens')
+      .addColumn('token', 'text', column => column.notNull().primaryKey())
+      .addColumn('sessionId', 'text', column =>
+        column.notNull().references('sessions.id').onDelete('cascade'),
+      )
+      .addColumn('userId', 'text', ownedByUser)
+      .addColumn('platform', 'text', oneOf('platform', ['ios', 'android', 'web']))
+      .addColumn('updatedAt', 'text', required)
+      .execute();
+    await addIndex(schema, 'pushTokens', 'BySession', ['sessionId']);
   },
 };

@@ -1,4 +1,10 @@
-/** Shown on Today while notifications are denied. */
+import { AccessNotice } from './AccessNotice';
+import { useSchedule } from './useSchedule';
+
+const REFUSALS = ['denied', 'pageOnly'] as const;
+
+/** Shown on Today while notifications are denied. Lesser gaps wait until a reminder is at stake. */
 export function NotificationsNotice() {
-  return null; // SLOT
+  const awaitsReminder = useSchedule().items.some(item => item.status === 'scheduled');
+  return <AccessNotice only={awaitsReminder ? undefined : REFUSALS} />;
 }

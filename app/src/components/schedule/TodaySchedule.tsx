@@ -1,23 +1,47 @@
 import { useTranslation } from 'react-i18next';
-import { createRecordIndex } from '../../store/records/selectors';
-import { useAppSelector } from '../../store/hooks';
-import { formatTime } from '../../utils/format';
-import { localDay, useToday } from '../../utils/useClock';
-import { ListCard, ListRow } from '../ui';
-
-const selectItemsOn = createRecordIndex('scheduledItem', item => localDay(item.startsAt));
+import { useAppNavigation } from '../../navigation/navigate';
+import { itemDay } from '../../store/schedule/selectors';
+import { formatWhen } from '../../utils/formatSchedule';
+import { ListCard, ListRow, SectionHeading } from '../ui';
+import { ItemRow } from './ItemRow';
+import { useSchedule } from './useSchedule';
 
 /** The day's workouts, appointments and activities, on Today. */
 export function TodaySchedule() {
   const { t } = useTranslation();
-  const today = useToday();
-  const items = useAppSelector(state => selectItemsOn(state, today));
+  const navigation = useAppNavigation();
+  const { today, nowMs, items } = useSchedule();
+  const openSchedule = () => navigation.navigate('Schedule');
+  const todays = items.filter(item => itemDay(item) === today);
+
+  if (todays.length === 0) {
+    const next = items.find(item => item.status === 'scheduled');
+    const detail = next
+      ? t('schedule.nextUp', { title: next.title, when: formatWhen(next.startsAt, nowMs) })
+      : t('schedule.nothingTodayHelp');
+    return (
+      <ListCard>
+        <ListRow
+          icon="calendar"
+          tone="slate"
+          title={t('schedule.nothingToday')}
+          detail={detail}
+          onPress={openSchedule}
+        />
+      </ListCard>
+    );
+  }
   return (
-    <ListCard>
-      {items.length === 0 && <ListRow icon="calendar" title={t('schedule.nothingToday')} />}
-      {items.map(item => (
-        <ListRow key={item.id} title={item.title} detail={formatTime(item.startsAt)} />
-      ))}
-    </ListCard>
+    <>
+      <SectionHeading
+        title={t('schedule.scheduledToday')}
+        action={{ label: t('schedule.seeAll'), onPress: openSchedule }}
+      />
+      <ListCard>
+        {todays.map(item => (
+          <ItemRow key={item.id} item={item} />
+        ))}
+      </ListCard>
+    </>
   );
 }

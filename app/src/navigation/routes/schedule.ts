@@ -1,3 +1,4 @@
+import { ScheduleScreen } from '../../screens/schedule/ScheduleScreen';
 import type { ScreenTable } from '../screenTable';
 
 export type ScheduleRoutes = {
@@ -5,5 +6,5 @@ export type ScheduleRoutes = {
 };
 
 export const scheduleScreens: ScreenTable<ScheduleRoutes> = {
-  Schedule: { component: () => null }, // SLOT
+  Schedule: { component: ScheduleScreen },
 };

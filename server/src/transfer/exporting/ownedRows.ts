@@ -37,6 +37,7 @@ export const OWNED_ROWS: { [Table in keyof Tables]?: RowsOf | null } = {
   dismissedReadings: null,
   importedRecords: null,
   postponedReplays: null,
+  pushTokens: null,
   recordVersions: null,
   sessions: null,
   signInStates: null,
