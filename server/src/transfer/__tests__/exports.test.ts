@@ -1,8 +1,9 @@
 import { RECORD_TYPES } from '@coachfit/core';
 import Papa from 'papaparse';
+import sharp from 'sharp';
 import { afterAll, beforeAll, expect, it } from 'vitest';
 import { tableOf } from '../../sync/tables';
-import { startProgram } from '../../test-utils';
+import { startProgram, uploadedKey } from '../../test-utils';
 import { OWNED_ROWS } from '../exporting/ownedRows';
 import { sendFile } from './files';
 
@@ -151,6 +152,19 @@ it('gives the patient everything of theirs, with no secrets and nothing of anyon
   expect(
     rows.flatMap(Object.keys).filter(key => /token|hash|secret|credential/i.test(key)),
   ).toEqual([]);
+});
+
+it('includes the patient’s own posts and pictures, and nobody else’s', async () => {
+  const neighbour = await program.addPatient(coach);
+  const imageKey = await uploadedKey(patient);
+  await patient.post('/posts', { body: 'Mine', imageKey });
+  await neighbour.post('/posts', { body: 'Theirs', imageKey: await uploadedKey(neighbour) });
+
+  const { posts, imageFiles } = (await patient.get('/me/export')).body;
+  expect(posts).toMatchObject([{ body: 'Mine', imageKey }]);
+  expect(imageFiles).toMatchObject([{ key: imageKey }]);
+  const picture = Buffer.from(imageFiles[0].dataUrl.split(',')[1], 'base64');
+  expect((await sharp(picture).metadata()).format).toBe('jpeg');
 });
 
 it('leaves no table that names a member out of that download unawares', async () => {
