@@ -10,6 +10,7 @@ import {
   test,
   text,
 } from './support/fixtures';
+import { typeOnPad } from './support/training';
 
 const now = '2026-03-12T12:00:00Z';
 test.use({ programOptions: { now } });
@@ -119,4 +120,45 @@ test('the calendar leads to a workout, shown against its plan', async ({ program
   await expect(text(page, 'Hard')).toBeVisible();
   await expect(text(page, 'Left shoulder')).toBeVisible();
   await expectAccessible(page);
+});
+
+test('correcting a past set changes the best', async ({ program, open }) => {
+  const patient = await program.addPatient();
+  await patient.push([...HISTORY, ...workout('Typo day', '03-11', [bench(150)])]);
+  const page = await open(patient, { now });
+  await openTab(page, 'Train', 'History');
+  await button(page, /Typo day/).click();
+  await button(page, 'Edit workout').click();
+  await expect(button(page, 'Done')).toBeVisible();
+  await button(page, /^Bench Press/)
+    .first()
+    .click();
+  await button(page, /^Set 1: 150 kg/).click();
+  await typeOnPad(page, 'Weight', '105');
+  await button(page, 'Save').click();
+  await button(page, 'Done').click();
+
+  const card = page.getByRole('group', { name: 'Bench Press' });
+  await expect(card).toContainText('105 kg × 5');
+  await expect(card.getByRole('img', { name: 'Personal best' })).toBeHidden();
+});
+
+test("a coach reads a client's history in their own units, and cannot change it", async ({
+  program,
+  open,
+}) => {
+  const coach = await program.addCoach({ unitSystem: 'imperial' });
+  const patient = await program.addPatient(coach, { displayName: 'Sample Client' });
+  await patient.push(HISTORY);
+  const page = await open(coach, { now });
+  await button(page, /Sample Client/)
+    .first()
+    .click();
+  await button(page, /Third day.*Something hurt/).click();
+  await expect(text(page, 'Left shoulder')).toBeVisible();
+  await expect(page.getByRole('group', { name: 'Bench Press' })).toContainText('231.5 lb × 5');
+  await expect(button(page, /(Edit|Delete) workout/)).toHaveCount(0);
+
+  await button(page, /^Bench Press/).click();
+  await expect(page.getByRole('group', { name: 'Personal bests' })).toContainText('231.5 lb');
 });

@@ -31,9 +31,10 @@ export function ExerciseChart({ exercise, history }: TrainedExercise) {
   const kind = kinds.find(other => other === chosenKind) ?? kinds[0] ?? 'max_load';
   const tops = useMemo(() => dailyTops(exercise, kind, sets), [exercise, kind, sets]);
   const lastDay = tops[tops.length - 1]?.date ?? today;
-  const [period, setPeriod] = useState<Period>(
-    lastDay < periodStart('month', today) ? 'all' : 'quarter',
-  );
+  const firstDay = tops[0]?.date ?? today;
+  const fillsQuarter =
+    firstDay < periodStart('quarter', today) && lastDay >= periodStart('month', today);
+  const [period, setPeriod] = useState<Period>(fillsQuarter ? 'quarter' : 'all');
   const setsByDay = useMemo(() => groupBy(sets, set => set.date), [sets]);
   const topsByDay = useMemo(() => new Map(tops.map(top => [top.date, top])), [tops]);
   const isLoad = kind === 'max_load' || kind === 'est_1rm';
@@ -88,7 +89,7 @@ export function ExerciseChart({ exercise, history }: TrainedExercise) {
         />
       )}
       <TimeChart
-        from={periodStart(period, today, tops[0]?.date)}
+        from={periodStart(period, today, firstDay)}
         to={lastDay > today ? lastDay : today}
         series={series}
         summary={t('history.exercise.chart', {
