@@ -45,6 +45,8 @@ const WEIGHTS: HouseholdPortion[] = [
   { label: 'lb', grams: GRAMS_PER_POUND },
 ];
 
+export const isWeightUnit = (unit: string): boolean => WEIGHTS.some(({ label }) => label === unit);
+
 /** The weight of an amount of a food, or null when that unit's weight is not known. */
 export function gramsOfFood(food: Food, amount: number, unit: string): number | null {
   const measure = [...WEIGHTS, ...food.portions].find(({ label }) => label === unit);
@@ -81,7 +83,7 @@ export function portionOfFood(food: Food, amount: number, unit: string): FoodPor
   };
 }
 
-export function foodFromCustom(custom: CustomFood): Food {
+export function foodFromCustom(custom: Omit<CustomFood, 'patientId'>): Food {
   const { id, name, kcal, proteinG, carbsG, fatG, servingGrams } = custom;
   const per = custom.basis === 'per_100g' ? HUNDRED_GRAMS : ONE_SERVING;
   const portions = servingGrams === null ? [] : [{ label: ONE_SERVING.unit, grams: servingGrams }];

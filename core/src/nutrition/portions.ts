@@ -1,4 +1,4 @@
-import { type Food, foodFromPortion, portionOfFood } from '../foods/food';
+import { type Food, foodFromPortion, gramsOfFood, portionOfFood } from '../foods/food';
 import { NUTRIENTS, withoutDust } from './nutrients';
 import type { FoodPortion } from './records';
 
@@ -34,4 +34,11 @@ export function foodBehindPortion(portion: FoodPortion, source: Food | null): Fo
   const cleaned = (value: number | null) => value && withoutDust(value);
   const agrees = fresh && NUTRIENTS.every(each => cleaned(fresh[each]) === cleaned(portion[each]));
   return source && agrees ? { ...source, name, usual: { amount, unit } } : foodFromPortion(portion);
+}
+
+/** The same quantity of a food in another unit, or null when the weight of either is not known. */
+export function convertFoodAmount(food: Food, amount: number, from: string, to: string) {
+  if (from === to) return amount;
+  const [grams, gramsInOne] = [gramsOfFood(food, amount, from), gramsOfFood(food, 1, to)];
+  return grams === null || gramsInOne === null ? null : grams / gramsInOne;
 }

@@ -1,4 +1,32 @@
-/** The Nutrition tab. */
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { NutritionTrends } from '../../components/nutrition/trends/NutritionTrends';
+import { Pane } from '../../components/Pane';
+import { PanedTabScreen } from '../../components/PanedTabScreen';
+import { prefetchFoodTable } from '../../services/prefetchFoodTable';
+import { DayPane } from './DayPane';
+import { MyFoodsPane } from './MyFoodsPane';
+
+function TrendsPane() {
+  return (
+    <Pane>
+      <NutritionTrends />
+    </Pane>
+  );
+}
+
 export function NutritionScreen() {
-  return null; // SLOT
+  const { t } = useTranslation();
+  useEffect(() => prefetchFoodTable(0), []);
+  return (
+    <PanedTabScreen
+      title={t('nutrition.title')}
+      eyebrow={t('nutrition.eyebrow')}
+      panes={[
+        { value: 'day', label: t('nutrition.panes.day'), Body: DayPane },
+        { value: 'trends', label: t('nutrition.panes.trends'), Body: TrendsPane },
+        { value: 'foods', label: t('nutrition.panes.foods'), Body: MyFoodsPane },
+      ]}
+    />
+  );
 }
