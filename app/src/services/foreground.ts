@@ -7,3 +7,5 @@ export function onForeground(listener: () => void): () => void {
   });
   return () => subscription.remove();
 }
+
+export const isInBackground = (): boolean => AppState.currentState === 'background';

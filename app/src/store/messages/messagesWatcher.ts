@@ -1,6 +1,9 @@
 import type { ChatFrame } from '@coachfit/core';
+import { isInBackground, onForeground } from '../../services/foreground';
 import { keepDraining } from '../keepDraining';
+import { withdrawMessageNotification } from '../notifications/messageNotification';
 import type { Watcher } from '../watcher';
+import { announceMessage, announceUnread } from './announce';
 import { messagesApi } from './api';
 import { messageArrived, typingSeen } from './liveSlice';
 import { messageQueue, sendQueuedMessages } from './outbox';
@@ -8,6 +11,7 @@ import { messageQueue, sendQueuedMessages } from './outbox';
 export const messagesWatcher: Watcher = {
   start(store) {
     const { dispatch } = store;
+    const { account, reportError } = store.runtime;
     const { invalidateTags } = messagesApi.util;
     const unlisten = store.runtime.socket.listen<ChatFrame>({
       onFrame(frame) {
@@ -16,20 +20,30 @@ export const messagesWatcher: Watcher = {
         } else if (frame.type === 'message.read') {
           dispatch(invalidateTags(['Threads']));
         } else if (frame.type === 'message.new') {
-          dispatch(messageArrived(frame.message));
+          const { message } = frame;
+          dispatch(messageArrived(message));
+          if (message.senderId !== account.userId && isInBackground()) {
+            dispatch(announceMessage(message.sentAt)).catch(reportError);
+          }
           // Fetching again also brings the copy that is read offline up to date.
-          dispatch(invalidateTags(['Threads', { type: 'Messages', id: frame.message.threadId }]));
+          dispatch(invalidateTags(['Threads', { type: 'Messages', id: message.threadId }]));
         }
       },
     });
-    const stopSending = keepDraining(store, messageQueue.select, sendQueuedMessages);
-    return () => {
-      unlisten();
-      stopSending();
-    };
+    const stops = [
+      unlisten,
+      keepDraining(store, messageQueue.select, sendQueuedMessages),
+      onForeground(() => withdrawMessageNotification().catch(reportError)),
+    ];
+    return () => stops.forEach(stop => stop());
   },
 
-  runInBackground: store => store.dispatch(sendQueuedMessages()),
+  async runInBackground({ dispatch }) {
+    await dispatch(announceUnread());
+    await dispatch(sendQueuedMessages());
+  },
+
+  onSignOut: withdrawMessageNotification,
 
   countUnsent: state => messageQueue.select(state).length,
 };

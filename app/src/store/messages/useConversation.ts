@@ -1,8 +1,7 @@
 import type { Message, Thread } from '@coachfit/core';
 import { skipToken } from '@reduxjs/toolkit/query/react';
 import { useEffect, useMemo, useRef, useState } from 'react';
-import { AppState } from 'react-native';
-import { onForeground } from '../../services/foreground';
+import { isInBackground, onForeground } from '../../services/foreground';
 import type { AppThunk } from '../createStore';
 import { useAppDispatch, useAppSelector } from '../hooks';
 import { useMessagesInfiniteQuery } from './api';
@@ -42,8 +41,7 @@ export function useMarkRead(thread: Thread | undefined, upTo: number | undefined
   useEffect(() => {
     if (!threadId || !upTo || !shown) return;
     const mark = () => {
-      if (AppState.currentState === 'background') return;
-      dispatch(sendFrame({ type: 'message.read', threadId, upTo }));
+      if (!isInBackground()) dispatch(sendFrame({ type: 'message.read', threadId, upTo }));
     };
     mark();
     const stops = [onForeground(mark), dispatch(onSocketOpen(mark))];
