@@ -1,5 +1,12 @@
-import { compareText, completedItemIds, itemStatus, type ScheduledItem } from '@coachfit/core';
+import {
+  compareText,
+  completedItemIds,
+  instantAt,
+  itemStatus,
+  type ScheduledItem,
+} from '@coachfit/core';
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
+import { deviceTimeZone } from '../../services/timeZone';
 import { localDay } from '../../utils/useClock';
 import type { RootState } from '../createStore';
 import { selectRecords } from '../records/selectors';
@@ -26,7 +33,7 @@ export const selectItemsFrom = createSelector(
     (_: RootState, __: string, nowMs: number) => nowMs,
   ],
   (items, completedIds, firstDay, nowMs): ScheduledItem[] => {
-    const from = new Date(`${firstDay}T00:00`).toISOString();
+    const from = instantAt(firstDay, '00:00', deviceTimeZone());
     return items
       .filter(item => item.startsAt >= from)
       .map(item => ({ ...item, status: itemStatus(item, completedIds, nowMs) }))
