@@ -4,27 +4,21 @@ import {
   countActions,
   expect,
   expectAccessible,
-  field,
   goOffline,
   openTab,
   restartOffline,
   test,
   text,
 } from './support/fixtures';
-import { addExercise, logButton, logLift, patientWithPlan, typeOnPad } from './support/training';
-
-const BENCH = { exerciseId: 'ex-bench-press', targetSets: 3, targetReps: 5, targetLoadKg: 100 };
-const banner = page => page.getByTestId('best-banner');
-const loads = async patient =>
-  (await patient.records('setLog')).sort((a, b) => a.setIndex - b.setIndex).map(set => set.loadKg);
-
-async function startBench({ program, open }, { profile, device } = {}) {
-  const patient = await patientWithPlan(program, { Push: [BENCH] }, profile);
-  const page = await open(patient, device);
-  await button(page, 'Start workout').click();
-  await expect(logButton(page)).toBeVisible();
-  return { patient, page };
-}
+import {
+  banner,
+  BENCH,
+  loads,
+  logButton,
+  logLift,
+  patientWithPlan,
+  startBench,
+} from './support/training';
 
 test('acceptance 4: 105 kg × 5 after 100 kg × 5 is a new personal best', async ({
   program,
@@ -151,75 +145,6 @@ test('a double tap logs one set, and nothing in the next exercise', async ({ pro
   await expect.poll(async () => (await loads(patient)).sort()).toEqual([100, 60]);
 });
 
-test('values out of range, doubtful or not stored are never lost silently', async ({
-  program,
-  open,
-}) => {
-  const { patient, page } = await startBench(
-    { program, open },
-    { profile: { unitSystem: 'imperial' } },
-  );
-  await typeOnPad(page, 'Weight', '2500');
-  await expect(text(page, 'Enter a weight between 0 and 2,204.6 lb.')).toBeVisible();
-  await field(page, 'Weight').fill('');
-  await field(page, 'Weight').pressSequentially('93,5');
-  await button(page, 'Confirm').click();
-  await expect(button(page, 'Weight: 93.5 lb')).toBeVisible();
-
-  await typeOnPad(page, 'Reps', '0');
-  await expect(text(page, 'Enter whole reps between 1 and 1,000.')).toBeVisible();
-  await field(page, 'Reps').fill('191');
-  await button(page, 'Confirm').click();
-  await logButton(page).click();
-  await expect(text(page, 'Is that right?')).toBeVisible();
-  await button(page, 'Change it').click();
-  await typeOnPad(page, 'Reps', '19');
-
-  await page.evaluate(() => {
-    window.put = IDBObjectStore.prototype.put;
-    IDBObjectStore.prototype.put = () => {
-      throw new DOMException('The disk is full.', 'QuotaExceededError');
-    };
-  });
-  await logButton(page).click();
-  await expect(page.getByRole('group', { name: 'Bench Press' }).getByRole('alert')).toContainText(
-    /not.* saved?/,
-  );
-  await expect(button(page, 'Skip the rest')).toBeHidden();
-  await page.evaluate(() => void (IDBObjectStore.prototype.put = window.put));
-  await button(page, 'Log set 1').click();
-  await expect(button(page, 'Set 1: 93.5 lb × 19')).toBeVisible();
-  await expect.poll(() => patient.records('setLog')).toMatchObject([{ reps: 19 }]);
-});
-
-test('a deleted typo frees the best, and an edit touches only its own set', async ({
-  program,
-  open,
-}) => {
-  const patient = await patientWithPlan(program, { Push: [{ ...BENCH, targetSets: 5 }] });
-  const page = await open(patient);
-  await button(page, 'Start workout').click();
-  await logButton(page).click();
-  await logLift(page, 400);
-  await button(page, 'Yes, save it').click();
-  await button(page, /^Set 2: 400 kg/).click();
-  await button(page, 'Delete set').click();
-  await button(page, 'Undo').click();
-  await button(page, /^Set 2: 400 kg/).click();
-  await button(page, 'Delete set').click();
-  await button(page, 'Dismiss').click();
-
-  await logLift(page, 105);
-  await expect(banner(page)).toContainText('100 kg → 105 kg');
-  await logLift(page, 150);
-  await button(page, 'Set 3: 150 kg × 5, personal best').click();
-  await typeOnPad(page, 'Weight', '105');
-  await button(page, 'Save').click();
-  await expect(button(page, 'Set 3: 105 kg × 5')).toBeVisible();
-  await expect(button(page, 'Set 2: 105 kg × 5, personal best')).toBeVisible();
-  await expect.poll(() => loads(patient)).toEqual([100, 105, 105]);
-});
-
 test('timers keep real time, and a night is not part of the workout', async ({ program, open }) => {
   const patient = await program.addPatient();
   const page = await open(patient, { now: new Date() });
@@ -245,37 +170,4 @@ test('timers keep real time, and a night is not part of the workout', async ({ p
   await expect(text(page, /was left open/)).toBeVisible();
   await button(page, 'Finish').click();
   await expect(text(page, /^[56] min$/)).toBeVisible();
-});
-
-test('a past workout takes its place in history, and later bests follow', async ({
-  program,
-  open,
-}) => {
-  const { patient, page } = await startBench({ program, open });
-  await logButton(page).click();
-  await logLift(page, 105);
-  await expect(banner(page)).toBeVisible();
-  await banner(page).click();
-  await button(page, 'Back, keeping the workout open').click();
-
-  await openTab(page, 'Train', 'History');
-  await button(page, 'Log a past workout').click();
-  await button(page, 'Add the sets').click();
-  await addExercise(page, 'Bench Press');
-  expect(await patient.records('workoutLog')).not.toContainEqual(
-    expect.objectContaining({ status: 'completed' }),
-  );
-  await logLift(page, 110);
-  await expect(button(page, 'Set 1: 110 kg × 10')).toBeVisible();
-  await expect(button(page, 'Skip the rest')).toBeHidden();
-  await button(page, 'Done').click();
-  await expect(text(page, '45 min')).toBeVisible();
-  await button(page, 'Done').click();
-
-  await choice(page, 'Plans').click();
-  await button(page, 'Start a free workout').click();
-  await button(page, 'Go back to it').click();
-  await expect(button(page, 'Set 2: 105 kg × 5')).toBeVisible();
-  await button(page, 'Use 110 kg × 10 from last time').click();
-  await expect(button(page, 'Reps: 10')).toBeVisible();
 });

@@ -44,3 +44,21 @@ export async function addExercise(page, name) {
   await button(page.getByRole('dialog'), name).click();
   await expect(page.getByRole('group', { name })).toBeVisible();
 }
+
+export const BENCH = {
+  exerciseId: 'ex-bench-press',
+  targetSets: 3,
+  targetReps: 5,
+  targetLoadKg: 100,
+};
+export const banner = page => page.getByTestId('best-banner');
+export const loads = async patient =>
+  (await patient.records('setLog')).sort((a, b) => a.setIndex - b.setIndex).map(set => set.loadKg);
+
+export async function startBench({ program, open }, { profile, device } = {}) {
+  const patient = await patientWithPlan(program, { Push: [BENCH] }, profile);
+  const page = await open(patient, device);
+  await button(page, 'Start workout').click();
+  await expect(logButton(page)).toBeVisible();
+  return { patient, page };
+}

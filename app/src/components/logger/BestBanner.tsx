@@ -1,5 +1,5 @@
 import type { SetLog } from '@coachfit/core';
-import { type ReactNode, useCallback, useEffect, useState } from 'react';
+import { memo, type ReactNode, useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, {
@@ -9,11 +9,12 @@ import Animated, {
   withSpring,
   withTiming,
 } from 'react-native-reanimated';
+import { shallowEqual } from 'react-redux';
 import { haptics } from '../../services/haptics';
 import { useAppSelector, useUnitSystem } from '../../store/hooks';
 import { selectHistoryReady } from '../../store/records/selectors';
 import { selectBeatenBy } from '../../store/training/exerciseHistory';
-import { selectExercise } from '../../store/training/selectors';
+import { selectExercise, selectWorkoutSets } from '../../store/training/selectors';
 import { palette, radius, space, tint } from '../../theme';
 import { describeBest, formatSet } from '../../utils/formatTraining';
 import { columnStyle, Row, Stack, Text, Touchable, useAnnouncement } from '../ui';
@@ -21,10 +22,18 @@ import { BestChanges } from './BestChanges';
 import { Trophy } from './Trophy';
 
 const SHOWN_MS = 5000;
+/** With another best waiting its turn. */
+const HURRIED_MS = 1500;
 const FADE_MS = 250;
 const DROP = { damping: 15, stiffness: 220, mass: 0.8 };
 
-function Banner({ set, onDone }: { set: SetLog; onDone: (id: string) => void }) {
+interface BannerProps {
+  set: SetLog;
+  isHurried: boolean;
+  onDone: (id: string) => void;
+}
+
+const Banner = memo(function Celebration({ set, isHurried, onDone }: BannerProps) {
   const { t } = useTranslation();
   const system = useUnitSystem();
   const exercise = useAppSelector(state => selectExercise(state, set.exerciseId));
@@ -39,13 +48,17 @@ function Banner({ set, onDone }: { set: SetLog; onDone: (id: string) => void }) 
   useEffect(() => {
     haptics.celebrate();
     if (!still) arrival.value = withSpring(1, DROP);
+  }, [arrival, still]);
+
+  useEffect(() => {
+    const shownMs = isHurried ? HURRIED_MS : SHOWN_MS;
     const leave = () => void (still || (arrival.value = withTiming(0, { duration: FADE_MS })));
     const timers = [
-      setTimeout(leave, SHOWN_MS),
-      setTimeout(() => onDone(set.id), SHOWN_MS + FADE_MS),
+      setTimeout(leave, shownMs),
+      setTimeout(() => onDone(set.id), shownMs + FADE_MS),
     ];
     return () => timers.forEach(clearTimeout);
-  }, [arrival, onDone, set.id, still]);
+  }, [arrival, isHurried, onDone, set.id, still]);
 
   const spoken =
     exercise &&
@@ -79,25 +92,30 @@ function Banner({ set, onDone }: { set: SetLog; onDone: (id: string) => void }) 
       </Touchable>
     </Animated.View>
   );
-}
+});
 
 /**
  * Celebrates, one at a time, each best among the sets logged since it was mounted. The banner lies
  * over `children`, the header, and shares its room, so it can never cover anything below.
  */
-export function BestBanner({ sets, children }: { sets: readonly SetLog[]; children: ReactNode }) {
+export function BestBanner({ workoutId, children }: { workoutId: string; children: ReactNode }) {
+  const sets = useAppSelector(state => selectWorkoutSets(state, workoutId));
   const [seen, setSeen] = useState(() => new Set(sets.map(set => set.id)));
-  const best = useAppSelector(state =>
-    selectHistoryReady(state)
-      ? sets.find(set => !seen.has(set.id) && selectBeatenBy(state, set).length > 0)
-      : undefined,
+  const [best, waiting] = useAppSelector(
+    state =>
+      selectHistoryReady(state)
+        ? sets.filter(set => !seen.has(set.id) && selectBeatenBy(state, set).length > 0)
+        : [],
+    shallowEqual,
   );
   const markSeen = useCallback((id: string) => setSeen(ids => new Set(ids).add(id)), []);
   return (
     <View style={styles.layers}>
       <View style={styles.layer}>{children}</View>
       <View aria-live="assertive" pointerEvents="box-none" style={[styles.layer, styles.above]}>
-        {best && <Banner key={best.id} set={best} onDone={markSeen} />}
+        {best && (
+          <Banner key={best.id} set={best} isHurried={waiting !== undefined} onDone={markSeen} />
+        )}
       </View>
     </View>
   );

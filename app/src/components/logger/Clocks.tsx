@@ -21,7 +21,12 @@ function useActiveTimeReader({ id, startedAt }: WorkoutLog) {
     const now = Date.now();
     const underWay =
       stopwatch?.workoutId === id
-        ? [{ loggedAt: new Date(now).toISOString(), seconds: secondsOn(stopwatch, now) }]
+        ? [
+            {
+              loggedAt: new Date(stopwatch.stoppedAt ?? now).toISOString(),
+              seconds: secondsOn(stopwatch, now),
+            },
+          ]
         : [];
     return activeTime(startedAt, [...sets, ...underWay], now);
   }, [id, startedAt, sets, stopwatch]);

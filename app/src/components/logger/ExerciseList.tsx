@@ -1,4 +1,5 @@
 import {
+  entriesOf,
   entryKey,
   entryToWorkOn,
   type Exercise,
@@ -9,31 +10,35 @@ import {
   type WorkoutExercise,
   type WorkoutLog,
 } from '@coachfit/core';
-import { type ReactNode, useCallback, useState } from 'react';
+import { type ReactNode, useCallback, useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { useAppSelector } from '../../store/hooks';
 import { selectStopwatch } from '../../store/logger/timers';
-import { type EnteredSet, saveExercise } from '../../store/logger/workouts';
-import { selectExercise } from '../../store/training/selectors';
+import type { EnteredSet } from '../../store/logger/workouts';
+import { selectExercise, selectWorkoutSets } from '../../store/training/selectors';
 import { space } from '../../theme';
-import { ExercisePickerSheet } from '../exercises/ExercisePickerSheet';
-import { Button, Card, columnStyle, EmptyState, showError, Text } from '../ui';
+
+import { Button, Card, columnStyle, EmptyState, Text } from '../ui';
+import { AddExerciseButton } from './AddExerciseButton';
 import { ExerciseCard } from './ExerciseCard';
 import { ExerciseMenu } from './ExerciseMenu';
 import { NextSetPanel } from './NextSetPanel';
+import { TapShield } from './TapShield';
 import { useKeepInView } from './useKeepInView';
 import { useLogSet } from './useLogSet';
 
 interface ExerciseListProps {
   workout: WorkoutLog;
-  entries: readonly WorkoutEntry[];
+
   onChange: (changes: Partial<WorkoutLog>) => Promise<unknown>;
   /** Only while the workout is live. */
   onFinish?: () => void;
   /** Shown above the cards. */
   children?: ReactNode;
+  /** Shown below them. */
+  footer?: ReactNode;
 }
 
 /** Which card is open: one that the patient holds open (or none), or whichever is due from here. */
@@ -42,15 +47,11 @@ type Focus = { held: string | null } | { from: string | undefined };
 const focusOn = (entry: WorkoutEntry): Focus =>
   isSettled(entry) ? { held: entry.key } : { from: entry.key };
 
-export function ExerciseList({
-  workout,
-  entries,
-  onChange,
-  onFinish,
-  children,
-}: ExerciseListProps) {
+export function ExerciseList({ workout, onChange, onFinish, footer, children }: ExerciseListProps) {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
+
+  const sets = useAppSelector(state => selectWorkoutSets(state, workout.id));
+  const entries = useMemo(() => entriesOf(workout.exercises, sets), [workout.exercises, sets]);
   const exercises = useAppSelector(
     state => entries.map(({ item }) => selectExercise(state, item.exerciseId)),
     shallowEqual,
@@ -59,12 +60,14 @@ export function ExerciseList({
   const [focus, setFocus] = useState<Focus>({ from: timedKey ?? latestEntry(entries)?.key });
   // The count remounts the menu, which is what opens it.
   const [menu, setMenu] = useState({ key: '', count: 0 });
-  const [isPicking, setIsPicking] = useState(false);
-  const { log, isSettling } = useLogSet(workout, entries);
 
-  const openKey = 'held' in focus ? focus.held : entryToWorkOn(entries, focus.from)?.key;
-  const isAllDone =
-    !openKey && entries.some(entry => entry.sets.length > 0) && entries.every(isSettled);
+  const { log, shield } = useLogSet(workout, entries);
+
+  // Deferred, so that an exercise's last set is shown done before the next card is built.
+  const openKey = useDeferredValue(
+    'held' in focus ? focus.held : entryToWorkOn(entries, focus.from)?.key,
+  );
+  const isAllDone = !openKey && sets.length > 0 && entries.every(isSettled);
   const { scroller, content, target, scrollProps } = useKeepInView(openKey ?? undefined);
 
   const toggle = useCallback(
@@ -78,7 +81,7 @@ export function ExerciseList({
   const changeItems = (items: WorkoutExercise[]) => onChange({ exercises: items });
 
   function logIn(entry: WorkoutEntry, set: EnteredSet) {
-    setFocus(focusOn(entry));
+    if (!shallowEqual(focus, focusOn(entry))) setFocus(focusOn(entry));
     return log(entry, set);
   }
 
@@ -139,16 +142,11 @@ export function ExerciseList({
               </Card>
             </View>
           )}
-          <Button
-            variant={entries.length === 0 ? 'primary' : 'secondary'}
-            icon="plus"
-            title={t('logger.addExercise')}
-            onPress={() => setIsPicking(true)}
-          />
+          <AddExerciseButton isFirst={entries.length === 0} onPick={add} />
+          {footer}
         </View>
       </ScrollView>
-      {/* The cards move when a set is logged, so a second tap could land on anything. */}
-      {isSettling && <View collapsable={false} style={StyleSheet.absoluteFill} />}
+      <TapShield ref={shield} />
       {menuEntry && menuExercise && (
         <ExerciseMenu
           key={menu.count}
@@ -160,13 +158,6 @@ export function ExerciseList({
           onFocus={key => setFocus({ from: key })}
         />
       )}
-      <ExercisePickerSheet
-        visible={isPicking}
-        title={t('logger.addExercise')}
-        onPick={exercise => add(exercise).catch(showError)}
-        onCreate={data => dispatch(saveExercise(data))}
-        onClose={() => setIsPicking(false)}
-      />
     </>
   );
 }

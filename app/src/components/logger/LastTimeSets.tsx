@@ -1,6 +1,8 @@
-import type { Exercise, SetValues } from '@coachfit/core';
+import { type Exercise, type SetValues, valuesFor } from '@coachfit/core';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
+import { shallowEqual } from 'react-redux';
 import { useUnitSystem } from '../../store/hooks';
 import type { PastSet } from '../../store/training/exerciseHistory';
 import { palette, space } from '../../theme';
@@ -14,7 +16,7 @@ interface LastTimeSetsProps {
   onCopy: (set: SetValues) => void;
 }
 
-export function LastTimeSets({ exercise, sets, onCopy }: LastTimeSetsProps) {
+function Sets({ exercise, sets, onCopy }: LastTimeSetsProps) {
   const { t } = useTranslation();
   const system = useUnitSystem();
   if (!sets[0]) return null;
@@ -31,7 +33,7 @@ export function LastTimeSets({ exercise, sets, onCopy }: LastTimeSetsProps) {
             <Touchable
               key={set.id}
               label={t('logger.card.copy', { result })}
-              onPress={() => onCopy(set)}
+              onPress={() => onCopy(valuesFor(exercise, set))}
               style={styles.chip}
             >
               <Chip label={result} />
@@ -42,6 +44,13 @@ export function LastTimeSets({ exercise, sets, onCopy }: LastTimeSetsProps) {
     </Card>
   );
 }
+
+/** The sets are picked out afresh at every render, so they are compared one by one. */
+export const LastTimeSets = memo(
+  Sets,
+  ({ sets: before, ...was }, { sets: after, ...is }) =>
+    shallowEqual(was, is) && shallowEqual(before, after),
+);
 
 const styles = StyleSheet.create({
   card: { paddingTop: space.sm, paddingLeft: space.md, borderColor: palette.rule },

@@ -1,14 +1,8 @@
 import type { WorkoutLog } from '@coachfit/core';
-import { memo, useEffect } from 'react';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Animated, {
-  useAnimatedStyle,
-  useReducedMotion,
-  useSharedValue,
-  withRepeat,
-  withTiming,
-} from 'react-native-reanimated';
+import Animated, { css, useReducedMotion } from 'react-native-reanimated';
 import { shallowEqual } from 'react-redux';
 import { useAppNavigation } from '../../navigation/navigate';
 import { useAppSelector, useUnitSystem } from '../../store/hooks';
@@ -18,20 +12,20 @@ import { formatNumber, quantityParts } from '../../utils/format';
 import { Button, columnStyle, IconButton, Row, Stack, Stat, Text } from '../ui';
 import { useIsLeftOpen, WorkoutClock } from './Clocks';
 
-const PULSE_MS = 700;
+// Keyframes run off the script's thread, in a browser too, so the pulse never delays a tap.
+const PULSE = {
+  animationName: css.keyframes({ '50%': { opacity: 0.35 } }),
+  animationDuration: 1400,
+  animationIterationCount: 'infinite',
+} as const;
 
 function LiveTitle({ draft }: { draft: WorkoutLog }) {
   const { t } = useTranslation();
   const isLeftOpen = useIsLeftOpen(draft);
   const still = useReducedMotion() || isLeftOpen;
-  const glow = useSharedValue(1);
-  const pulse = useAnimatedStyle(() => ({ opacity: glow.value }));
-  useEffect(() => {
-    glow.value = still ? 1 : withRepeat(withTiming(0.35, { duration: PULSE_MS }), -1, true);
-  }, [glow, still]);
   return (
     <Row>
-      <Animated.View style={[styles.dot, pulse]} />
+      <Animated.View style={[styles.dot, !still && PULSE]} />
       <Text role="heading" variant="eyebrow" tone="mint" numberOfLines={1}>
         {t(isLeftOpen ? 'logger.paused' : 'logger.live', {
           title: draft.title ?? t('logger.free'),

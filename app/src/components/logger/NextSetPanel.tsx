@@ -6,12 +6,11 @@ import {
   lastTimeSets,
   prefillFor,
   setProblem,
-  valuesFor,
   workingSets,
   type WorkoutEntry,
   type WorkoutLog,
 } from '@coachfit/core';
-import { useState } from 'react';
+import { memo, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { translateMessage } from '../../locales';
@@ -38,12 +37,42 @@ interface NextSetPanelProps {
   onLog: (entry: WorkoutEntry, set: EnteredSet) => Promise<void>;
 }
 
+/** What the patient has changed from the prefill, and why it could not be logged. */
 interface Entered {
-  /** How many sets there were at the time, so that the next one starts afresh. */
-  after: number;
   changes: Partial<EnteredSet>;
   problem?: string;
 }
+
+const UNTOUCHED: Entered = { changes: {} };
+
+interface PanelTopProps {
+  isExtra: boolean;
+  isWarmup: boolean;
+  onChange: (changes: Partial<EnteredSet>) => void;
+}
+
+const PanelTop = memo(function Top({ isExtra, isWarmup, onChange }: PanelTopProps) {
+  const { t } = useTranslation();
+  return (
+    <Row style={styles.top}>
+      <Text variant="eyebrow" tone="mint" grow>
+        {t(isExtra ? 'logger.set.extra' : 'logger.set.next')}
+      </Text>
+      <Touchable
+        role="checkbox"
+        aria-checked={isWarmup}
+        onPress={() => onChange({ isWarmup: !isWarmup })}
+        style={styles.warmUp}
+      >
+        <Chip
+          tone={isWarmup ? 'mint' : 'soft'}
+          icon={isWarmup ? 'check' : 'flame'}
+          label={t('history.warmUp')}
+        />
+      </Touchable>
+    </Row>
+  );
+});
 
 export function NextSetPanel({ workout, entry, exercise, onLog }: NextSetPanelProps) {
   const { t } = useTranslation();
@@ -51,61 +80,47 @@ export function NextSetPanel({ workout, entry, exercise, onLog }: NextSetPanelPr
   const history = useAppSelector(state => selectExerciseHistory(state, exercise.id));
   const isHistoryReady = useAppSelector(selectHistoryReady);
   const stopwatch = useAppSelector(selectStopwatch);
-  const after = entry.sets.length;
-  const [entered, setEntered] = useState<Entered>({ after, changes: {} });
-  if (entered.after !== after) setEntered({ after, changes: {} });
-  const { changes, problem } = entered;
+  const [{ changes, problem }, setEntered] = useState(UNTOUCHED);
 
   const isLive = workout.status === 'draft';
-  const running =
+  const own =
     stopwatch?.workoutId === workout.id && stopwatch.entryKey === entry.key ? stopwatch : null;
+  const running = own?.stoppedAt === null ? own : null;
+  const timed = () => own && { seconds: Math.max(1, secondsOn(own, Date.now())) };
   const lastTime = lastTimeSets(history.sets, workout);
-  const set = { ...prefillFor(exercise, entry, lastTime), isWarmup: false, ...changes };
+  const set = { ...prefillFor(exercise, entry, lastTime), ...timed(), isWarmup: false, ...changes };
   const number = workingSets(entry.sets).length + 1;
   const mayHint = isLive && isHistoryReady && !set.isWarmup && !running;
   const withinReach = mayHint ? bestsWithinReach(exercise, entry, history.state, set) : [];
 
-  const change = (more: Partial<EnteredSet>) =>
-    setEntered(current => ({ after, changes: { ...current.changes, ...more } }));
+  const change = useCallback(
+    (more: Partial<EnteredSet>) =>
+      setEntered(current => ({ changes: { ...current.changes, ...more } })),
+    [],
+  );
   const complain = (message: string) => setEntered(current => ({ ...current, problem: message }));
 
   async function log() {
-    const done = running ? { ...set, seconds: Math.max(1, secondsOn(running, Date.now())) } : set;
+    const done = running ? { ...set, ...timed() } : set;
     const missing = setProblem(exercise, done);
     if (missing) return complain(translateMessage(missing));
     const isDoubtful = isSurprising(exercise, entry, history.state, done);
     if (isDoubtful && !(await confirmSurprise(exercise, done, system))) return;
-    await onLog(entry, done).catch(error => complain(errorMessage(error)));
+    await onLog(entry, done).then(
+      () => setEntered(UNTOUCHED),
+      error => complain(errorMessage(error)),
+    );
   }
 
   return (
     <>
-      <LastTimeSets
-        exercise={exercise}
-        sets={lastTime}
-        onCopy={copied => change(valuesFor(exercise, copied))}
-      />
+      <LastTimeSets exercise={exercise} sets={lastTime} onCopy={change} />
       <Card padding="md" style={styles.panel}>
-        <Row style={styles.top}>
-          <Text variant="eyebrow" tone="mint" grow>
-            {t(
-              number > (entry.item.targetSets ?? Infinity) ? 'logger.set.extra' : 'logger.set.next',
-            )}
-          </Text>
-          <Touchable
-            role="checkbox"
-            aria-checked={set.isWarmup}
-            label={t('history.warmUp')}
-            onPress={() => change({ isWarmup: !set.isWarmup })}
-            style={styles.warmUp}
-          >
-            <Chip
-              tone={set.isWarmup ? 'mint' : 'soft'}
-              icon={set.isWarmup ? 'check' : 'flame'}
-              label={t('history.warmUp')}
-            />
-          </Touchable>
-        </Row>
+        <PanelTop
+          isExtra={number > (entry.item.targetSets ?? Infinity)}
+          isWarmup={set.isWarmup}
+          onChange={change}
+        />
         <SetInputs
           exercise={exercise}
           values={set}

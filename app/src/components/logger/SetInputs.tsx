@@ -7,7 +7,7 @@ import {
   shownInput,
   stepInput,
 } from '@coachfit/core';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { haptics } from '../../services/haptics';
@@ -23,11 +23,16 @@ interface SetInputsProps {
   onChange: (changes: Partial<SetValues>) => void;
 }
 
-function InputWell({ exercise, input, values, onChange }: SetInputsProps & { input: SetInput }) {
+interface InputWellProps extends Omit<SetInputsProps, 'values'> {
+  input: SetInput;
+  value: number | null;
+}
+
+const InputWell = memo(function Well({ exercise, input, value, onChange }: InputWellProps) {
   const { t } = useTranslation();
   const system = useUnitSystem();
   const [isPadOpen, setIsPadOpen] = useState(false);
-  const value = values[input];
+
   const name = t(
     `logger.input.names.${input === 'loadKg' && exercise.isAssisted ? 'help' : input}`,
   );
@@ -83,13 +88,13 @@ function InputWell({ exercise, input, values, onChange }: SetInputsProps & { inp
       )}
     </Row>
   );
-}
+});
 
 /** A well for each value of a set: tap it to type, or step it up and down. */
-export function SetInputs({ without, ...props }: SetInputsProps & { without?: SetInput }) {
+export function SetInputs({ values, without, ...props }: SetInputsProps & { without?: SetInput }) {
   return inputsOf(props.exercise)
     .filter(input => input !== without)
-    .map(input => <InputWell key={input} input={input} {...props} />);
+    .map(input => <InputWell key={input} input={input} value={values[input]} {...props} />);
 }
 
 const styles = StyleSheet.create({

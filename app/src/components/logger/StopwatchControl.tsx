@@ -1,16 +1,17 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { haptics } from '../../services/haptics';
-import { useAppDispatch } from '../../store/hooks';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import {
-  clearStopwatch,
   endRest,
   secondsOn,
+  selectStopwatch,
   startStopwatch,
+  stopStopwatch,
   type Stopwatch,
 } from '../../store/logger/timers';
 import { palette, radius, space } from '../../theme';
-import { Button, Row, showError } from '../ui';
+import { Button, confirm, Row, showError } from '../ui';
 import { StopwatchClock } from './Clocks';
 
 interface StopwatchControlProps {
@@ -24,7 +25,15 @@ export function StopwatchControl({ workoutId, entryKey, running, onStop }: Stopw
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
 
-  function start() {
+  const isTimingAnother = useAppSelector(state => selectStopwatch(state)?.stoppedAt === null);
+
+  async function start() {
+    const question = {
+      title: t('logger.stopwatch.busy'),
+      message: t('logger.stopwatch.busyHelp'),
+      confirmLabel: t('logger.stopwatch.restart'),
+    };
+    if (isTimingAnother && !(await confirm(question))) return;
     haptics.light();
     Promise.all([dispatch(startStopwatch(workoutId, entryKey)), dispatch(endRest())]).catch(
       showError,
@@ -33,8 +42,9 @@ export function StopwatchControl({ workoutId, entryKey, running, onStop }: Stopw
 
   function stop(stopwatch: Stopwatch) {
     haptics.light();
-    onStop(Math.max(1, secondsOn(stopwatch, Date.now())));
-    dispatch(clearStopwatch()).catch(showError);
+    const now = Date.now();
+    onStop(Math.max(1, secondsOn(stopwatch, now)));
+    dispatch(stopStopwatch(now)).catch(showError);
   }
 
   if (!running) {

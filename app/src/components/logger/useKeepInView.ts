@@ -4,7 +4,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { space } from '../../theme';
 
 /**
- * Scrolls just enough to show the `target`, whenever it is replaced or the room changes.
+ * Scrolls just enough to show the `target`, whenever it is replaced or the room shrinks.
  * When it cannot all fit, its foot wins, because that is where the button is.
  */
 export function useKeepInView(targetKey: string | undefined) {
@@ -32,8 +32,10 @@ export function useKeepInView(targetKey: string | undefined) {
     onScroll: event => void (viewport.current.top = event.nativeEvent.contentOffset.y),
     onContentSizeChange: reveal,
     onLayout(event) {
-      viewport.current.height = event.nativeEvent.layout.height;
-      reveal();
+      const [before, now] = [viewport.current.height, event.nativeEvent.layout.height];
+      viewport.current.height = now;
+      // More room hides nothing, and the patient may have scrolled away on purpose.
+      if (before === 0 || now < before) reveal();
     },
   };
   return { scroller, content, target, scrollProps };

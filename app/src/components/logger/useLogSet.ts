@@ -1,5 +1,5 @@
 import { isSettled, type WorkoutEntry, type WorkoutLog } from '@coachfit/core';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useRef } from 'react';
 import { useStore } from 'react-redux';
 import { haptics } from '../../services/haptics';
 import type { RootState } from '../../store/createStore';
@@ -12,16 +12,17 @@ import {
 } from '../../store/logger/timers';
 import { type EnteredSet, logSet } from '../../store/logger/workouts';
 import { showError } from '../ui';
+import type { TapShieldHandle } from './TapShield';
 
 /** Nobody does a set this quickly, so a tap within it is the second half of a double tap. */
 const DOUBLE_TAP_MS = 450;
 
-/** Logs a set and starts the rest. While `isSettling`, further taps must be held off. */
+/** Logs a set and starts the rest. `shield` goes on a TapShield over the cards. */
 export function useLogSet(workout: WorkoutLog, entries: readonly WorkoutEntry[]) {
   const dispatch = useAppDispatch();
   const store = useStore<RootState>();
-  const [isSettling, setIsSettling] = useState(false);
-  // Also a ref, because the second tap can arrive before anything is redrawn.
+  const shield = useRef<TapShieldHandle>(null);
+  // The second tap can arrive before the shield is drawn.
   const isBusy = useRef(false);
   const timer = useRef<ReturnType<typeof setTimeout>>(undefined);
   useEffect(() => () => clearTimeout(timer.current), []);
@@ -41,18 +42,19 @@ export function useLogSet(workout: WorkoutLog, entries: readonly WorkoutEntry[])
   async function log(entry: WorkoutEntry, set: EnteredSet): Promise<void> {
     if (isBusy.current) return;
     isBusy.current = true;
-    setIsSettling(true);
+    shield.current?.setRaised(true);
+
     try {
       await dispatch(logSet(workout, entry.item.exerciseId, set));
     } finally {
       timer.current = setTimeout(() => {
         isBusy.current = false;
-        setIsSettling(false);
+        shield.current?.setRaised(false);
       }, DOUBLE_TAP_MS);
     }
     haptics.medium();
     if (workout.status === 'draft') startTimers(entry, set).catch(showError);
   }
 
-  return { log, isSettling };
+  return { log, shield };
 }

@@ -21,7 +21,7 @@ export const logger = {
     earlyHelp_one: '{{count}} planned set is left. What you have done still counts.',
     earlyHelp_other: '{{count}} planned sets are left. What you have done still counts.',
     keepGoing: 'Keep going',
-    stopwatch: 'The stopwatch is still running, and its set has not been logged.',
+    stopwatch: 'There is a time on the stopwatch that has not been logged.',
     nothing: 'Nothing is logged yet',
     nothingHelp: 'There are no sets to save. Discard this workout?',
     discard: 'Discard workout',
@@ -93,7 +93,13 @@ export const logger = {
     eachSide: '{{bar}} bar, each side: {{plates}}',
     nearest: '{{loading}} (makes {{total}})',
   },
-  stopwatch: { start: 'Start stopwatch', stop: 'Stop' },
+  stopwatch: {
+    start: 'Start stopwatch',
+    stop: 'Stop',
+    busy: 'Another exercise is being timed',
+    busyHelp: 'Starting here drops that time. To keep it, log that set first.',
+    restart: 'Start here',
+  },
   rest: {
     name: 'Rest',
     left: 'Rest left',

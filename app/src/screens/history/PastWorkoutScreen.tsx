@@ -1,5 +1,6 @@
-import { groupBy, type RecordWrite, type WorkoutLog } from '@coachfit/core';
+import { groupBy, type WorkoutLog } from '@coachfit/core';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'react-redux';
 import { PastExerciseCard } from '../../components/history/PastExerciseCard';
 import { useSelectorInView } from '../../components/history/useSelectorInView';
 import { WorkoutOverview } from '../../components/history/WorkoutOverview';
@@ -8,7 +9,9 @@ import { useSave, WhenLoaded } from '../../components/sync';
 import { Button, EmptyState, Row } from '../../components/ui';
 import { useAppNavigation } from '../../navigation/navigate';
 import type { ScreenProps } from '../../navigation/screenTable';
+import type { RootState } from '../../store/createStore';
 import { useAppSelector, useIsCoach, usePatient, useRecord } from '../../store/hooks';
+import { deletingWrites } from '../../store/logger/workouts';
 import { selectHistoryReady } from '../../store/records/selectors';
 import { selectWorkoutSets, workoutDay } from '../../store/training/selectors';
 import { formatRelativeDay, formatTime } from '../../utils/format';
@@ -37,13 +40,10 @@ function WorkoutActions({ workoutId }: { workoutId: string }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const save = useSave();
-  const sets = useSelectorInView(state => selectWorkoutSets(state, workoutId));
+  const store = useStore<RootState>();
 
   async function remove() {
-    const writes: RecordWrite[] = [
-      { type: 'workoutLog', id: workoutId, data: null },
-      ...sets.map(({ id }): RecordWrite => ({ type: 'setLog', id, data: null })),
-    ];
+    const writes = deletingWrites(store.getState(), { id: workoutId });
     if (await save(writes, { undoMessage: t('history.workout.deleted') })) navigation.goBack();
   }
 

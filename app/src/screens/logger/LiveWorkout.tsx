@@ -1,5 +1,5 @@
-import { entriesOf, type WorkoutLog } from '@coachfit/core';
-import { useCallback, useEffect, useMemo, useState } from 'react';
+import type { WorkoutLog } from '@coachfit/core';
+import { useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BestBanner } from '../../components/logger/BestBanner';
 import { useIsLeftOpen } from '../../components/logger/Clocks';
@@ -15,19 +15,19 @@ import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { changeWorkout } from '../../store/logger/workouts';
 import { selectWorkoutSets } from '../../store/training/selectors';
 
-const REST_BANNER = <RestBanner />;
-
 function LeftOpenNotice({ draft }: { draft: WorkoutLog }) {
   const { t } = useTranslation();
-  return useIsLeftOpen(draft) ? <Notice icon="clock" message={t('logger.leftOpen')} /> : null;
+  const hasSets = useAppSelector(state => selectWorkoutSets(state, draft.id).length > 0);
+  return useIsLeftOpen(draft) && hasSets ? (
+    <Notice icon="clock" message={t('logger.leftOpen')} />
+  ) : null;
 }
 
 export function LiveWorkout({ draft }: { draft: WorkoutLog }) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
-  const sets = useAppSelector(state => selectWorkoutSets(state, draft.id));
-  const entries = useMemo(() => entriesOf(draft.exercises, sets), [draft.exercises, sets]);
+
   const { finish, discard } = useEndWorkout(draft);
   const [sheet, setSheet] = useState<'menu' | 'note' | null>(null);
   const openMenu = useCallback(() => setSheet('menu'), []);
@@ -43,15 +43,15 @@ export function LiveWorkout({ draft }: { draft: WorkoutLog }) {
   return (
     <Screen
       scroll={false}
-      banner={REST_BANNER}
+      banner={<RestBanner />}
       header={
-        <BestBanner sets={sets}>
+        <BestBanner workoutId={draft.id}>
           <LiveHeader draft={draft} onOptions={openMenu} onFinish={finish} />
         </BestBanner>
       }
     >
-      <ExerciseList workout={draft} entries={entries} onChange={change} onFinish={finish}>
-        {sets.length > 0 && <LeftOpenNotice draft={draft} />}
+      <ExerciseList workout={draft} onChange={change} onFinish={finish}>
+        <LeftOpenNotice draft={draft} />
         <Notice icon="note" message={draft.note ?? undefined} />
       </ExerciseList>
       <MenuSheet

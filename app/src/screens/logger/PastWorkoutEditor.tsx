@@ -1,15 +1,16 @@
-import { entriesOf, type WorkoutLog } from '@coachfit/core';
-import { useMemo, useState } from 'react';
+import type { WorkoutLog } from '@coachfit/core';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ExerciseList } from '../../components/logger/ExerciseList';
 import { NoteSheet } from '../../components/logger/NoteSheet';
+import { WorkoutFeelings } from '../../components/logger/WorkoutFeelings';
 import { WorkoutTimesSheet } from '../../components/logger/WorkoutTimesSheet';
 import { Screen } from '../../components/Screen';
 import { Button, ListCard, ListRow } from '../../components/ui';
 import { useAppNavigation } from '../../navigation/navigate';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { useAppDispatch } from '../../store/hooks';
 import { changeWorkout } from '../../store/logger/workouts';
-import { selectWorkoutSets, workoutDay } from '../../store/training/selectors';
+import { workoutDay } from '../../store/training/selectors';
 import { formatRelativeDay, formatTime } from '../../utils/format';
 import { formatWorkoutLength } from '../../utils/formatTraining';
 import { useToday } from '../../utils/useClock';
@@ -26,8 +27,7 @@ export function PastWorkoutEditor({ workout, isSaved }: PastWorkoutEditorProps) 
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const today = useToday();
-  const sets = useAppSelector(state => selectWorkoutSets(state, workout.id));
-  const entries = useMemo(() => entriesOf(workout.exercises, sets), [workout.exercises, sets]);
+
   const [sheet, setSheet] = useState<'times' | 'note' | null>(null);
   const close = () => setSheet(null);
   const title = workout.title ?? t('history.untitled');
@@ -39,7 +39,7 @@ export function PastWorkoutEditor({ workout, isSaved }: PastWorkoutEditorProps) 
   }
 
   function done() {
-    if (isNew && sets.length > 0) navigation.replace('WorkoutSummary', { workoutId: workout.id });
+    if (isNew && isSaved) navigation.replace('WorkoutSummary', { workoutId: workout.id });
     else navigation.goBack();
   }
 
@@ -55,7 +55,12 @@ export function PastWorkoutEditor({ workout, isSaved }: PastWorkoutEditorProps) 
       title={title}
       actions={<Button compact variant="secondary" title={t('common.done')} onPress={done} />}
     >
-      <ExerciseList workout={workout} entries={entries} onChange={change}>
+      <ExerciseList
+        workout={workout}
+
+        onChange={change}
+        footer={!isNew && <WorkoutFeelings workout={workout} />}
+      >
         <ListCard>
           <ListRow
             icon="calendar"

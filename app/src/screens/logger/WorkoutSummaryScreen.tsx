@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { SummaryBests } from '../../components/logger/summary/SummaryBests';
 import { SummaryComparison } from '../../components/logger/summary/SummaryComparison';
-import { SummaryFeelings } from '../../components/logger/summary/SummaryFeelings';
+import { WorkoutFeelings } from '../../components/logger/WorkoutFeelings';
 import { Screen } from '../../components/Screen';
 import { WhenLoaded } from '../../components/sync';
 import { Button, EmptyState } from '../../components/ui';
@@ -22,7 +22,7 @@ export function WorkoutSummaryScreen({ route, navigation }: ScreenProps<'Workout
           <>
             <SummaryBests workoutId={workout.id} />
             <SummaryComparison workout={workout} />
-            <SummaryFeelings workout={workout} />
+            <WorkoutFeelings workout={workout} />
           </>
         ) : (
           <EmptyState icon="history" title={t('history.workout.gone')} />

@@ -18,6 +18,8 @@ export interface Stopwatch {
   workoutId: string;
   entryKey: string;
   startedAt: number;
+  /** A stopped time is kept until its set is logged. */
+  stoppedAt: number | null;
 }
 
 const rest = defineKeptValue<Rest | null>('rest', null);
@@ -66,9 +68,12 @@ export const expireRest = (ended: Rest) =>
   rest.update(current => (current === ended ? null : current));
 
 export const startStopwatch = (workoutId: string, entryKey: string) =>
-  stopwatch.set({ workoutId, entryKey, startedAt: Date.now() });
+  stopwatch.set({ workoutId, entryKey, startedAt: Date.now(), stoppedAt: null });
+
+export const stopStopwatch = (stoppedAt: number) =>
+  stopwatch.update(current => current && { ...current, stoppedAt });
 
 export const clearStopwatch = () => stopwatch.set(null);
 
-export const secondsOn = ({ startedAt }: Stopwatch, nowMs: number): number =>
-  Math.max(0, Math.floor((nowMs - startedAt) / 1000));
+export const secondsOn = ({ startedAt, stoppedAt }: Stopwatch, nowMs: number): number =>
+  Math.max(0, Math.floor(((stoppedAt ?? nowMs) - startedAt) / 1000));

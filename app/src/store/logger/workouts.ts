@@ -64,7 +64,7 @@ export function finishingWrites(state: RootState, draft: WorkoutLog): RecordWrit
   return [workoutWrite({ ...draft, status: 'completed', endedAt })];
 }
 
-export const deletingWrites = (state: RootState, { id }: WorkoutLog): RecordWrite[] => [
+export const deletingWrites = (state: RootState, { id }: Pick<WorkoutLog, 'id'>): RecordWrite[] => [
   { type: 'workoutLog', id, data: null },
   ...selectWorkoutSets(state, id).map((set): RecordWrite => ({
     type: 'setLog',

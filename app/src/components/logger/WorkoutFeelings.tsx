@@ -1,9 +1,9 @@
 import type { WorkoutLog } from '@coachfit/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAppDispatch } from '../../../store/hooks';
-import { changeWorkout } from '../../../store/logger/workouts';
-import { formatEffort } from '../../../utils/formatTraining';
+import { useAppDispatch } from '../../store/hooks';
+import { changeWorkout } from '../../store/logger/workouts';
+import { formatEffort } from '../../utils/formatTraining';
 import {
   Card,
   ChoiceField,
@@ -13,13 +13,13 @@ import {
   showError,
   Text,
   ToggleRow,
-} from '../../ui';
-import { NoteSheet } from '../NoteSheet';
+} from '../ui';
+import { NoteSheet } from './NoteSheet';
 
 const EFFORTS = [1, 2, 3, 4, 5];
 
 /** How it felt and whether anything hurt. Each answer is saved as it is given. */
-export function SummaryFeelings({ workout }: { workout: WorkoutLog }) {
+export function WorkoutFeelings({ workout }: { workout: WorkoutLog }) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const [isDescribing, setIsDescribing] = useState(false);
