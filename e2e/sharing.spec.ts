@@ -1,5 +1,5 @@
 import { openClient } from './support/coach';
-import { button, expect, field, openTab, test, text } from './support/fixtures';
+import { button, expect, field, openTab, test } from './support/fixtures';
 
 const lift = (id, startedAt, loadKg) => [
   { type: 'workoutLog', id, data: { startedAt, endedAt: startedAt, status: 'completed' } },
