@@ -1,1 +1,3 @@
 export * from './clients';
+export * from './planContent';
+export * from './planEditing';

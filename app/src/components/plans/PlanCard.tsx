@@ -1,5 +1,5 @@
 import { type PlanDay, type PlanProgress, type WorkoutLog } from '@coachfit/core';
-import { useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAppNavigation } from '../../navigation/navigate';
@@ -52,8 +52,15 @@ function DayRow({ day, doneIn, isNext, today }: DayRowProps) {
   );
 }
 
+interface PlanCardProps {
+  progress: PlanProgress;
+  today: string;
+  /** Controls at the foot of the card. */
+  children?: ReactNode;
+}
+
 /** A plan with its progress, and the days of one week at a time. */
-export function PlanCard({ progress, today }: { progress: PlanProgress; today: string }) {
+export function PlanCard({ progress, today, children }: PlanCardProps) {
   const { t } = useTranslation();
   const { plan, days, done, next, stage } = progress;
   const isActive = plan.status === 'active';
@@ -117,6 +124,7 @@ export function PlanCard({ progress, today }: { progress: PlanProgress; today: s
           />
         ))}
       </View>
+      {children}
     </Card>
   );
 }

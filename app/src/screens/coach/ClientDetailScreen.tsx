@@ -13,12 +13,12 @@ import { BestsPane } from '../history/BestsPane';
 import { HistoryPane } from '../history/HistoryPane';
 import { CompliancePane } from '../nutrition/CompliancePane';
 import { PhotosPane } from '../photos/PhotosPane';
-import { PlansPane } from '../plans/PlansPane';
 import { SchedulePane } from '../schedule/SchedulePane';
+import { ClientPlansPane } from './ClientPlansPane';
 
 const PANES = [
   { value: 'history', Body: HistoryPane },
-  { value: 'plans', Body: PlansPane },
+  { value: 'plans', Body: ClientPlansPane },
   { value: 'bests', Body: BestsPane },
   { value: 'nutrition', Body: CompliancePane },
   { value: 'measurements', Body: MeasurementsPane },

@@ -36,6 +36,7 @@ export const OWNED_ROWS: { [Table in keyof Tables]?: RowsOf | null } = {
   deviceLinkAttempts: null,
   dismissedReadings: null,
   importedRecords: null,
+  planDrafts: null, // A coach's unfinished work, which the patient has not been given.
   postponedReplays: null,
   pushTokens: null,
   recordVersions: null,
