@@ -62,6 +62,10 @@ export function moveAt<Entry>(list: readonly Entry[], index: number, step: -1 | 
   return replaceAt(replaceAt(list, index, neighbour), index + step, entry);
 }
 
+/** Whether a load can be prescribed: weight to lift, or assistance. */
+export const takesLoad = ({ metric, isAssisted }: Exercise): boolean =>
+  metric === 'weight_reps' || isAssisted;
+
 type Prescription = Omit<PlannedItem, 'id' | 'exerciseId'>;
 
 const USUAL_TARGETS: Record<ExerciseMetric, Partial<Prescription>> = {
@@ -85,7 +89,7 @@ export function startingPrescription(
     planned.filter(item => item.exerciseId === exercise.id).pop() ?? {
       targetSets: 3,
       targetReps: null,
-      targetLoadKg: lastSet?.loadKg ?? null,
+      targetLoadKg: (takesLoad(exercise) && lastSet?.loadKg) || null,
       targetSeconds: null,
       targetDistanceM: null,
       restSeconds: null,

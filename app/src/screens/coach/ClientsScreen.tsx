@@ -11,6 +11,7 @@ import { EmptyState, FloatingAddButton, listProps, SearchField } from '../../com
 import { useAppNavigation } from '../../navigation/navigate';
 import { useClientsQuery } from '../../store/coach/clientsApi';
 import { useAppDispatch } from '../../store/hooks';
+import { useUnreadByPatient } from '../../store/messages/unread';
 import { openClient } from '../../store/session/profile';
 import { useToday } from '../../utils/useClock';
 
@@ -21,6 +22,7 @@ export function ClientsScreen() {
   const navigation = useAppNavigation();
   const today = useToday();
   const query = useClientsQuery();
+  const unread = useUnreadByPatient();
   const [search, setSearch] = useState('');
   const [inviting, setInviting] = useState(false);
   const [pulled, setPulled] = useState(false);
@@ -81,7 +83,7 @@ export function ClientsScreen() {
           <QueryView query={query}>{() => shown.length === 0 && nobody}</QueryView>
         }
         renderItem={({ item }) => (
-          <ClientCard client={item} unread={0} today={today} onOpen={open} />
+          <ClientCard client={item} unread={unread[item.id] ?? 0} today={today} onOpen={open} />
         )}
       />
       <EnrolmentSheet purpose="invite" visible={inviting} onClose={() => setInviting(false)} />

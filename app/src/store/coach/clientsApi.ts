@@ -1,6 +1,6 @@
 import type { ClientsReply, InvitationRequest, InvitedReply } from '@coachfit/core';
+import { messagesApi } from '../messages/api';
 import type { Runtime } from '../Runtime';
-import { serverApi } from '../serverApi';
 
 /** Follows a call that succeeded. One that failed is shown by the screen that made it. */
 async function whenAnswered<Data>(
@@ -14,7 +14,7 @@ async function whenAnswered<Data>(
   if (reply && !account.isClosed) await follow(reply.data, account).catch(reportError);
 }
 
-const clientsApi = serverApi.enhanceEndpoints({ addTagTypes: ['Clients'] }).injectEndpoints({
+const clientsApi = messagesApi.enhanceEndpoints({ addTagTypes: ['Clients'] }).injectEndpoints({
   endpoints: build => ({
     clients: build.query<ClientsReply, void>({
       query: () => ({ url: '/clients' }),
@@ -26,7 +26,7 @@ const clientsApi = serverApi.enhanceEndpoints({ addTagTypes: ['Clients'] }).inje
     }),
     inviteClient: build.mutation<InvitedReply, InvitationRequest>({
       query: data => ({ url: '/clients', method: 'POST', data }),
-      invalidatesTags: ['Clients'],
+      invalidatesTags: ['Clients', 'Threads'],
     }),
     changeClientEmail: build.mutation<InvitedReply, { patientId: string; email: string }>({
       query: ({ patientId, email }) => ({
@@ -34,11 +34,11 @@ const clientsApi = serverApi.enhanceEndpoints({ addTagTypes: ['Clients'] }).inje
         method: 'PUT',
         data: { email },
       }),
-      invalidatesTags: ['Clients'],
+      invalidatesTags: ['Clients', 'Threads'],
     }),
     endEnrolment: build.mutation<null, string>({
       query: patientId => ({ url: `/patients/${patientId}/enrolment`, method: 'DELETE' }),
-      invalidatesTags: ['Clients'],
+      invalidatesTags: ['Clients', 'Threads'],
       onQueryStarted: (patientId, call) =>
         whenAnswered(call, (_nothing, account) => account.dropClient(patientId)),
     }),

@@ -61,8 +61,10 @@ export class Account {
     this.tools.dispatch(recordsDropped(patientId));
     await this.recordsFolder(patientId).clear();
     await this.enqueue(async () => {
-      const keys = await this.replies.keys();
-      await this.replies.remove(keys.filter(key => key.includes(patientId)));
+      // Any reply that names them, in its address or its body: drafts, the inbox, their messages.
+      const replies = [...(await this.replies.readMany(await this.replies.keys()))];
+      const theirs = replies.filter(reply => JSON.stringify(reply).includes(patientId));
+      await this.replies.remove(theirs.map(([key]) => key));
     });
   }
 

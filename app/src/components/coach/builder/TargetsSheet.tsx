@@ -1,4 +1,4 @@
-import type { Exercise, PlannedItem } from '@coachfit/core';
+import { type Exercise, type PlannedItem, takesLoad } from '@coachfit/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useUnitSystem } from '../../../store/hooks';
@@ -50,7 +50,7 @@ function Targets({ exercise, item, onChange, onRemove, onClose }: TargetsSheetPr
         </Row>
       )}
       <Row align="flex-start">
-        {(metric === 'weight_reps' || isAssisted) && (
+        {takesLoad(exercise) && (
           <NumberField
             {...number('targetLoadKg')}
             label={t(isAssisted ? 'coach.targets.help' : 'coach.targets.targetLoadKg')}
