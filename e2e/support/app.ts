@@ -65,12 +65,18 @@ export async function restartOffline(page) {
   };
 }
 
-/** Counts what the page itself saw during `task`: each tap, and each field typed into. */
+/** Counts what the page itself saw during `task`: each tap, and each value typed into a field. */
 export async function countActions(page, task) {
   await page.evaluate(() => {
     window.actions = new Set();
-    document.addEventListener('pointerdown', event => window.actions.add(event), true);
-    document.addEventListener('input', event => window.actions.add(event.target), true);
+    const count = event => {
+      const last = [...window.actions].at(-1);
+      const isSameValue = [event, last].every(
+        each => each?.type === 'input' && each.target === event.target,
+      );
+      if (!isSameValue) window.actions.add(event);
+    };
+    for (const type of ['pointerdown', 'input']) document.addEventListener(type, count, true);
   });
   await task();
   return page.evaluate(() => window.actions.size);

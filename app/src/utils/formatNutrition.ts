@@ -21,10 +21,13 @@ export const nutrientUnit = (nutrient: Nutrient): string =>
 export const formatNutrient = (value: number, nutrient: Nutrient = 'kcal'): string =>
   withUnit(formatNumber(value), nutrientUnit(nutrient));
 
-/** A day's total without its unit: `45`, or `45+` when some of it is unknown. */
-export function formatDayTotal(day: FoodDay, nutrient: Nutrient): string {
-  const value = formatNumber(day.totals[nutrient]);
-  return day.incomplete.includes(nutrient) ? i18n.t('nutrition.atLeast', { value }) : value;
+/** A total without its unit: `45`, or `45+` when some of it is unknown. */
+export function formatTotal(
+  sum: Pick<FoodDay, 'totals' | 'incomplete'>,
+  nutrient: Nutrient,
+): string {
+  const value = formatNumber(sum.totals[nutrient]);
+  return sum.incomplete.includes(nutrient) ? i18n.t('nutrition.atLeast', { value }) : value;
 }
 
 /** `150 g`, `2 servings`, `1.5 cups, cooked` or `2 × medium slice`. */

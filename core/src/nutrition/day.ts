@@ -1,11 +1,11 @@
 import { compareText } from '../common';
 import {
-  MACROS,
   type Nutrient,
   type Nutrients,
   perNutrient,
   type StatedNutrients,
   totalNutrients,
+  unknownMacros,
   withoutDust,
 } from './nutrients';
 import type { FoodEntry, Meal } from './records';
@@ -20,7 +20,7 @@ export interface FoodDay {
   totals: Nutrients;
   /** Below zero when over the target. */
   remaining: Nutrients | null;
-  /** Macros that some entry leaves unknown, so that their total is only a lower bound. */
+  /** Macros whose total is only a lower bound. */
   incomplete: Nutrient[];
 }
 
@@ -40,7 +40,7 @@ export function summariseFoodDay({ date, entries, target, markedComplete }: DayR
     target: target && perNutrient(nutrient => target[nutrient]),
     totals,
     remaining: target && perNutrient(nutrient => withoutDust(target[nutrient] - totals[nutrient])),
-    incomplete: MACROS.filter(macro => entries.some(entry => entry[macro] === null)),
+    incomplete: unknownMacros(entries),
   };
 }
 

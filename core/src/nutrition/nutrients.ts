@@ -27,14 +27,9 @@ export const withoutDust = (value: number): number => roundTo(value, 6);
 export const totalNutrients = (foods: readonly StatedNutrients[]): Nutrients =>
   perNutrient(nutrient => withoutDust(sumBy(foods, food => food[nutrient] ?? 0)));
 
-/** Several foods as one: a macro that any of them leaves unknown is unknown. */
-export function jointNutrients(foods: readonly StatedNutrients[]): StatedNutrients {
-  const totals = totalNutrients(foods);
-  const known = perNutrient(each =>
-    foods.some(food => food[each] === null) ? null : totals[each],
-  );
-  return { ...known, kcal: totals.kcal };
-}
+/** The macros that some food leaves unknown, so that their total is only a lower bound. */
+export const unknownMacros = (foods: readonly StatedNutrients[]): Nutrient[] =>
+  MACROS.filter(macro => foods.some(food => food[macro] === null));
 
 export const kcalOfMacros = (grams: Record<Macro, number>): number =>
   sumBy(MACROS, macro => grams[macro] * KCAL_PER_GRAM[macro]);

@@ -1,4 +1,4 @@
-import type { StatedNutrients } from '@coachfit/core';
+import { type StatedNutrients, totalNutrients } from '@coachfit/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -11,7 +11,8 @@ interface FoodRowProps {
   name: string;
   /** The amount, or what the row stands for. */
   detail?: string;
-  nutrients?: StatedNutrients | null;
+  /** Of one food, or of the several that the row stands for. */
+  nutrients?: StatedNutrients | StatedNutrients[] | null;
   /** Follows the name. */
   mark?: ReactNode;
   /** Under the other lines. */
@@ -26,6 +27,7 @@ interface FoodRowProps {
 export function FoodRow(props: FoodRowProps) {
   const { name, detail, nutrients, mark, children, control, onPress, testID } = props;
   const { t } = useTranslation();
+  const foods = nutrients && [nutrients].flat();
   const content = (
     <>
       <Stack grow style={styles.texts}>
@@ -37,14 +39,14 @@ export function FoodRow(props: FoodRowProps) {
         </Row>
         <Row wrap style={styles.details}>
           {detail ? <Text variant="detail">{detail}</Text> : null}
-          {nutrients && <MacroLine of={nutrients} />}
+          {foods && <MacroLine of={foods} />}
         </Row>
         {children}
       </Stack>
-      {nutrients && (
+      {foods && (
         <Stack gap="none" align="flex-end">
           <Text variant="value" tone="soft">
-            {formatNumber(nutrients.kcal)}
+            {formatNumber(totalNutrients(foods).kcal)}
           </Text>
           <Text variant="caption">{t('common.units.kcal')}</Text>
         </Stack>

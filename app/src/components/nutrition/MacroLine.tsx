@@ -1,36 +1,36 @@
-import { type Macro, MACROS } from '@coachfit/core';
+import { MACROS, type StatedNutrients, totalNutrients, unknownMacros } from '@coachfit/core';
 import { useTranslation } from 'react-i18next';
 import { nutrientColors } from '../../theme';
-import { formatNumber } from '../../utils/format';
-import { formatNutrient } from '../../utils/formatNutrition';
+import { withUnit } from '../../utils/format';
+import { formatTotal, nutrientUnit } from '../../utils/formatNutrition';
 import { Chip, Row, Text } from '../ui';
 
-/** The known macros as small coloured figures, or as pills with their names. */
-export function MacroLine({ of, pills }: { of: Record<Macro, number | null>; pills?: boolean }) {
+/** What is known of some foods' macros: small coloured figures, or pills with their names. */
+export function MacroLine({
+  of: foods,
+  pills,
+}: {
+  of: readonly StatedNutrients[];
+  pills?: boolean;
+}) {
   const { t } = useTranslation();
-  const known = MACROS.flatMap(macro => {
-    const grams = of[macro];
-    if (grams === null) return [];
-    const name = `${t(`nutrition.nutrients.${macro}`)} ${formatNutrient(grams, macro)}`;
-    return { macro, name, short: `${t(`nutrition.initials.${macro}`)} ${formatNumber(grams)}` };
-  });
+  const known = MACROS.filter(macro => foods.some(food => food[macro] !== null));
   if (known.length === 0) return <Text variant="detail">{t('nutrition.macrosUnknown')}</Text>;
+  const sum = { totals: totalNutrients(foods), incomplete: unknownMacros(foods) };
   return (
     <Row wrap gap={pills ? 'xs' : 'sm'}>
-      {known.map(({ macro, name, short }) =>
-        pills ? (
-          <Chip key={macro} label={name} color={nutrientColors[macro]} />
+      {known.map(macro => {
+        const grams = formatTotal(sum, macro);
+        const name = `${t(`nutrition.nutrients.${macro}`)} ${withUnit(grams, nutrientUnit(macro))}`;
+        const color = nutrientColors[macro];
+        return pills ? (
+          <Chip key={macro} label={name} color={color} />
         ) : (
-          <Text
-            key={macro}
-            variant="caption"
-            color={nutrientColors[macro]}
-            accessibilityLabel={name}
-          >
-            {short}
+          <Text key={macro} variant="caption" color={color} accessibilityLabel={name}>
+            {`${t(`nutrition.initials.${macro}`)} ${grams}`}
           </Text>
-        ),
-      )}
+        );
+      })}
     </Row>
   );
 }

@@ -5,7 +5,7 @@ import { i18n } from '../../locales';
 import { useIsCoach } from '../../store/hooks';
 import { nutrientColors, palette, radius, space, tint } from '../../theme';
 import { formatNumber, withUnit } from '../../utils/format';
-import { formatDayTotal, formatNutrient, nutrientUnit } from '../../utils/formatNutrition';
+import { formatTotal, formatNutrient, nutrientUnit } from '../../utils/formatNutrition';
 import { Ring, Row, Stack, Stat, Text } from '../ui';
 
 interface RingsProps {
@@ -23,7 +23,7 @@ function readRing({ day, isPast }: RingsProps, nutrient: Nutrient) {
   const leftKey = day.incomplete.includes(nutrient) ? 'upToLeft' : 'amountLeft';
   const eaten = isBlank
     ? i18n.t('nutrition.status.not_logged')
-    : withUnit(formatDayTotal(day, nutrient), nutrientUnit(nutrient));
+    : withUnit(formatTotal(day, nutrient), nutrientUnit(nutrient));
   const valueText =
     left === null
       ? eaten
@@ -52,7 +52,7 @@ function MacroRing({ macro, ...props }: RingsProps & { macro: Macro }) {
     >
       <Ring {...meter} size={66} color={isOver ? palette.amber : color}>
         <Text variant="strong" maxFontSizeMultiplier={1.2}>
-          {isBlank ? '–' : formatDayTotal(day, macro)}
+          {isBlank ? '–' : formatTotal(day, macro)}
         </Text>
         <Text variant="caption" maxFontSizeMultiplier={1.2} style={styles.tight}>
           {day.target
@@ -90,7 +90,12 @@ export function NutrientRings(props: RingsProps) {
               {meter.valueText}
             </Text>
           ) : (
-            <Text variant="figure" align="center" tone={isOver ? 'amber' : 'plain'}>
+            <Text
+              variant="figure"
+              align="center"
+              tone={isOver ? 'amber' : 'plain'}
+              style={styles.twoLines}
+            >
               {`${formatNumber(Math.abs(left ?? day.totals.kcal))}\n`}
               <Text variant="label" tone={isOver ? 'amber' : 'muted'} maxFontSizeMultiplier={1.4}>
                 {left === null ? kcal : t(isOver ? 'nutrition.rings.over' : 'nutrition.rings.left')}
@@ -133,5 +138,6 @@ export function NutrientRings(props: RingsProps) {
 const styles = StyleSheet.create({
   figures: { flexShrink: 1, minWidth: 116 },
   tile: { paddingVertical: space.sm, paddingHorizontal: space.xs, borderRadius: radius.button },
+  twoLines: { lineHeight: 24, paddingTop: space.xs },
   tight: { marginTop: -3 },
 });

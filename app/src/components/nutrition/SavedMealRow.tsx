@@ -1,4 +1,4 @@
-import { jointNutrients, type SavedMeal } from '@coachfit/core';
+import type { SavedMeal } from '@coachfit/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { UnsentMark } from '../sync';
@@ -16,7 +16,7 @@ export function SavedMealRow({ meal, ...row }: SavedMealRowProps) {
     <FoodRow
       name={meal.name}
       detail={t('nutrition.foodCount', { count: meal.items.length })}
-      nutrients={jointNutrients(meal.items)}
+      nutrients={meal.items}
       mark={<UnsentMark type="savedMeal" id={meal.id} />}
       {...row}
     />

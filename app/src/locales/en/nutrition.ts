@@ -36,6 +36,7 @@ export const nutrition = {
   },
 
   day: {
+    totals: 'Day totals',
     previous: 'Previous day',
     next: 'Next day',
     choose: 'Go to a day',

@@ -15,7 +15,7 @@ import { Button, Segmented, SubmitButton, useForm } from '../../components/ui';
 import { useLeaveGuard } from '../../components/useLeaveGuard';
 import type { ScreenProps } from '../../navigation/screenTable';
 import { formatRelativeDay } from '../../utils/format';
-import { mealChoices } from '../../utils/formatNutrition';
+import { formatNutrient, mealChoices } from '../../utils/formatNutrition';
 import { useToday } from '../../utils/useClock';
 
 const schema = z.object({ meal: mealField });
@@ -31,7 +31,11 @@ export function AddFoodScreen({ route: { params } }: ScreenProps<'AddFood'>) {
   const form = useForm({
     initialValues: { meal: params.meal },
     schema,
-    onSubmit: async ({ meal }) => (await log(plate.portions, { date, meal })) && leave(),
+    async onSubmit({ meal }) {
+      const quickAdd = plate.items.length === 0 ? plate.quickAdd?.portion : undefined;
+      const what = quickAdd && formatNutrient(quickAdd.kcal);
+      if (await log(plate.portions, { date, meal }, what)) leave();
+    },
   });
   const slot = { date, meal: form.values.meal };
 

@@ -37,7 +37,7 @@ export function DayPane() {
         onChange={next => navigation.setParams({ date: next === today ? undefined : next })}
       />
       <WhenDaysLoaded from={date}>
-        <Card>
+        <Card label={t('nutrition.day.totals')}>
           <NutrientRings day={day} isPast={date < today} />
         </Card>
         {canEdit && <QuickLog date={date} entries={entries} />}

@@ -7,6 +7,8 @@ import { prefetchFoodTable } from '../../services/prefetchFoodTable';
 import { DayPane } from './DayPane';
 import { MyFoodsPane } from './MyFoodsPane';
 
+const ONCE_DRAWN_MS = 400;
+
 function TrendsPane() {
   return (
     <Pane>
@@ -17,7 +19,7 @@ function TrendsPane() {
 
 export function NutritionScreen() {
   const { t } = useTranslation();
-  useEffect(() => prefetchFoodTable(0), []);
+  useEffect(() => prefetchFoodTable(ONCE_DRAWN_MS), []);
   return (
     <PanedTabScreen
       title={t('nutrition.title')}

@@ -1,4 +1,4 @@
-import { foodFromCustom, jointNutrients } from '@coachfit/core';
+import { foodFromCustom, totalNutrients } from '@coachfit/core';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { MealSlot } from '../../../store/nutrition/hooks';
@@ -32,11 +32,10 @@ export function PlateTotal({ plate }: { plate: Plate }) {
   const { t } = useTranslation();
   if (plate.hasProblems) return <Text variant="detail">{t('nutrition.add.fixFirst')}</Text>;
   if (plate.portions.length === 0) return null;
-  const total = jointNutrients(plate.portions);
   return (
     <Row wrap justify="space-between">
-      <Text variant="value">{formatNutrient(total.kcal)}</Text>
-      <MacroLine of={total} />
+      <Text variant="value">{formatNutrient(totalNutrients(plate.portions).kcal)}</Text>
+      <MacroLine of={plate.portions} />
     </Row>
   );
 }

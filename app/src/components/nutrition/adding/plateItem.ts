@@ -19,6 +19,8 @@ export interface PlateItem {
   unit: string;
   /** The part of a phrase that it came from, until the patient corrects it. */
   part?: PhrasePart;
+  /** The saved portion that it came from, until its amount changes. */
+  saved?: FoodPortion;
 }
 
 export const itemOfFood = (key: string, food: Food): PlateItem => ({ key, food, ...food.usual });

@@ -42,7 +42,10 @@ export function usePlate(startingWith: readonly FoodPortion[] = []) {
   const [text, setText] = useState('');
   const [replacing, setReplacing] = useState<PlateItem | null>(null);
   const { reading, loading, foodBehind } = useFieldReading(text, replacing !== null);
-  const itemOfPortion = (portion: FoodPortion) => itemOfFood(newId(), foodBehind(portion));
+  const itemOfPortion = (saved: FoodPortion): PlateItem => ({
+    ...itemOfFood(newId(), foodBehind(saved)),
+    saved,
+  });
   const [initial] = useState(() => startingWith.map(itemOfPortion));
   const [kept, setKept] = useState(initial);
   const [openKey, setOpenKey] = useState<string | null>(null);
@@ -98,7 +101,12 @@ export function usePlate(startingWith: readonly FoodPortion[] = []) {
       if (only && portions.length === 1) pick(foodBehind(only));
       else keep([...items, ...portions.map(itemOfPortion)], null);
     },
-    open: (key: string | null) => keep(items, key),
+    // The table, which knows a saved food's other units, may have loaded since it was added.
+    open: (key: string | null) =>
+      keep(
+        items.map(item => (item.saved ? { ...item, food: foodBehind(item.saved) } : item)),
+        key,
+      ),
     remove: (key: string | undefined) =>
       keep(
         items.filter(item => item.key !== key),

@@ -1,4 +1,4 @@
-import { type FoodEntry, jointNutrients, QUICK_ADD_ID } from '@coachfit/core';
+import { type FoodEntry, QUICK_ADD_ID, totalNutrients } from '@coachfit/core';
 import { Fragment, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -31,7 +31,7 @@ export function MealCard({ date, meal, today, entries, earlier }: MealCardProps)
 
   const title = t(`nutrition.meals.${meal}`);
   const named = { meal: mealInText(meal) };
-  const subtotal = entries.length > 0 && jointNutrients(entries);
+  const subtotal = entries.length > 0 && totalNutrients(entries);
   const copyEarlier = earlier.length > 0 && {
     label: t(`nutrition.day.${date === today ? 'copyYesterdayMeal' : 'copyDayBeforeMeal'}`, named),
     onPress: () => copy(earlier, date),
@@ -57,7 +57,7 @@ export function MealCard({ date, meal, today, entries, earlier }: MealCardProps)
             <Text variant="detail" tone={subtotal ? 'soft' : 'muted'}>
               {subtotal ? formatNutrient(subtotal.kcal) : t('nutrition.day.nothingYet')}
             </Text>
-            {subtotal && entries.length > 1 && <MacroLine of={subtotal} />}
+            {entries.length > 1 && <MacroLine of={entries} />}
           </Row>
         </Stack>
         {canEdit && subtotal && (

@@ -24,7 +24,7 @@ export function TargetCard({ target, heading, children }: TargetCardProps) {
         </Text>
       </Row>
       <Text variant="figure">{formatNutrient(target.kcal)}</Text>
-      <MacroLine pills of={target} />
+      <MacroLine pills of={[target]} />
       {target.note ? (
         <Text tone="soft">{t('nutrition.targets.quoted', { note: target.note })}</Text>
       ) : null}

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { useAppNavigation } from '../../../navigation/navigate';
 import { space } from '../../../theme';
 import { formatNumber, formatRelativeDay } from '../../../utils/format';
-import { formatDayTotal } from '../../../utils/formatNutrition';
+import { formatTotal } from '../../../utils/formatNutrition';
 import { Chip, Icon, Row, Stack, Text, Touchable } from '../../ui';
 import { dayLookOf } from './dayLooks';
 
@@ -15,7 +15,7 @@ function Cell({ day, nutrient }: { day: FoodDay; nutrient: Nutrient }) {
     <Stack gap="none" style={nutrient === 'kcal' ? styles.wide : styles.narrow}>
       <Text variant="caption">{t(`nutrition.nutrients.${nutrient}`)}</Text>
       <Text variant="label" tone={look.tone}>
-        {formatDayTotal(day, nutrient)}
+        {formatTotal(day, nutrient)}
         {day.target && <Text variant="caption">{` / ${formatNumber(day.target[nutrient])}`}</Text>}
       </Text>
     </Stack>

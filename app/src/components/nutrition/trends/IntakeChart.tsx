@@ -3,7 +3,7 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { palette } from '../../../theme';
 import { withUnit } from '../../../utils/format';
-import { formatDayTotal, formatNutrient, nutrientUnit } from '../../../utils/formatNutrition';
+import { formatTotal, formatNutrient, nutrientUnit } from '../../../utils/formatNutrition';
 import { type ChartSeries, TimeChart } from '../../chart';
 import { Card, ChipGroup } from '../../ui';
 import { DAY_LOOKS, dayLookOf } from './dayLooks';
@@ -41,7 +41,7 @@ export function IntakeChart({ from, to, days }: IntakeChartProps) {
       day.target &&
       t('nutrition.trends.target', { amount: formatNutrient(day.target[nutrient], nutrient) });
     return {
-      value: withUnit(formatDayTotal(day, nutrient), nutrientUnit(nutrient)),
+      value: withUnit(formatTotal(day, nutrient), nutrientUnit(nutrient)),
       detail: [t(dayLookOf(day, nutrient).label), target].filter(Boolean).join(' · '),
     };
   }
