@@ -1,4 +1,5 @@
 import { dayAt, shiftDay } from '@coachfit/core';
+import { openClient } from './support/coach';
 import {
   button,
   choice,
@@ -154,4 +155,28 @@ test('ten years of weight are read by dragging and by keyboard, and two dates co
   await expect(page.getByTestId('chart-readout')).toContainText(/104\.0 kg.*2016/);
   await chart.press('ArrowRight');
   await expect(chart).toHaveAttribute('aria-valuetext', /May 21, 2026, 83\.7 kg/);
+});
+
+test('a coach reads a client in their own units and records a reading at an appointment', async ({
+  program,
+  open,
+}) => {
+  const coach = await program.addCoach();
+  await coach.patch('/me', { unitSystem: 'imperial' });
+  const patient = await program.addPatient(coach, { displayName: 'Pat' });
+  await patient.push([reading(1, 80)]);
+  const page = await open(coach, { now: NOW });
+  await openClient(page, 'Pat', 'Measurements');
+  await openMetric(page);
+  await expect(page.getByTestId('chart-readout')).toContainText('176.4 lb');
+
+  await button(page, 'Add measurement').click();
+  await field(page, 'Weight').fill('175');
+  await button(page, 'Save').click();
+  await expect(button(page, /^175\.0 lb.*Taken by the coach/)).toBeVisible();
+  await expect(button(page, /^176\.4 lb/)).toBeHidden();
+  expect(await routePoints(patient)).toMatchObject([
+    { value: 80 },
+    { date: TODAY, value: expect.closeTo(79.38) },
+  ]);
 });

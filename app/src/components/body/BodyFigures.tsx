@@ -2,9 +2,9 @@ import { bodyFigures, FIGURE_KEYS, type FigureKey, type UnitSystem } from '@coac
 import { useTranslation } from 'react-i18next';
 import type { MetricHistories } from '../../store/body/selectors';
 import { useIsCoach, usePatient, useUnitSystem } from '../../store/hooks';
+import { usePatientToday } from '../../store/nutrition/hooks';
 import { formatNumber, formatRelativeDay } from '../../utils/format';
 import { formatReading } from '../../utils/formatBody';
-import { useToday } from '../../utils/useClock';
 import { ListCard, ListRow, SectionHeading, Text } from '../ui';
 
 function formatFigure(key: FigureKey, value: number, system: UnitSystem): string {
@@ -17,7 +17,7 @@ export function BodyFigures({ histories }: { histories: MetricHistories }) {
   const { t } = useTranslation();
   const { heightCm } = usePatient();
   const system = useUnitSystem();
-  const today = useToday();
+  const today = usePatientToday();
   const asksForHeight = !useIsCoach() && heightCm === null;
 
   const figures = bodyFigures(key => histories[key].points, heightCm);

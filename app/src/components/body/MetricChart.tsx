@@ -28,7 +28,7 @@ export function MetricChart({ metricKey }: { metricKey: MetricKey }) {
   const [chosen, setPeriod] = useState<Period>();
   const [showsKcal, setShowsKcal] = useState(false);
   const period = chosen ?? openingPeriod(points, today);
-  // A client in another time zone may be a day ahead of their coach.
+  // A reading made before flying west can be dated tomorrow.
   const to = latest && latest.date > today ? latest.date : today;
   const from = periodStart(period, to, points[0]?.date);
   const kcal = useKcalOverlay(showsKcal, from, to);
@@ -100,15 +100,16 @@ export function MetricChart({ metricKey }: { metricKey: MetricKey }) {
       : t('chart.empty');
 
   return (
-    <Card gap="md">
+    <>
       <PeriodPicker value={period} onChange={setPeriod} />
+    <Card gap="md">
       <TimeChart
         from={from}
         to={to}
         series={series}
         summary={summary}
         readDay={readDay}
-        height={200}
+        height={showsKcal ? 240 : 200}
       />
       {first && (
         <>
@@ -147,5 +148,6 @@ export function MetricChart({ metricKey }: { metricKey: MetricKey }) {
         />
       )}
     </Card>
+</>
   );
 }

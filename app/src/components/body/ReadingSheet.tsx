@@ -5,9 +5,9 @@ import { shallowEqual } from 'react-redux';
 import { haptics } from '../../services/haptics';
 import { selectMetricHistories } from '../../store/body/selectors';
 import { useAppSelector, useIsCoach, usePatient, useUnitSystem } from '../../store/hooks';
+import { usePatientToday } from '../../store/nutrition/hooks';
 import { sourceName } from '../../utils/formatBody';
 import { newId } from '../../utils/ids';
-import { useToday } from '../../utils/useClock';
 import {
   Button,
   confirm,
@@ -40,7 +40,7 @@ function ReadingForm({ metricKey = 'weight_kg', editing, onClose }: FormProps) {
   const setting = {
     editing,
     system: useUnitSystem(),
-    today: useToday(),
+    today: usePatientToday(),
     timeZone: usePatient().timeZone,
     histories: useAppSelector(selectMetricHistories, shallowEqual),
   };

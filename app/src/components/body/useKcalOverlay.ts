@@ -1,41 +1,37 @@
-import { compareText, groupBy, sumBy } from '@coachfit/core';
+import { daysBetween, shiftDay } from '@coachfit/core';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useRecords } from '../../store/hooks';
+import { useFoodDays } from '../../store/nutrition/hooks';
 import { nutrientColors } from '../../theme';
 import { formatNumber } from '../../utils/format';
 import type { ChartSeries } from '../chart';
 
+const LOOK = { axis: 'second', color: nutrientColors.kcal } as const;
+
 /** Daily kcal against the prescribed target, to draw under the weight. */
 export function useKcalOverlay(isShown: boolean, from: string, to: string) {
   const { t } = useTranslation();
-  const entries = useRecords('foodEntry');
-  const targets = useRecords('nutritionTarget');
+  // While it is hidden, the range is empty and no food is read.
+  const days = useFoodDays(isShown ? from : shiftDay(to, 1), to);
+
   return useMemo(() => {
-    const shown = isShown ? entries.filter(({ date }) => date >= from && date <= to) : [];
-    const eaten = [...groupBy(shown, entry => entry.date)]
-      .map(([date, foods]) => ({ date, value: sumBy(foods, food => food.kcal) }))
-      .sort((a, b) => compareText(a.date, b.date));
-    const steps = targets
-      .map(({ effectiveFrom, kcal }) => ({ date: effectiveFrom, value: kcal }))
-      .sort((a, b) => compareText(a.date, b.date));
-    const eatenOn = new Map(eaten.map(({ date, value }) => [date, value]));
-    const look = { axis: 'second', color: nutrientColors.kcal } as const;
+    const eaten = days
+      .filter(day => day.status !== 'not_logged')
+      .map(({ date, totals }) => ({ date, value: totals.kcal }));
+    const targets = days.map(({ date, target }) => ({ date, value: target?.kcal ?? null }));
     const series: ChartSeries[] = [
-      { kind: 'bars', points: eaten, label: t('body.chart.kcal'), ...look },
-      { kind: 'target', points: steps, label: t('body.chart.kcalTarget'), ...look },
+      { kind: 'bars', points: eaten, label: t('body.chart.kcal'), ...LOOK },
+      { kind: 'target', points: targets, label: t('body.chart.kcalTarget'), ...LOOK },
     ];
+
     function readDay(date: string) {
-      const kcal = eatenOn.get(date);
-      if (kcal === undefined) return undefined;
-      const target = steps.findLast(step => step.date <= date);
-      return target
-        ? t('body.chart.kcalOfTarget', {
-            eaten: formatNumber(kcal),
-            target: formatNumber(target.value),
-          })
-        : t('body.chart.kcalEaten', { eaten: formatNumber(kcal) });
+      const day = days[daysBetween(from, date)];
+      if (!day || day.status === 'not_logged') return undefined;
+      const kcal = formatNumber(day.totals.kcal);
+      return day.target
+        ? t('body.chart.kcalOfTarget', { eaten: kcal, target: formatNumber(day.target.kcal) })
+        : t('body.chart.kcalEaten', { eaten: kcal });
     }
     return { series, readDay, isEmpty: eaten.length === 0 };
-  }, [isShown, entries, targets, from, to, t]);
+  }, [days, from, t]);
 }

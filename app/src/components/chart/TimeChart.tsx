@@ -1,7 +1,6 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
 import { palette } from '../../theme';
 import { formatDay, formatNumber } from '../../utils/format';
 import { Row, Stack, Text } from '../ui';
@@ -99,25 +98,22 @@ export function TimeChart({
           <Text variant="detail">{reading.detail || t('chart.hint')}</Text>
         </Stack>
       )}
-      <GestureDetector gesture={gesture} touchAction="pan-y">
-        <View
-          {...access}
-          testID="chart"
-          collapsable={false}
-          style={{ minHeight: height }}
-          onLayout={event => setWidth(event.nativeEvent.layout.width)}
-        >
-          {width > 0 && <Plot {...plot} width={width} />}
-          {stop && isPicked && <Cursor stop={stop} height={height} />}
-          {!stop && (
-            <View style={[StyleSheet.absoluteFill, styles.empty]}>
-              <Text tone="muted" align="center">
-                {emptyText ?? t('chart.empty')}
-              </Text>
-            </View>
-          )}
-        </View>
-      </GestureDetector>
+      <View
+        {...access}
+        testID="chart"
+        style={{ minHeight: height }}
+        onLayout={event => setWidth(event.nativeEvent.layout.width)}
+      >
+        {width > 0 && <Plot {...plot} width={width} gesture={gesture} />}
+        {stop && isPicked && <Cursor stop={stop} height={height} />}
+        {!stop && (
+          <View style={[StyleSheet.absoluteFill, styles.empty]}>
+            <Text tone="muted" align="center">
+              {emptyText ?? t('chart.empty')}
+            </Text>
+          </View>
+        )}
+      </View>
       <Legend plan={plan} />
     </Stack>
   );

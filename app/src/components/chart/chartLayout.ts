@@ -30,7 +30,8 @@ export interface ChartLayout {
 
 /** Room for a marker on the first or last day, or at the top. */
 const INSET = 7;
-const SECOND_AXIS_SHARE = 0.42;
+/** Where the two axes meet, as a share of the height. Each keeps to its side, so nothing overlaps. */
+const SPLIT = 0.7;
 const PAINT_ORDER: ChartSeries['kind'][] = ['bars', 'target', 'goal', 'line', 'markers'];
 
 function frameOf(plan: ChartPlan, name: AxisName, { left, right, height }: PlotBox): Frame {
@@ -38,9 +39,9 @@ function frameOf(plan: ChartPlan, name: AxisName, { left, right, height }: PlotB
   const { min, max } = plan.axes[name] ?? { min: 0, max: 1 };
   const first = dayNumber(from);
   const dayWidth = (right - left - INSET * 2) / (dayNumber(to) - first + 1);
-  const bottom = height - 1;
-  const sharesHeight = name === 'second' && plan.axes.first !== null;
-  const top = sharesHeight ? bottom * (1 - SECOND_AXIS_SHARE) : INSET;
+  const isSplit = plan.axes.first !== null && plan.axes.second !== null;
+  const top = isSplit && name === 'second' ? height * SPLIT : INSET;
+  const bottom = isSplit && name === 'first' ? height * SPLIT : height - 1;
   return {
     ...{ from, to, left, right, top, bottom, dayWidth },
     xOf: date => left + INSET + (dayNumber(date) - first + 0.5) * dayWidth,
@@ -75,7 +76,7 @@ export function layOutChart(plan: ChartPlan, box: PlotBox): ChartLayout {
       color: palette.hairline,
       strokeWidth: 1,
     },
-    { path: rule(frames.first.bottom), color: palette.rule, strokeWidth: 1 },
+    { path: rule(frames.second.bottom), color: palette.rule, strokeWidth: 1 },
   ];
   const drawn = [...plan.series]
     .sort((a, b) => PAINT_ORDER.indexOf(a.kind) - PAINT_ORDER.indexOf(b.kind))

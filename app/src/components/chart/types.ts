@@ -8,7 +8,7 @@ export type AxisName = 'first' | 'second';
 interface SeriesBase {
   /** Names the series in the legend. */
   label?: string;
-  /** The second axis is labelled on the right, and its series keep to the lower part. */
+  /** The second axis is labelled on the right, and its series get a band of their own below. */
   axis?: AxisName;
 }
 

@@ -7,11 +7,17 @@ import { nearestStop, type Stop } from './chartLayout';
 const STEP_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 const KEY_STEPS: Record<string, number> = { ArrowLeft: -1, ArrowRight: 1 };
 
+/** The last day on a line, or failing that the last bar. */
+function latestIndex(stops: readonly Stop[]): number {
+  const onLine = stops.findLastIndex(stop => stop.dots.length > 0);
+  return onLine < 0 ? stops.length - 1 : onLine;
+}
+
 /** Which day is being read, by touch, screen reader or arrow key. At first it is the latest. */
 export function useScrubbing(stops: readonly Stop[], onSelect?: (date: string) => void) {
   const [picked, setPicked] = useState<{ index: number; date: string }>();
   const isPicked = picked !== undefined && stops[picked.index]?.date === picked.date;
-  const index = isPicked ? picked.index : stops.length - 1;
+  const index = isPicked ? picked.index : latestIndex(stops);
 
   const pick = (next: number) => {
     const stop = stops[next];

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { TrackedGoal } from '../../store/body/goals';
 import { useIsCoach, useUnitSystem } from '../../store/hooks';
+import { usePatientToday } from '../../store/nutrition/hooks';
 import { formatGoalAim, formatShortDay } from '../../utils/formatBody';
 import { newId } from '../../utils/ids';
-import { useToday } from '../../utils/useClock';
 import { UnsentMark, useSave } from '../sync';
 import {
   Button,
@@ -49,7 +49,7 @@ export function GoalCard({ tracked, canRepeat }: Props) {
   const { goal, status, achievedOn } = tracked;
   const name = useGoalName(goal);
   const system = useUnitSystem();
-  const today = useToday();
+  const today = usePatientToday();
   const canEdit = !useIsCoach();
   const save = useSave();
   const [open, setOpen] = useState<'menu' | 'form'>();

@@ -7,10 +7,10 @@ import { shallowEqual } from 'react-redux';
 import { haptics } from '../../services/haptics';
 import { selectTrackedGoals } from '../../store/body/goals';
 import { useAppSelector, useUnitSystem } from '../../store/hooks';
+import { usePatientToday } from '../../store/nutrition/hooks';
 import { selectHistoryReady } from '../../store/records/selectors';
 import { space } from '../../theme';
 import { formatGoalAim } from '../../utils/formatBody';
-import { useToday } from '../../utils/useClock';
 import { Card, Icon, Ring, Text, useAnnouncement } from '../ui';
 import { useGoalName } from './useGoalName';
 
@@ -18,7 +18,7 @@ const SHOWN_MS = 3500;
 
 /** Goals seen to go from active to achieved, so that old ones are not cheered at every start. */
 function useNewlyAchieved(): Goal | undefined {
-  const today = useToday();
+  const today = usePatientToday();
   const tracked = useAppSelector(
     state => (selectHistoryReady(state) ? selectTrackedGoals(state, today) : []),
     shallowEqual,

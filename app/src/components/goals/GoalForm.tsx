@@ -11,11 +11,11 @@ import {
 import { useTranslation } from 'react-i18next';
 import { selectGoalPoints } from '../../store/body/goals';
 import { useAppDispatch, useAppSelector, usePatient, useUnitSystem } from '../../store/hooks';
+import { usePatientToday } from '../../store/nutrition/hooks';
 import { saveRecords } from '../../store/records/saveRecords';
 import { unitLabel } from '../../utils/format';
 import { metricUnitLabel } from '../../utils/formatBody';
 import { newId } from '../../utils/ids';
-import { useToday } from '../../utils/useClock';
 import { ChoiceField, DateField, NumberField, Row, SubmitButton, TextField, useForm } from '../ui';
 import { goalDraftSchema, goalValues } from './goalDraft';
 
@@ -29,7 +29,7 @@ export function GoalForm({ subject, editing, onSaved }: Props) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { timeZone } = usePatient();
-  const today = useToday();
+  const today = usePatientToday();
   const points = useAppSelector(state => selectGoalPoints(state, subject));
   const setting = { subject, points, today, editing };
   const metric = goalMetric(subject);

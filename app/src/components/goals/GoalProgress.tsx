@@ -2,16 +2,16 @@ import { estimateGoalDate, goalMetric } from '@coachfit/core';
 import { useTranslation } from 'react-i18next';
 import { selectGoalPoints, type TrackedGoal } from '../../store/body/goals';
 import { useAppSelector, useUnitSystem } from '../../store/hooks';
+import { usePatientToday } from '../../store/nutrition/hooks';
 import { formatDay } from '../../utils/format';
 import { formatGoalValue, formatShortDay } from '../../utils/formatBody';
-import { useToday } from '../../utils/useClock';
 import { ProgressBar, Stack, Text } from '../ui';
 
 /** The bar of an active goal, with what is left, when it is due and when it may be reached. */
 export function GoalProgress({ tracked, name }: { tracked: TrackedGoal; name: string }) {
   const { t } = useTranslation();
   const system = useUnitSystem();
-  const today = useToday();
+  const today = usePatientToday();
   const { goal, progress, currentValue } = tracked;
   const points = useAppSelector(state => selectGoalPoints(state, goal));
   const { startDate, dueDate, targetValue } = goal;

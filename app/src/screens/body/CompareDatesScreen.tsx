@@ -15,8 +15,8 @@ import { WhenLoaded } from '../../components/sync';
 import { Card, DateField, EmptyState, Icon, Row, Stack, Text } from '../../components/ui';
 import { selectMetricHistories } from '../../store/body/selectors';
 import { useAppSelector } from '../../store/hooks';
+import { usePatientToday } from '../../store/nutrition/hooks';
 import { formatReading, formatShortDay, metricName } from '../../utils/formatBody';
-import { useToday } from '../../utils/useClock';
 
 function MetricComparison({
   metricKey,
@@ -63,7 +63,7 @@ function MetricComparison({
 
 function Comparison() {
   const { t } = useTranslation();
-  const today = useToday();
+  const today = usePatientToday();
   const histories = useAppSelector(selectMetricHistories, shallowEqual);
   const firstDayOf = (key: MetricKey) => histories[key].points[0]?.date;
   const [from, setFrom] = useState(

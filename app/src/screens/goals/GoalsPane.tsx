@@ -9,13 +9,13 @@ import { WhenLoaded } from '../../components/sync';
 import { EmptyState, FloatingAddButton, SectionHeading } from '../../components/ui';
 import { selectTrackedGoals } from '../../store/body/goals';
 import { useAppSelector, useIsCoach } from '../../store/hooks';
-import { useToday } from '../../utils/useClock';
+import { usePatientToday } from '../../store/nutrition/hooks';
 
 const SECTIONS = ['active', 'achieved', 'abandoned'] as const;
 
 function Goals() {
   const { t } = useTranslation();
-  const today = useToday();
+  const today = usePatientToday();
   const isCoach = useIsCoach();
   const goals = useAppSelector(state => selectTrackedGoals(state, today), shallowEqual);
   const [adding, setAdding] = useState(false);

@@ -130,6 +130,12 @@ describe('drawing', () => {
     expect(shape.path).toMatch(/^M30 [\d.]+L218.1 [\d.]+M218.1 [\d.]+L265.8 [\d.]+$/);
   });
 
+  it('keeps lines above the bars of a second axis', () => {
+    const bars = { kind: 'bars', axis: 'second', color: INK, points: [ago(0, 2000)] };
+    const { stops, valueTicks } = draw([line([ago(9, 82), ago(0, 80)]), bars]);
+    expect(stops[1].dots[0].y).toBeLessThan(valueTicks.second.at(-1).y);
+  });
+
   it('finds the nearest day to a finger', () => {
     const { stops } = draw([line([ago(29, 80), ago(20, 81), ago(0, 82)])]);
     expect([-50, 80, 90, 200, 240, 900].map(x => nearestStop(stops, x))).toEqual([
