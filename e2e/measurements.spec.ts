@@ -163,10 +163,10 @@ test('a coach reads a client in their own units and records a reading at an appo
 }) => {
   const coach = await program.addCoach();
   await coach.patch('/me', { unitSystem: 'imperial' });
-  const patient = await program.addPatient(coach, { displayName: 'Pat' });
+  const patient = await program.addPatient(coach, { displayName: 'Sample Client' });
   await patient.push([reading(1, 80)]);
   const page = await open(coach, { now: NOW });
-  await openClient(page, 'Pat', 'Measurements');
+  await openClient(page, 'Sample Client', 'Measurements');
   await openMetric(page);
   await expect(page.getByTestId('chart-readout')).toContainText('176.4 lb');
 
@@ -179,4 +179,36 @@ test('a coach reads a client in their own units and records a reading at an appo
     { value: 80 },
     { date: TODAY, value: expect.closeTo(79.38) },
   ]);
+});
+
+test('a finger scrolls the page over the chart, and drags across it, even without WebGL', async ({
+  program,
+  open,
+}) => {
+  const patient = await program.addPatient();
+  await patient.push(
+    Array.from({ length: 30 }, (_, daysAgo) => reading(daysAgo, 80 + daysAgo / 10)),
+  );
+  const page = await open(patient, { now: NOW, hasTouch: true });
+  await page.evaluate(() => (HTMLCanvasElement.prototype.getContext = () => null));
+  await openMetric(page);
+  const chart = page.getByTestId('chart');
+  await expect(chart.locator('svg')).toBeVisible();
+
+  const devtools = await page.context().newCDPSession(page);
+  const touch = (type, ...touchPoints) =>
+    devtools.send('Input.dispatchTouchEvent', { type, touchPoints });
+  async function swipe(dx, dy) {
+    const y = (await chart.boundingBox()).y + 120;
+    await touch('touchStart', { x: 300, y });
+    for (let step = 1; step <= 8; step++)
+      await touch('touchMove', { x: 300 + dx * step, y: y + dy * step });
+    await touch('touchEnd');
+  }
+  const { y: top } = await chart.boundingBox();
+  await swipe(-35, 0);
+  await expect(page.getByTestId('chart-readout')).toContainText('82.9 kg');
+  await swipe(0, -15);
+  await expect.poll(async () => (await chart.boundingBox()).y).toBeLessThan(top - 50);
+  await expect(page.getByTestId('chart-readout')).toContainText('82.9 kg');
 });

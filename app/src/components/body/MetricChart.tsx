@@ -102,52 +102,52 @@ export function MetricChart({ metricKey }: { metricKey: MetricKey }) {
   return (
     <>
       <PeriodPicker value={period} onChange={setPeriod} />
-    <Card gap="md">
-      <TimeChart
-        from={from}
-        to={to}
-        series={series}
-        summary={summary}
-        readDay={readDay}
-        height={showsKcal ? 240 : 200}
-      />
-      {first && (
-        <>
-          <Divider />
-          <Row align="flex-start">
-            <Stat
-              grow
-              size="small"
-              label={t('body.stats.average')}
-              {...readingParts(metricKey, average, system)}
-            />
-            {typeof change === 'number' && (
+      <Card gap="md">
+        <TimeChart
+          from={from}
+          to={to}
+          series={series}
+          summary={summary}
+          readDay={readDay}
+          height={showsKcal ? 240 : 200}
+        />
+        {first && (
+          <>
+            <Divider />
+            <Row align="flex-start">
               <Stat
                 grow
                 size="small"
-                label={t('body.stats.change')}
-                tone={changeTone(change, goal)}
-                {...readingParts(metricKey, change, system, { signed: true })}
+                label={t('body.stats.average')}
+                {...readingParts(metricKey, average, system)}
               />
-            )}
-            <Stat
-              grow
-              size="small"
-              label={t('body.stats.days')}
-              value={formatNumber(inPeriod.length)}
-            />
-          </Row>
-        </>
-      )}
-      {metricKey === 'weight_kg' && (
-        <ToggleRow
-          label={t('body.chart.showKcal')}
-          detail={showsKcal && kcal.isEmpty ? t('body.chart.noKcal') : undefined}
-          value={showsKcal}
-          onChange={setShowsKcal}
-        />
-      )}
-    </Card>
-</>
+              {typeof change === 'number' && (
+                <Stat
+                  grow
+                  size="small"
+                  label={t('body.stats.change')}
+                  tone={changeTone(change, goal)}
+                  {...readingParts(metricKey, change, system, { signed: true })}
+                />
+              )}
+              <Stat
+                grow
+                size="small"
+                label={t('body.stats.days')}
+                value={formatNumber(inPeriod.length)}
+              />
+            </Row>
+          </>
+        )}
+        {metricKey === 'weight_kg' && (
+          <ToggleRow
+            label={t('body.chart.showKcal')}
+            detail={showsKcal && kcal.isEmpty ? t('body.chart.noKcal') : undefined}
+            value={showsKcal}
+            onChange={setShowsKcal}
+          />
+        )}
+      </Card>
+    </>
   );
 }
