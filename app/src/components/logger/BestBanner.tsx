@@ -2,13 +2,7 @@ import type { SetLog } from '@coachfit/core';
 import { memo, type ReactNode, useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Animated, {
-  useAnimatedStyle,
-  useReducedMotion,
-  useSharedValue,
-  withSpring,
-  withTiming,
-} from 'react-native-reanimated';
+import Animated, { css, useReducedMotion } from 'react-native-reanimated';
 import { shallowEqual } from 'react-redux';
 import { haptics } from '../../services/haptics';
 import { useAppSelector, useUnitSystem } from '../../store/hooks';
@@ -25,7 +19,22 @@ const SHOWN_MS = 5000;
 /** With another best waiting its turn. */
 const HURRIED_MS = 1500;
 const FADE_MS = 250;
-const DROP = { damping: 15, stiffness: 220, mass: 0.8 };
+
+const DROP_IN = {
+  animationName: css.keyframes({
+    from: { opacity: 0, transform: [{ translateY: -48 }, { scale: 0.92 }] },
+    '55%': { opacity: 1, transform: [{ translateY: 4 }, { scale: 1.02 }] },
+    to: { opacity: 1, transform: [{ translateY: 0 }, { scale: 1 }] },
+  }),
+  animationDuration: 380,
+  animationTimingFunction: 'ease-out',
+} as const;
+
+const LIFT_OUT = {
+  animationName: css.keyframes({ to: { opacity: 0, transform: [{ translateY: -48 }] } }),
+  animationDuration: FADE_MS,
+  animationFillMode: 'forwards',
+} as const;
 
 interface BannerProps {
   set: SetLog;
@@ -39,26 +48,19 @@ const Banner = memo(function Celebration({ set, isHurried, onDone }: BannerProps
   const exercise = useAppSelector(state => selectExercise(state, set.exerciseId));
   const bests = useAppSelector(state => selectBeatenBy(state, set));
   const still = useReducedMotion();
-  const arrival = useSharedValue(still ? 1 : 0);
-  const motion = useAnimatedStyle(() => ({
-    opacity: Math.min(1, arrival.value * 2),
-    transform: [{ translateY: (arrival.value - 1) * 48 }, { scale: 0.92 + arrival.value * 0.08 }],
-  }));
+  const [motion, setMotion] = useState<typeof DROP_IN | typeof LIFT_OUT>(DROP_IN);
 
-  useEffect(() => {
-    haptics.celebrate();
-    if (!still) arrival.value = withSpring(1, DROP);
-  }, [arrival, still]);
+  useEffect(() => haptics.celebrate(), []);
 
   useEffect(() => {
     const shownMs = isHurried ? HURRIED_MS : SHOWN_MS;
-    const leave = () => void (still || (arrival.value = withTiming(0, { duration: FADE_MS })));
+    const leave = () => setMotion(LIFT_OUT);
     const timers = [
       setTimeout(leave, shownMs),
       setTimeout(() => onDone(set.id), shownMs + FADE_MS),
     ];
     return () => timers.forEach(clearTimeout);
-  }, [arrival, isHurried, onDone, set.id, still]);
+  }, [isHurried, onDone, set.id]);
 
   const spoken =
     exercise &&
@@ -71,7 +73,7 @@ const Banner = memo(function Celebration({ set, isHurried, onDone }: BannerProps
   if (!exercise) return null;
 
   return (
-    <Animated.View testID="best-banner" style={[columnStyle, styles.place, motion]}>
+    <Animated.View testID="best-banner" style={[columnStyle, styles.place, !still && motion]}>
       <Touchable
         accessibilityHint={t('common.dismiss')}
         onPress={() => onDone(set.id)}

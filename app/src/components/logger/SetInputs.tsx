@@ -59,9 +59,7 @@ const InputWell = memo(function Well({ exercise, input, value, onChange }: Input
         </Text>
         <Text variant="figure" tone={value === null ? 'muted' : 'plain'}>
           {value === null ? t('logger.input.blank') : text}
-        </Text>
-        <Text variant="label" tone="muted">
-          {unitName}
+          {unit && <Text variant="label" tone="muted" style={styles.unit}>{` ${unitName}`}</Text>}
         </Text>
       </Touchable>
       <IconButton
@@ -108,5 +106,7 @@ const styles = StyleSheet.create({
     columnGap: space.xs,
     paddingLeft: space.sm,
   },
-  name: { minWidth: 76 },
+  name: { minWidth: 68 },
+  // A nested line height would replace the figure's own on a phone and clip it.
+  unit: { letterSpacing: 0, lineHeight: undefined },
 });

@@ -1,14 +1,6 @@
 import { memo, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, {
-  Easing,
-  interpolate,
-  type SharedValue,
-  useAnimatedStyle,
-  useReducedMotion,
-  useSharedValue,
-  withTiming,
-} from 'react-native-reanimated';
+import Animated, { cubicBezier, useReducedMotion } from 'react-native-reanimated';
 import { palette, radius, tint } from '../../theme';
 import { Icon } from '../ui';
 
@@ -18,38 +10,32 @@ const SPARK_DELAY_MS = 160;
 const SPARK_COLORS = [palette.gold, palette.ink, palette.gold, palette.mint];
 const GOLDEN_ANGLE = 2.39996;
 
-interface SparkProps {
-  index: number;
-  reach: number;
-  progress: SharedValue<number>;
-}
+const BURST = {
+  animationDuration: BURST_MS,
+  animationTimingFunction: cubicBezier(0.15, 0.8, 0.4, 1),
+  animationFillMode: 'forwards',
+} as const;
 
-function Spark({ index, reach, progress }: SparkProps) {
+/** Flies out, each at its own angle, then drifts down and fades. */
+function Spark({ index, reach }: { index: number; reach: number }) {
   const distance = reach * (0.55 + 0.15 * (index % 4));
-  const [x, y] = [Math.cos(index * GOLDEN_ANGLE), Math.sin(index * GOLDEN_ANGLE)];
-  const flight = useAnimatedStyle(() => ({
-    opacity: interpolate(progress.value, [0, 0.1, 0.8, 1], [0, 1, 1, 0]),
-    transform: [
-      { translateX: x * distance * 1.4 * progress.value },
-      { translateY: y * distance * progress.value + reach * 0.2 * progress.value ** 4 },
-      { rotate: `${index * 40 + progress.value * 300}deg` },
-    ],
-  }));
-  const look = {
+  const x = Math.cos(index * GOLDEN_ANGLE) * distance * 1.4;
+  const y = Math.sin(index * GOLDEN_ANGLE) * distance;
+  const at = (translateX: number, translateY: number, turn: number) => [
+    { translateX },
+    { translateY },
+    { rotate: `${index * 40 + turn}deg` },
+  ];
+  const flight = {
     backgroundColor: SPARK_COLORS[index % SPARK_COLORS.length],
     height: index % 3 === 0 ? 5 : 10,
+    animationName: {
+      from: { opacity: 1, transform: at(0, 0, 0) },
+      '65%': { opacity: 1, transform: at(x, y, 240) },
+      to: { opacity: 0, transform: at(x * 1.05, y + reach * 0.25, 320) },
+    },
   };
-  return <Animated.View style={[styles.spark, look, flight]} />;
-}
-
-function Burst({ size, sparks }: TrophyProps) {
-  const progress = useSharedValue(0);
-  useEffect(() => {
-    progress.value = withTiming(1, { duration: BURST_MS, easing: Easing.out(Easing.cubic) });
-  }, [progress]);
-  return Array.from({ length: sparks }, (_, index) => (
-    <Spark key={index} index={index} reach={size * 1.35} progress={progress} />
-  ));
+  return <Animated.View style={[styles.spark, BURST, flight]} />;
 }
 
 interface TrophyProps {
@@ -71,7 +57,10 @@ export const Trophy = memo(function Medal({ size, sparks }: TrophyProps) {
   }, [still]);
   return (
     <View aria-hidden pointerEvents="none" style={styles.centred}>
-      {isBursting && <Burst size={size} sparks={sparks} />}
+      {isBursting &&
+        Array.from({ length: sparks }, (_, index) => (
+          <Spark key={index} index={index} reach={size * 1.35} />
+        ))}
       <View style={[styles.centred, styles.medal, { width: size, height: size }]}>
         <Icon name="trophy" size={size * 0.54} tone="onBright" />
       </View>

@@ -3,6 +3,7 @@ import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import { localDay } from '../../utils/useClock';
 import type { RootState } from '../createStore';
 import { createRecordIndex, selectRecords } from '../records/selectors';
+import { selectCompletedIds } from '../schedule/selectors';
 import { selectWorkouts } from '../training/selectors';
 
 /** The plans that the coach has assigned, the newest first. */
@@ -31,15 +32,15 @@ export const selectDayItems = (state: RootState, planDayId: string): readonly Pl
 export const selectWorkoutsDue = createSelector(
   [
     (state: RootState) => selectRecords(state, 'scheduledItem'),
-    selectWorkouts,
+    selectCompletedIds,
     (_: RootState, day: string) => day,
   ],
-  (items, workouts, day) =>
+  (items, completedIds, day) =>
     items
       .filter(item => item.status === 'scheduled' && item.kind === 'workout' && item.planDayId)
       .filter(item => localDay(item.startsAt) === day)
       // The server marks an item done, but a workout finished offline has not reached it yet.
-      .filter(({ id }) => !workouts.some(log => log.scheduledItemId === id && log.endedAt))
+      .filter(({ id }) => !completedIds.has(id))
       .sort((a, b) => compareText(a.startsAt, b.startsAt)),
 );
 
