@@ -1,5 +1,5 @@
 import { foodFromCustom, totalNutrients } from '@coachfit/core';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { MealSlot } from '../../../store/nutrition/hooks';
 import { formatNutrient } from '../../../utils/formatNutrition';
@@ -54,6 +54,7 @@ export function PlateBuilder({ plate, slot, onLog, alternative }: PlateBuilderPr
   const [isCreating, setCreating] = useState(false);
   const { reading, loading, replacing, quickAdd } = plate;
   const isSearching = reading?.kind === 'search';
+  const hasDrawnField = useDeferredValue(true, false);
   const otherWays = (
     <Row wrap justify="space-between" gap="none">
       {alternative}
@@ -93,7 +94,9 @@ export function PlateBuilder({ plate, slot, onLog, alternative }: PlateBuilderPr
         plate.items.map(item => <PlateRow key={item.key} item={item} plate={plate} />)
       )}
       {otherWays}
-      {reading?.kind === 'empty' && <Suggestions plate={plate} slot={slot} onLog={onLog} />}
+      {hasDrawnField && reading?.kind === 'empty' && (
+        <Suggestions plate={plate} slot={slot} onLog={onLog} />
+      )}
       {!quickAdd && (
         <Text variant="detail" align="center">
           {t('nutrition.add.credit')}

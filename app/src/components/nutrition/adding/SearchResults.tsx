@@ -1,4 +1,5 @@
 import { type Food, portionToLog } from '@coachfit/core';
+import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRecords } from '../../../store/hooks';
 import { formatFoodAmount } from '../../../utils/formatNutrition';
@@ -7,8 +8,12 @@ import { FoodRow } from '../FoodRow';
 import { SavedMealRow } from '../SavedMealRow';
 import type { Plate } from './usePlate';
 
+/** As many as fit above a keyboard. The rest follow once typing pauses. */
+const FIRST_DRAWN = 7;
+
 export function SearchResults({ foods, plate }: { foods: readonly Food[]; plate: Plate }) {
   const { t } = useTranslation();
+  const shown = useDeferredValue(foods, []) === foods ? foods : foods.slice(0, FIRST_DRAWN);
   const typed = plate.text.trim().toLowerCase();
   const meals = useRecords('savedMeal').filter(
     ({ name }) => !plate.replacing && ` ${name.toLowerCase()}`.includes(` ${typed}`),
@@ -24,7 +29,7 @@ export function SearchResults({ foods, plate }: { foods: readonly Food[]; plate:
     );
   }
   // The best food stays on top, so that a saved "Chicken and rice" does not displace "rice".
-  const rows = foods.map(food => (
+  const rows = shown.map(food => (
     <FoodRow
       key={food.id ?? food.name}
       testID="food-result"
