@@ -123,7 +123,7 @@ test('an assigned plan is edited, copied to another client and archived', async 
   const [firstDay] = await patient.records('planDay');
 
   await button(page, 'Move Plank up').click();
-  await button(page, 'Repeat week').click();
+  await button(page, 'Repeat week 1').click();
   await button(page, 'Save changes').click();
   await expect(group(page, 'First steps')).toContainText('0 of 2 workouts done');
   expect(await patient.records('planDay')).toContainEqual(firstDay);

@@ -104,7 +104,7 @@ export const coach = {
     addDay: 'Add day',
     addWeek: 'Add an empty week after',
     addExercise: 'Add exercise',
-    repeatWeek: 'Repeat week',
+    repeatWeek: 'Repeat week {{number}}',
     copyDay: 'Copy within this week',
     copyDayOn: 'Copy to week {{number}}',
     earlier: 'Move earlier',

@@ -1,10 +1,10 @@
 import { type PlanContent, type PlanProgress, toWeeks } from '@coachfit/core';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'react-redux';
 import { unusedDayTitle } from '../../components/coach/builder/partActions';
 import { PlanActions } from '../../components/coach/PlanActions';
 import { Pane } from '../../components/Pane';
+import { EarlierPlans } from '../../components/plans/EarlierPlans';
 import { PlanCard } from '../../components/plans/PlanCard';
 import { QueryView, WhenLoaded } from '../../components/sync';
 import { Button, Card, Chip, EmptyState, Stack, Text } from '../../components/ui';
@@ -51,7 +51,6 @@ function Plans() {
   const { id: patientId, displayName: name } = usePatient();
   const draftsQuery = usePlanDraftsQuery(patientId);
   const plans = useAppSelector(selectPlanProgress);
-  const [showsEarlier, setShowsEarlier] = useState(false);
   const active = plans.filter(({ plan }) => plan.status === 'active');
   const earlier = plans.filter(({ plan }) => plan.status === 'archived');
 
@@ -90,16 +89,7 @@ function Plans() {
           message={t('coach.plans.noneHelp', { name })}
         />
       )}
-      {earlier.length > 0 && (
-        <Button
-          variant="quiet"
-          icon={showsEarlier ? 'chevronUp' : 'chevronDown'}
-          aria-expanded={showsEarlier}
-          title={t('plans.earlier')}
-          onPress={() => setShowsEarlier(!showsEarlier)}
-        />
-      )}
-      {showsEarlier && earlier.map(cardOf)}
+      <EarlierPlans cards={earlier.map(cardOf)} />
     </>
   );
 }

@@ -10,6 +10,7 @@ import {
 } from '@coachfit/core';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'react-redux';
 import { z } from 'zod';
 import { WeeksEditor } from '../../components/coach/builder/WeeksEditor';
@@ -23,6 +24,7 @@ import { readLastSet, selectAddedExercises } from '../../store/coach/planContent
 import { useSavePlanMutation } from '../../store/coach/plansApi';
 import type { RootState } from '../../store/createStore';
 import { usePatient } from '../../store/hooks';
+import { space } from '../../theme';
 import { newId } from '../../utils/ids';
 
 type PlanValues = Omit<PlanContent, 'days'> & { weeks: PlannedWeek[] };
@@ -106,26 +108,29 @@ export function PlanBuilderScreen({ route }: ScreenProps<'PlanBuilder'>) {
         </>
       }
     >
-      <TextField label={t('coach.builder.name')} {...form.field('name')} />
-      <DateField label={t('coach.builder.startDate')} {...form.field('startDate')} />
-      <WeeksEditor
-        weeks={weeks}
-        exercises={exercises}
-        newItem={newItem}
-        onChange={changed => form.set({ weeks: changed })}
-        onCreateExercise={async data => {
-          const exercise = { ...data, id: newId() };
-          form.set({ exercises: [...exercises, exercise] });
-          return exercise;
-        }}
-        onCopyToClient={part =>
-          setCopying({
-            ...content,
-            ...fromWeeks([part], exercises),
-            name: name.trim() || t('coach.plans.new'),
-          })
-        }
-      />
+      {/* A change made during a slow save would be lost when the screen closes. */}
+      <View pointerEvents={form.submitting ? 'none' : 'auto'} style={styles.form}>
+        <TextField label={t('coach.builder.name')} {...form.field('name')} />
+        <DateField label={t('coach.builder.startDate')} {...form.field('startDate')} />
+        <WeeksEditor
+          weeks={weeks}
+          exercises={exercises}
+          newItem={newItem}
+          onChange={changed => form.set({ weeks: changed })}
+          onCreateExercise={async data => {
+            const exercise = { ...data, id: newId() };
+            form.set({ exercises: [...exercises, exercise] });
+            return exercise;
+          }}
+          onCopyToClient={part =>
+            setCopying({
+              ...content,
+              ...fromWeeks([part], exercises),
+              name: name.trim() || t('coach.plans.new'),
+            })
+          }
+        />
+      </View>
       <CopyToClientSheet
         content={copying}
         fromId={patient.id}
@@ -134,3 +139,5 @@ export function PlanBuilderScreen({ route }: ScreenProps<'PlanBuilder'>) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ form: { gap: space.md } });

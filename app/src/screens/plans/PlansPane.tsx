@@ -1,11 +1,11 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LogPastWorkoutButton } from '../../components/logger/LogPastWorkoutButton';
 import { StartWorkoutButton } from '../../components/logger/StartWorkoutButton';
 import { Pane } from '../../components/Pane';
+import { EarlierPlans } from '../../components/plans/EarlierPlans';
 import { PlanCard } from '../../components/plans/PlanCard';
 import { WhenLoaded } from '../../components/sync';
-import { Button, Card, EmptyState, SectionHeading } from '../../components/ui';
+import { Card, EmptyState, SectionHeading } from '../../components/ui';
 import { useAppSelector } from '../../store/hooks';
 import { selectPlanProgress } from '../../store/logger/plans';
 import { useToday } from '../../utils/useClock';
@@ -14,7 +14,6 @@ function Plans() {
   const { t } = useTranslation();
   const today = useToday();
   const plans = useAppSelector(selectPlanProgress);
-  const [showsEarlier, setShowsEarlier] = useState(false);
   const cardsOf = (status: 'active' | 'archived') =>
     plans
       .filter(({ plan }) => plan.status === status)
@@ -37,16 +36,7 @@ function Plans() {
       <SectionHeading title={t('plans.ownWorkouts')} />
       <StartWorkoutButton variant={active.length > 0 ? 'secondary' : 'primary'} />
       <LogPastWorkoutButton />
-      {earlier.length > 0 && (
-        <Button
-          variant="quiet"
-          icon={showsEarlier ? 'chevronUp' : 'chevronDown'}
-          aria-expanded={showsEarlier}
-          title={t('plans.earlier')}
-          onPress={() => setShowsEarlier(!showsEarlier)}
-        />
-      )}
-      {showsEarlier && earlier}
+      <EarlierPlans cards={earlier} />
     </>
   );
 }

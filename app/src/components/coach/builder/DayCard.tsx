@@ -18,6 +18,7 @@ interface DayCardProps {
   day: PlannedDay;
   /** Its place in the week, from 1. */
   number: number;
+  weekNumber: number;
   /** Those from outside the catalogue. */
   exercises: readonly Exercise[];
   actions: readonly (MenuAction | false)[];
@@ -28,6 +29,7 @@ interface DayCardProps {
 export function DayCard({
   day,
   number,
+  weekNumber,
   exercises,
   actions,
   onChange,
@@ -42,7 +44,7 @@ export function DayCard({
   return (
     <Card label={place}>
       <Text variant="eyebrow" tone="mint">
-        {place}
+        {t('plans.place', { week: weekNumber, day: number })}
       </Text>
       <Row align="flex-start">
         <TextField

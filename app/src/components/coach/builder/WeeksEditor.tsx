@@ -107,6 +107,7 @@ export function WeeksEditor(props: WeeksEditorProps) {
           key={day.id}
           day={day}
           number={index + 1}
+          weekNumber={at + 1}
           exercises={exercises}
           actions={dayActions(day, index)}
           onChange={setDay}
@@ -138,7 +139,7 @@ export function WeeksEditor(props: WeeksEditorProps) {
           grow
           variant="neutral"
           icon="repeat"
-          title={t('coach.builder.repeatWeek')}
+          title={t('coach.builder.repeatWeek', { number: at + 1 })}
           disabled={!canAddWeek || week.length === 0}
           onPress={() => insertWeek(week.map(day => copyDay(day, newId)))}
         />
