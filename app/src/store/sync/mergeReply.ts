@@ -1,4 +1,5 @@
 import {
+  catalogueExercise,
   type Change,
   type ChangePage,
   isRecordType,
@@ -30,6 +31,18 @@ function isPatientsOwn({ type, stored: { value } }: PlacedRecord, patientId: str
   return true;
 }
 
+/** Older than any version that a server holds, so it is taken only where there is none. */
+const LONG_AGO = '2000-01-01T00:00:00.000Z';
+
+/** What a restored server is offered of a record. Null where only the server's word counts. */
+function offerAgain(place: PlacedRecord, patientId: string): StoredRecord | null {
+  const { stored } = place;
+  if (isPatientsOwn(place, patientId)) return { ...stored, unsent: true };
+  // The patient's sets need a coach's exercise, even if the plan that brought it is lost.
+  const isCoachsExercise = place.type === 'exercise' && !catalogueExercise(stored.id);
+  return isCoachsExercise ? { ...stored, changedAt: LONG_AGO, unsent: true } : null;
+}
+
 const fromChange = ({ id, changedAt, data }: Change): StoredRecord => ({
   id,
   changedAt,
@@ -50,7 +63,8 @@ export function mergeReply(replica: Replica, { sent, reply, isOwn }: Exchange): 
     reply.rejected?.map(each => [recordKey(each.type, each.id), each.message]),
   );
   const refused: RefusedEdit[] = [];
-  for (const { type, stored } of sent) {
+  // A restored server may have refused a set only for want of its workout, so all is sent again.
+  for (const { type, stored } of reply.reset ? [] : sent) {
     const { id, changedAt, value } = stored;
     // Edited again while the request was under way: the newer edit is still to be sent.
     if (current(type, id) !== stored) continue;
@@ -63,10 +77,8 @@ export function mergeReply(replica: Replica, { sent, reply, isOwn }: Exchange): 
   // The server was restored from a backup: offer it all that is ours, and pull the rest afresh.
   if (reply.reset) {
     for (const place of replica.records.all()) {
-      const stored = current(place.type, place.stored.id);
-      if (!stored || stored.unsent) continue;
-      const resend = isOwn && isPatientsOwn(place, replica.patientId);
-      put(place.type, stored.id, resend ? { ...stored, unsent: true } : null);
+      if (place.stored.unsent) continue;
+      put(place.type, place.stored.id, isOwn ? offerAgain(place, replica.patientId) : null);
     }
   }
 
