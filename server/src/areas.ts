@@ -1,5 +1,6 @@
 import type { Area } from './area';
 import { account } from './account';
+import { backup } from './backup';
 import { body } from './body';
 import { coaching } from './coaching';
 import { community } from './community';
@@ -24,4 +25,5 @@ export const AREAS: Area[] = [
   devices,
   account,
   transfer,
+  backup,
 ];

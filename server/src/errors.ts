@@ -19,8 +19,9 @@ export const errorCode = (error: unknown): string =>
 const DISK_FULL_CODES = /^(SQLITE_FULL|ENOSPC|EDQUOT|53100)$/;
 const UNAVAILABLE_CODES =
   /^(SQLITE_(BUSY|IOERR|CANTOPEN|READONLY)|E(CONN|PIPE|TIMEDOUT|NOTFOUND|HOSTUNREACH|AI_AGAIN)|08|53|57P|40P01)/;
-// The PostgreSQL client gives these no code.
-const UNAVAILABLE_MESSAGES = /Connection terminated|not queryable|timeout exceeded when trying/;
+// The PostgreSQL client gives these no code, or for a missing socket file too general a one.
+const UNAVAILABLE_MESSAGES =
+  /Connection terminated|not queryable|timeout exceeded when trying|connect ENOENT/;
 
 /** What to tell a member about an error that is no fault of theirs. */
 export function refusalForFault(error: unknown): Refusal {

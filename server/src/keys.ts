@@ -1,5 +1,5 @@
-import { createHmac, hkdfSync, randomBytes, timingSafeEqual } from 'node:crypto';
-import { readFileSync, writeFileSync } from 'node:fs';
+import { createHmac, hkdfSync, randomBytes, randomUUID, timingSafeEqual } from 'node:crypto';
+import { existsSync, linkSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { errorCode } from './errors';
 import { MIN_SECRET_LENGTH, type Settings } from './settings';
@@ -15,13 +15,24 @@ export interface Keys {
   verify(purpose: string, text: string, signature: string): boolean;
 }
 
-function storedSecret(path: string): string {
+/** The file appears whole or not at all, and of two servers starting together the first wins. */
+function createKeyFile(path: string): void {
+  const draft = `${path}.${randomUUID()}`;
   try {
-    const fresh = randomBytes(KEY_BYTES).toString('hex');
-    writeFileSync(path, fresh, { flag: 'wx', mode: 0o600, flush: true });
+    writeFileSync(draft, randomBytes(KEY_BYTES).toString('hex'), { mode: 0o600, flush: true });
+    linkSync(draft, path);
   } catch (error) {
     if (errorCode(error) !== 'EEXIST') throw error;
+  } finally {
+    rmSync(draft, { force: true });
   }
+}
+
+/** The secret from which every key is derived. */
+export function readSecret({ SECRET_KEY, DATA_DIR }: Settings): string {
+  if (SECRET_KEY) return SECRET_KEY;
+  const path = join(DATA_DIR, KEY_FILE);
+  if (!existsSync(path)) createKeyFile(path);
   const secret = readFileSync(path, 'utf8').trim();
   if (secret.length < MIN_SECRET_LENGTH) {
     throw new Error(`${path} is damaged. Restore it, or delete it to sign everybody out.`);
@@ -29,8 +40,8 @@ function storedSecret(path: string): string {
   return secret;
 }
 
-export function loadKeys({ SECRET_KEY, DATA_DIR }: Settings): Keys {
-  const secret = SECRET_KEY ?? storedSecret(join(DATA_DIR, KEY_FILE));
+export function loadKeys(settings: Settings): Keys {
+  const secret = readSecret(settings);
   const derived = new Map<string, Buffer>();
 
   function derive(purpose: string): Buffer {

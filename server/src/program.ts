@@ -15,7 +15,8 @@ import type { LogStream } from './logging';
 import { createMailer } from './mail';
 import { readSettings, settingsSchema, type Environment } from './settings';
 import { socket } from './socket';
-import { createEventBus } from './socket/eventBus';
+import { createEventBus, inProcessTransport } from './socket/eventBus';
+import { postgresTransport } from './socket/postgresTransport';
 import { sync } from './sync';
 
 /** How long requests and sockets get to finish at shutdown. */
@@ -23,6 +24,8 @@ const CLOSE_GRACE_MS = 3000;
 
 export interface ProgramOptions {
   isDemo?: boolean;
+  /** For a restore, which must be the database's only user and so joins no other servers. */
+  isAlone?: boolean;
   now?(): Date;
   areas?: Area[];
   logStream?: LogStream;
@@ -56,18 +59,29 @@ export async function openProgram(
     api.log.error({ err: error }, `Failed: ${during}`);
     options.onError?.(error);
   }
+  const keys = loadKeys(settings);
+  const mailer = createMailer(settings);
+  const onLost = (err: unknown) => api.log.warn({ err }, 'Lost a database connection');
+  const transport =
+    settings.DATABASE_URL && !options.isAlone
+      ? await postgresTransport(settings.DATABASE_URL, onLost)
+      : inProcessTransport();
+  const db = await openDatabase(settings, onLost).catch(async error => {
+    await transport.close();
+    throw error;
+  });
   const context: Context = {
     settings,
     settingsOf,
-    keys: loadKeys(settings),
+    keys,
     now,
-    mailer: createMailer(settings),
-    bus: createEventBus(),
+    mailer,
+    bus: createEventBus(transport),
     log: api.log,
     reportError,
     areas,
     isDemo,
-    db: await openDatabase(settings, err => api.log.warn({ err }, 'Lost a database connection')),
+    db,
   };
   let stopJobs: (() => Promise<void>) | undefined;
 
@@ -84,7 +98,8 @@ export async function openProgram(
       const deadline = setTimeout(() => api.server.closeAllConnections(), CLOSE_GRACE_MS);
       await Promise.all([api.close(), stopJobs?.()]);
       clearTimeout(deadline);
-      await context.db.destroy();
+      await db.destroy();
+      await transport.close();
     },
   };
 }

@@ -18,6 +18,7 @@ export const webAddressSetting = z
   .overwrite(url => url.replace(/\/+$/, ''));
 
 const folderSetting = z.string().overwrite(path => resolve(path));
+const proxyAddress = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]);
 
 /** `dist/web` in the package that this code runs from, whether as source or as a bundle. */
 function builtWebDir(from = dirname(fileURLToPath(import.meta.url))): string {
@@ -30,6 +31,7 @@ export const settingsSchema = z.object({
   HOST: z.string().default('127.0.0.1'),
   PORT: wholeNumberSetting(0, 65_535).default(3000),
   DATA_DIR: folderSetting.prefault('data'),
+  BACKUP_DIR: folderSetting.optional(),
   DATABASE_URL: z
     .string()
     .regex(/^postgres(ql)?:\/\//, 'must start with postgres://, or be left unset for SQLite')
@@ -45,7 +47,13 @@ export const settingsSchema = z.object({
     .string()
     .min(MIN_SECRET_LENGTH, `must be at least ${MIN_SECRET_LENGTH} characters long`)
     .optional(),
-  TRUST_PROXY: z.string().optional(),
+  TRUST_PROXY: z
+    .string()
+    .refine(
+      list => list.split(',').every(each => proxyAddress.safeParse(each.trim()).success),
+      'must be IP addresses or ranges, separated by commas',
+    )
+    .optional(),
   CODE_REQUESTS_PER_MINUTE: wholeNumberSetting(1, 1_000_000).default(30),
   LOG_LEVEL: z
     .enum(

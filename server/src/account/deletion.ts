@@ -1,5 +1,6 @@
 import { removeMember } from '../auth/enrolment';
 import { liveMembers, type Member } from '../auth/members';
+import { noteDeletion } from '../backup/folder';
 import type { Context } from '../context';
 import { inTransaction } from '../db/transactions';
 import { Refusal } from '../errors';
@@ -22,12 +23,16 @@ export const deleteAccount = (context: Context, member: Member): Promise<void> =
   });
 
 /** Every personal table hangs from the member's row, so deleting it takes them all. */
-export async function eraseDeletedMembers({ db }: Context): Promise<void> {
+export async function eraseDeletedMembers(context: Context): Promise<void> {
+  const { db } = context;
   const deleted = await db
     .selectFrom('users')
     .select('id')
     .where('deletedAt', 'is not', null)
     .execute();
   // One at a time, so that other members' requests get a turn between five-year histories.
-  for (const { id } of deleted) await db.deleteFrom('users').where('id', '=', id).execute();
+  for (const { id } of deleted) {
+    await noteDeletion(context, id);
+    await db.deleteFrom('users').where('id', '=', id).execute();
+  }
 }

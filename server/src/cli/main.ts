@@ -1,6 +1,7 @@
 #!/usr/bin/env node
 import { Command } from 'commander';
 import { errorCode } from '../errors';
+import { backupCommand, restoreCommand } from './backup';
 import { deleteAccountCommand } from './deleteAccount';
 import { demoCommand } from './demo';
 import { handOverCommand } from './handOver';
@@ -13,7 +14,9 @@ const coachfit = new Command('coachfit')
   .addCommand(serveCommand)
   .addCommand(inviteCommand)
   .addCommand(handOverCommand)
-  .addCommand(deleteAccountCommand);
+  .addCommand(deleteAccountCommand)
+  .addCommand(backupCommand)
+  .addCommand(restoreCommand);
 
 try {
   await coachfit.parseAsync();

@@ -7,6 +7,7 @@ import {
   type DatabaseConnection,
   type Dialect,
   type SqliteStatement,
+  type TransactionSettings,
 } from 'kysely';
 
 const BUSY_TIMEOUT_MS = 5000;
@@ -66,8 +67,12 @@ export function sqliteDialect(path: string): Dialect {
 
   class Driver extends SqliteDriver {
     // Taking the write lock first makes a second process wait its turn and not fail midway.
-    override async beginTransaction(connection: DatabaseConnection) {
-      await connection.executeQuery(CompiledQuery.raw('begin immediate'));
+    override async beginTransaction(
+      connection: DatabaseConnection,
+      settings?: TransactionSettings,
+    ) {
+      const begin = settings?.accessMode === 'read only' ? 'begin' : 'begin immediate';
+      await connection.executeQuery(CompiledQuery.raw(begin));
     }
     // A full disk rolls back by itself, and a second rollback's error would hide the cause.
     override async rollbackTransaction(connection: DatabaseConnection) {

@@ -4,6 +4,7 @@ import rateLimit from '@fastify/rate-limit';
 import Fastify, {
   type FastifyBaseLogger,
   type FastifyInstance,
+  type FastifyReply,
   type RawServerDefault,
 } from 'fastify';
 import {
@@ -45,7 +46,9 @@ export const createApi = (settings: Settings, logStream?: LogStream): Api =>
     requestTimeout: REQUEST_TIMEOUT_MS,
     return503OnClosing: false,
     routerOptions: { maxParamLength: MAX_PARAM_LENGTH },
-    frameworkErrors: (_error, _request, reply) => sendRefusal(reply, new Refusal(404, NOT_FOUND)),
+    // No hook runs for an address that cannot be decoded, so helmet sets no headers here.
+    frameworkErrors: (_error, _request, reply: FastifyReply) =>
+      sendRefusal(reply.header('x-content-type-options', 'nosniff'), new Refusal(404, NOT_FOUND)),
   }).withTypeProvider<ZodTypeProvider>();
 
 export type Api = FastifyInstance<

@@ -35,6 +35,7 @@ async function runIfDue(context: Context, { name, everyMs, run }: Job): Promise<
     .returning('name')
     .executeTakeFirst();
   if (!claimed) return;
+  context.log.debug({ job: name }, 'Running a job');
 
   const renewal = setInterval(() => {
     postpone(LEASE_MS).catch(error => context.reportError(error, `renewing job ${name}`));

@@ -5,6 +5,7 @@ import type { Context } from '../context';
 import { ROWS_PER_STATEMENT } from '../db/database';
 
 const SESSION_ENDED = 4401;
+const RECONNECT = 1012;
 const MAX_UNSENT_BYTES = 1024 * 1024;
 
 interface Connection {
@@ -24,8 +25,13 @@ export function sendText(socket: WebSocket, text: string): void {
 /** The sockets open on this server, fed from the event bus. */
 export function trackConnections({ bus, db }: Context) {
   const byUser = new Map<string, Set<Connection>>();
+  const everyConnection = () => [...byUser.values()].flatMap(own => [...own]);
 
   bus.listen(message => {
+    if (message.kind === 'gap') {
+      for (const { socket } of everyConnection()) socket.close(RECONNECT);
+      return;
+    }
     if (message.kind === 'disconnect') {
       for (const { socket, sessionId } of byUser.get(message.userId) ?? []) {
         if ((message.sessionId ?? sessionId) === sessionId) closeAsSignedOut(socket);
@@ -51,7 +57,7 @@ export function trackConnections({ bus, db }: Context) {
 
   /** Drops sockets that went silent, and any whose session ended without word on the bus. */
   async function heartbeat(): Promise<void> {
-    const all = [...byUser.values()].flatMap(own => [...own]);
+    const all = everyConnection();
     for (const connection of all) {
       if (connection.hasAnswered) connection.socket.ping();
       else connection.socket.terminate();

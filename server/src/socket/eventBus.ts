@@ -5,7 +5,9 @@ export interface Frame {
 /** Plain JSON, so that a transport between servers can carry it. */
 export type BusMessage =
   | { kind: 'frame'; userIds: string[]; frame: Frame }
-  | { kind: 'disconnect'; userId: string; sessionId?: string };
+  | { kind: 'disconnect'; userId: string; sessionId?: string }
+  /** Messages may have been lost, so every device must catch up. */
+  | { kind: 'gap' };
 
 type Listener = (message: BusMessage) => void;
 
@@ -13,6 +15,8 @@ type Listener = (message: BusMessage) => void;
 export interface BusTransport {
   send(message: BusMessage): void;
   listen(listener: Listener): void;
+  /** Sends what is still waiting first. */
+  close(): Promise<void>;
 }
 
 export interface EventBus extends Pick<BusTransport, 'listen'> {
@@ -22,15 +26,16 @@ export interface EventBus extends Pick<BusTransport, 'listen'> {
   disconnect(userId: string, sessionId?: string): void;
 }
 
-function inProcessTransport(): BusTransport {
+export function inProcessTransport(): BusTransport {
   const listeners: Listener[] = [];
   return {
     send: message => listeners.forEach(listener => listener(message)),
     listen: listener => listeners.push(listener),
+    close: async () => {},
   };
 }
 
-export const createEventBus = (transport = inProcessTransport()): EventBus => ({
+export const createEventBus = (transport: BusTransport): EventBus => ({
   publish: (userIds, frame) => transport.send({ kind: 'frame', userIds, frame }),
   disconnect: (userId, sessionId) => transport.send({ kind: 'disconnect', userId, sessionId }),
   listen: listener => transport.listen(listener),

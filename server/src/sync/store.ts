@@ -6,8 +6,9 @@ import {
   type RecordType,
   type Version,
 } from '@coachfit/core';
-import type { Kysely } from 'kysely';
+import { sql } from 'kysely';
 import { ROWS_PER_STATEMENT, type Db } from '../db/database';
+import { anyTable, toColumn, type Row } from '../db/rows';
 import { tableOf } from './tables';
 
 /** The latest version of a record. `record` is null once it has been deleted. */
@@ -16,13 +17,8 @@ export interface Stored<Type extends RecordType = RecordType> extends Version {
   record: RecordOf<Type> | null;
 }
 
-type Row = Record<string, unknown>;
-
 /** The same queries serve every record table, whose columns are the fields of its schema. */
-const anyTable = (db: Db) => db as unknown as Kysely<Record<string, Row>>;
 const fieldsOf = (type: RecordType) => Object.keys(RECORD_KINDS[type].schema.shape);
-const toColumn = (value: unknown) =>
-  typeof value === 'object' && value !== null ? JSON.stringify(value) : value;
 
 export const toChange = (type: RecordType, { id, changedAt, record }: Stored): Change => ({
   type,
@@ -59,7 +55,8 @@ const versionsWithData = (db: Db, patientId: string, type: RecordType) =>
     .selectAll('record')
     .select(['version.id as versionOf', 'version.changedAt', 'version.deviceId'])
     .where('version.patientId', '=', patientId)
-    .where('version.type', '=', type);
+    // As an expression, or PostgreSQL without statistics reads a whole history by this column.
+    .where(sql`${sql.ref('version.type')} || ''`, '=', type);
 
 const toStored = <Type extends RecordType>({ versionOf, changedAt, deviceId, ...record }: Row) =>
   ({ id: versionOf, changedAt, deviceId, record: record.id ? record : null }) as Stored<Type>;
