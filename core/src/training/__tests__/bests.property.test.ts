@@ -102,3 +102,36 @@ test('repeating any set as it is shown in either unit is never a best', () => {
     RUNS,
   );
 });
+
+test('an exact tie between different loads or distances stays one in either unit', () => {
+  const lifts = fc.tuple(steps(1, 12), steps(1, 12), steps(0.5, 10)).map(([a, b, size]) => ({
+    exercise: LIFT,
+    field: 'loadKg',
+    units: ['kg', 'lb'],
+    kind: 'est_1rm',
+    sets: [
+      { reps: a, typed: size * (30 + b) },
+      { reps: b, typed: size * (30 + a) },
+    ],
+  }));
+  const runs = fc.tuple(steps(0.5, 20), steps(0.5, 20)).map(distances => ({
+    exercise: RUN,
+    field: 'distanceM',
+    units: ['km', 'mi'],
+    kind: 'fastest',
+    sets: distances.map(typed => ({ seconds: typed * 400, typed })),
+  }));
+  const picks = fc.tuple(fc.nat(1), fc.nat(1), fc.nat(1));
+  fc.assert(
+    fc.property(fc.oneof(lifts, runs), picks, ({ exercise, field, units, kind, sets }, picked) => {
+      const [own, ...retypedIn] = picked.map(index => units[index]);
+      const history = sets.map(({ typed, ...set }, index) => {
+        const unit = retypedIn[index];
+        return { ...set, [field]: toStored(toShown(toStored(typed, own), unit), unit) };
+      });
+      const beaten = replayBests(exercise, inOrder(history)).beaten.get('s1') ?? [];
+      expect(beaten.map(best => best.kind)).not.toContain(kind);
+    }),
+    RUNS,
+  );
+});

@@ -1,5 +1,10 @@
 import { estimateOneRepMax, isHeavier, isSameLoad, type Lift } from '../sets';
-import type { BestsState, Claim } from './state';
+import { loadMeanings } from './conversions';
+import type { BestsState, Claim, HeldBest } from './state';
+
+const beatsEstimate = ({ loadKg, reps }: Lift, best: HeldBest): boolean =>
+  estimateOneRepMax(Math.min(...loadMeanings(loadKg)), reps) >
+  estimateOneRepMax(Math.max(...loadMeanings(best.loadKg ?? 0)), best.reps ?? 0);
 
 export function liftClaims({ held, lifts }: BestsState, lift: Lift): Claim[] {
   const claims: Claim[] = [];
@@ -15,7 +20,7 @@ export function liftClaims({ held, lifts }: BestsState, lift: Lift): Claim[] {
       earlier => earlier && isSameLoad(earlier, lift.loadKg),
     ) ?? lift.loadKg;
   const value = estimateOneRepMax(loadKg, lift.reps);
-  if (!best || value > best.value) {
+  if (!best || beatsEstimate({ ...lift, loadKg }, best)) {
     claims.push({ kind: 'est_1rm', previous: best?.value ?? null, value, countedAs: { loadKg } });
   }
   return claims;

@@ -1,4 +1,5 @@
 import { DISTANCE_TOLERANCE_M, isFarther, isSameDistance, paceOf, type Run } from '../sets';
+import { distanceMeanings } from './conversions';
 import type { BestsState, Claim } from './state';
 
 /** The distance that `run` counts as beside one of `otherM`. */
@@ -9,14 +10,22 @@ const pace = (run: Run) => paceOf(run.distanceM, run.seconds);
 const paceBeside = (run: Run, other: Run) =>
   paceOf(distanceBeside(run, other.distanceM), run.seconds);
 
+function outpaces(run: Run, other: Run): boolean {
+  if (isSameDistance(run.distanceM, other.distanceM)) return run.seconds < other.seconds;
+  return (
+    paceOf(Math.min(...distanceMeanings(run.distanceM)), run.seconds) <
+    paceOf(Math.max(...distanceMeanings(other.distanceM)), other.seconds)
+  );
+}
+
 export function paceClaims({ held, runs }: BestsState, run: Run): Claim[] {
   const asLong = runs.filter(earlier => !isFarther(run.distanceM, earlier.distanceM));
-  if (asLong.some(earlier => paceBeside(run, earlier) >= pace(earlier))) return [];
+  if (!asLong.every(earlier => outpaces(run, earlier))) return [];
 
   const best = held.fastest;
   const distanceM = distanceBeside(run, best?.distanceM);
   const value = paceOf(distanceM, run.seconds);
-  if (!best || value < best.value) {
+  if (!best || outpaces(run, { distanceM: best.distanceM ?? 0, seconds: best.seconds ?? 0 })) {
     return [{ kind: 'fastest', previous: best?.value ?? null, value, countedAs: { distanceM } }];
   }
 
