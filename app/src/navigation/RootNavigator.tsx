@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect } from 'react';
 import { useStore } from 'react-redux';
+import { LinkFinisher } from '../components/devices/LinkFinisher';
 import { GoalCelebration } from '../components/goals/GoalCelebration';
 import { PageNotifications } from '../components/schedule/PageNotifications';
 import { HaltedScreen } from '../screens/signIn/HaltedScreen';
@@ -45,6 +46,7 @@ export function RootNavigator() {
         </Root.Navigator>
       </>
       {user.role === 'patient' && <GoalCelebration />}
+      {user.role === 'patient' && <LinkFinisher patientId={user.id} />}
     </>
   );
 }

@@ -1,26 +1,38 @@
 import { randomBytes } from 'node:crypto';
-import { MINUTE_MS, type ProviderSource } from '@coachfit/core';
+import {
+  type Consent,
+  consentPath,
+  type LinkQuery,
+  MINUTE_MS,
+  type ProviderSource,
+} from '@coachfit/core';
 import type { Context } from '../context';
 import { Refusal } from '../errors';
 import { saveGrant, type LinkOf } from './links';
-import type { Page } from './page';
 import { findProvider } from './providers';
 import { failedWith, ProviderError } from './providers/provider';
 import { fromNow } from './retries';
 
 const ATTEMPT_MS = 10 * MINUTE_MS;
 const STATE_BYTES = 32;
-const TRY_AGAIN = 'Go back to CoachFit and tap Link to try again.';
+const TRY_AGAIN = 'Tap Link to try again.';
+const OUT_OF_DATE = `That link is out of date. ${TRY_AGAIN}`;
+const NOT_THEIRS = 'That link was started by somebody else, so nothing was linked or shared.';
 
 // Both come from the state, so the database holds nothing that could finish a link.
 const stateHashOf = ({ keys }: Context, state: string) => keys.sign('device-state', state);
 const verifierOf = ({ keys }: Context, state: string) => keys.sign('device-pkce', state);
 
 /** Gives the address of the provider's consent page. */
-export async function beginLink(context: Context, link: LinkOf<ProviderSource>, origin: string) {
+export async function beginLink(
+  context: Context,
+  link: LinkOf<ProviderSource>,
+  origin: string,
+  { returnTo }: LinkQuery,
+) {
   const provider = findProvider(context, link.source);
   if (!provider) throw new Refusal(400, 'Your program has not set up this service.');
-  const state = randomBytes(STATE_BYTES).toString('base64url');
+  const state = `${returnTo}-${randomBytes(STATE_BYTES).toString('base64url')}`;
   const redirectUri = `${origin}/devices/${link.source}/callback`;
   const { db } = context;
   await db.deleteFrom('deviceLinkAttempts').where('expiresAt', '<=', fromNow(context, 0)).execute();
@@ -36,16 +48,26 @@ export async function beginLink(context: Context, link: LinkOf<ProviderSource>, 
   return provider.authorizeUrl(state, { redirectUri, codeVerifier: verifierOf(context, state) });
 }
 
-type Outcome = Page & { status: number };
+/** The address that takes the provider's answer to the app on the device that gave consent. */
+export function returnAddress(source: ProviderSource, state: string, code?: string) {
+  const isWeb = state.startsWith('web-');
+  const ticket =
+    code && [state, code].map(part => Buffer.from(part).toString('base64url')).join('.');
+  // In a fragment, the ticket stays out of proxies' logs.
+  return {
+    isWeb,
+    url: (isWeb ? '/#' : 'coachfit://') + (ticket ? consentPath({ source, ticket }) : ''),
+  };
+}
 
-const OUT_OF_DATE: Outcome = { status: 400, title: 'This page is out of date', text: TRY_AGAIN };
-
-/** Takes the provider's answer, and says what to tell the member. */
-export async function finishLink(
-  context: Context,
-  source: ProviderSource,
-  { state = '', code }: { state?: string; code?: string },
-): Promise<Outcome> {
+/**
+ * Takes both the consent and the session of the patient who asked for it. So a consent address
+ * that is passed on cannot link its opener's readings to its sender's account.
+ */
+export async function finishLink(context: Context, patientId: string, { source, ticket }: Consent) {
+  const [state = '', code = ''] = ticket
+    .split('.')
+    .map(part => Buffer.from(part, 'base64url').toString());
   const attempt = await context.db
     .deleteFrom('deviceLinkAttempts')
     .where(eb => eb.and({ source, stateHash: stateHashOf(context, state) }))
@@ -53,33 +75,22 @@ export async function finishLink(
     .returningAll()
     .executeTakeFirst();
   const provider = findProvider(context, source);
-  if (!attempt || !provider) return OUT_OF_DATE;
-  const { name } = provider;
-  const title = `${name} is not linked`;
-  if (!code) {
-    return { status: 200, title, text: 'Nothing was shared. You can go back to CoachFit.' };
-  }
+  if (!attempt || !provider) throw new Refusal(400, OUT_OF_DATE);
+  if (attempt.patientId !== patientId) throw new Refusal(403, NOT_THEIRS);
 
-  try {
-    const authorization = { ...attempt, codeVerifier: verifierOf(context, state) };
-    const member = await saveGrant(
-      context,
-      attempt,
-      await provider.exchangeCode(code, authorization),
-    );
-    if (!member) return OUT_OF_DATE;
-    return {
-      status: 200,
-      title: `${name} is linked`,
-      text: `Its readings now go to the CoachFit account of ${member.displayName}. You can close this page and go back to the app.`,
-    };
-  } catch (error) {
+  const { name } = provider;
+  const authorization = { ...attempt, codeVerifier: verifierOf(context, state) };
+  const credentials = await provider.exchangeCode(code, authorization).catch(error => {
     if (!(error instanceof ProviderError)) throw error;
     context.log.warn({ source, failure: error.failure, code: error.code }, 'Linking failed');
+    if (failedWith(error, 'refused')) throw new Refusal(400, OUT_OF_DATE);
     if (failedWith(error, 'notShared')) {
-      const text = `Finish setting up your account in the ${name} app, and tick the data to share. ${TRY_AGAIN}`;
-      return { status: 400, title, text };
+      throw new Refusal(
+        400,
+        `Finish setting up your account in the ${name} app, and tick the data to share. ${TRY_AGAIN}`,
+      );
     }
-    return { status: 502, title, text: `${name} could not finish that just now. ${TRY_AGAIN}` };
-  }
+    throw new Refusal(503, `${name} could not finish that just now. ${TRY_AGAIN}`);
+  });
+  if (!(await saveGrant(context, attempt, credentials))) throw new Refusal(400, OUT_OF_DATE);
 }

@@ -55,7 +55,7 @@ export async function webhookRoutes(api: Api, context: Context): Promise<void> {
     method: ['HEAD', 'POST'],
     url: '/devices/withings/webhook/:secret',
     config: PUBLIC,
-    schema: { params: z.object({ secret: z.string() }) },
+    schema: { params: z.object({ secret: z.string() }), response: { 200: z.undefined() } },
     async handler({ params, body }, reply) {
       if (!keys.verify(PURPOSE, 'withings', params.secret)) throw new Refusal(404, NOT_FOUND);
       await promptSync(context, 'withings', body);

@@ -1,9 +1,9 @@
 import type { ProviderSource } from '@coachfit/core';
-import { Linking } from 'react-native';
+import { openConsentPage } from '../../services/consentPage';
 import { useBeginLinkMutation, useUnlinkMutation } from '../../store/devices/api';
 import { useUser } from '../../store/hooks';
 
-/** Linking goes on in the system browser. The result comes back as a synced record. */
+/** Linking goes on in the system browser. `LinkFinisher` takes it from there. */
 export function useProviderLink(source: ProviderSource) {
   const { id: patientId } = useUser();
   const [beginLink] = useBeginLinkMutation();
@@ -11,7 +11,7 @@ export function useProviderLink(source: ProviderSource) {
   return {
     async link() {
       const { authorizeUrl } = await beginLink(source).unwrap();
-      if (authorizeUrl) await Linking.openURL(authorizeUrl);
+      if (authorizeUrl) await openConsentPage(authorizeUrl);
     },
     unlink: () => unlink({ source, patientId }).unwrap(),
   };

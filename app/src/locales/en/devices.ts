@@ -12,6 +12,7 @@ export const devices = {
 
   link: 'Link',
   linkLabel: 'Link {{name}}',
+  linked: '{{name}} is linked',
   relink: 'Link again',
   unlink: 'Unlink',
   unlinkLabel: 'Unlink {{name}}',

@@ -1,3 +1,4 @@
+import { readConsent } from '@coachfit/core';
 import { startProgram, type TestMember, type TestOptions } from '../../test-utils';
 import { startSimulator, type Simulator } from '../simulator';
 
@@ -34,15 +35,21 @@ export async function startWearables(options: TestOptions = {}) {
     const { pathname, search } = new URL(href.replaceAll('&#38;', '&'));
     return pathname + search;
   }
+  /** Agrees at the provider, and gives what the last page hands to the app. */
+  async function ticketFor(member: TestMember, source: string) {
+    const page = await program.stranger.get(await consent(member, source));
+    return { ticket: readConsent(page.body.match(/href="(coachfit:[^"]+)"/)[1])!.ticket };
+  }
   const sync = () => program.runJob('syncDevices');
 
   return {
     program,
     simulator,
     consent,
+    ticketFor,
     sync,
     async link(member: TestMember, source: string) {
-      return program.stranger.get(await consent(member, source));
+      return member.post(`/devices/${source}/confirm`, await ticketFor(member, source));
     },
     syncAfter(minutes: number) {
       program.clock.advance(minutes * 60_000);
