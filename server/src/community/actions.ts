@@ -41,24 +41,35 @@ export function withPost<Result>(
   });
 }
 
-export async function createPost(
+export const createPost = (
   context: Context,
   author: Member,
   { imageKey, ...draft }: Draft & { imageKey: string | null },
-) {
-  const { db } = context;
-  await requireOwnImage(db, author, imageKey);
-  const { id } = await db
-    .insertInto('posts')
-    .values({ ...stamped(context, author, draft), imageKey, hidden: false })
-    // The reply to the first try was lost, and the text may have been edited since.
-    .onConflict(conflict =>
-      conflict.columns(['authorId', 'clientId']).doUpdateSet({ body: draft.body, imageKey }),
-    )
-    .returning('id')
-    .executeTakeFirstOrThrow();
-  return requirePost(db, author, id);
-}
+) =>
+  inTransaction(context.db, async tx => {
+    await requireOwnImage(tx, author, imageKey);
+    const fresh = { ...stamped(context, author, draft), imageKey, hidden: false };
+    const post = await tx
+      .insertInto('posts')
+      .values(fresh)
+      .onConflict(conflict =>
+        conflict.columns(['authorId', 'clientId']).doUpdateSet({ authorId: author.id }),
+      )
+      .returningAll()
+      .executeTakeFirstOrThrow();
+    // The reply to the first try was lost, and the text may have been edited since. A reported
+    // post stays as it was, so that what a coach judges is what members saw.
+    const reports = tx.selectFrom('reports').select('id').where('postId', '=', post.id);
+    if (post.id !== fresh.id && !(await reports.executeTakeFirst())) {
+      await tx
+        .updateTable('posts')
+        .set({ body: draft.body, imageKey })
+        .where('id', '=', post.id)
+        .execute();
+      await releaseImage(context, tx, post.imageKey);
+    }
+    return requirePost(tx, author, post.id);
+  });
 
 export const addComment = (context: Context, author: Member, postId: string, draft: Draft) =>
   withPost(context, author, postId, tx =>

@@ -11,6 +11,7 @@ import {
   postSchema,
 } from '@coachfit/core';
 import { z } from 'zod';
+import { spendAllowance } from '../allowances';
 import type { Context } from '../context';
 import { NOT_FOUND, Refusal } from '../errors';
 import type { Api } from '../http/api';
@@ -46,7 +47,10 @@ export function communityRoutes(api: Api, context: Context): void {
   api.post(
     '/posts',
     { config, schema: { body: newPostSchema, response: { 200: postSchema } } },
-    ({ member, body }) => createPost(context, member, body),
+    ({ member, body }) => {
+      spendAllowance(context, member, 'posts');
+      return createPost(context, member, body);
+    },
   );
 
   api.get(
@@ -78,6 +82,7 @@ export function communityRoutes(api: Api, context: Context): void {
     '/posts/:id/comments',
     { config, schema: { params, body: newCommentSchema, response: { 200: commentSchema } } },
     async request => {
+      spendAllowance(context, request.member, 'comments');
       const { id } = await addComment(context, request.member, request.params.id, request.body);
       return selectComments(db).where('comments.id', '=', id).executeTakeFirstOrThrow();
     },
@@ -96,6 +101,7 @@ export function communityRoutes(api: Api, context: Context): void {
     '/posts/:id/reports',
     { config, schema: { params, body: newReportSchema } },
     async ({ member, params: { id }, body }, reply) => {
+      spendAllowance(context, member, 'reports');
       await reportPost(context, member, id, body.reason);
       return reply.code(204).send();
     },

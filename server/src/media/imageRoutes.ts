@@ -10,6 +10,7 @@ import {
 import multipart from '@fastify/multipart';
 import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
+import { spendAllowance } from '../allowances';
 import type { Context } from '../context';
 import { errorCode, NOT_FOUND, Refusal } from '../errors';
 import type { Api } from '../http/api';
@@ -47,10 +48,14 @@ export async function imageRoutes(api: Api, context: Context): Promise<void> {
 
   api.post(
     '/media',
-    { config: { access: 'member' }, schema: { response: { 200: uploadReplySchema } } },
-    async request => ({
-      objectKey: await storeImage(context, request.member.id, await readUpload(request)),
-    }),
+    {
+      config: { access: 'member' },
+      schema: { consumes: ['multipart/form-data'], response: { 200: uploadReplySchema } },
+    },
+    async request => {
+      spendAllowance(context, request.member, 'photos');
+      return { objectKey: await storeImage(context, request.member.id, await readUpload(request)) };
+    },
   );
 
   api.get(
@@ -77,6 +82,7 @@ export async function imageRoutes(api: Api, context: Context): Promise<void> {
       config: { access: 'public' },
       schema: {
         params: z.object({ key: idField, size: z.enum(SIZES) }),
+        produces: ['image/jpeg'],
         querystring: z.object({
           expires: z.string().default(''),
           signature: z.string().default(''),

@@ -8,6 +8,7 @@ import {
   threadsReplySchema,
 } from '@coachfit/core';
 import { z } from 'zod';
+import { spendAllowance } from '../allowances';
 import type { Area } from '../area';
 import { socketEvent } from '../socket/socketEvent';
 import { seedMessages } from './demo';
@@ -43,6 +44,7 @@ export const messages: Area = {
       access: 'member',
       schema: sendFrameSchema,
       async handle(frame, { context, member, reply }) {
+        spendAllowance(context, member, 'messages');
         const { clientId, id, state } = await sendMessage(context, member, frame);
         reply<ChatFrame>({ type: 'message.ack', clientId, id, state });
       },
