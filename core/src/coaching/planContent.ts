@@ -9,6 +9,7 @@ import {
 } from '../training';
 
 const MAX_PLANNED_EXERCISES = 5000;
+const TOO_MANY_EXERCISES = 'A plan has at most 5,000 exercises in all. Split it into two plans.';
 
 export const dayTitleField = textField(1, 80, 'Give each day a name of 1 to 80 characters.');
 
@@ -27,15 +28,18 @@ const areDistinct = (keys: string[]) => new Set(keys).size === keys.length;
 export const planContentSchema = planSchema
   .omit({ coachId: true })
   .extend({
-    days: z.array(daySchema),
+    days: z.array(daySchema).max(52 * 7, 'A plan has at most 52 weeks of 7 days.'),
     /** Those that it uses from outside the catalogue, so that it can go to any patient. */
-    exercises: z.array(exerciseSchema.extend({ id: idField })).default([]),
+    exercises: z
+      .array(exerciseSchema.extend({ id: idField }))
+      .max(MAX_PLANNED_EXERCISES, TOO_MANY_EXERCISES)
+      .default([]),
   })
   .superRefine(({ days, exercises }, context) => {
     const items = days.flatMap(day => day.items);
     const ownIds = new Set(exercises.map(({ id }) => id));
     if (items.length > MAX_PLANNED_EXERCISES) {
-      context.addIssue('A plan has at most 5,000 exercises in all. Split it into two plans.');
+      context.addIssue(TOO_MANY_EXERCISES);
     }
     if (!areDistinct([...days, ...items].map(({ id }) => id))) {
       context.addIssue('Each day and exercise of a plan needs an id of its own.');

@@ -13,12 +13,14 @@ const inSupportedYears = (value: string) => value >= '1900' && value < '2200';
 export const dateField = z.iso.date(DATE_MESSAGE).refine(inSupportedYears, DATE_MESSAGE);
 
 const TIME_MESSAGE = 'Enter a real date and time.';
+// Within `dateField`'s years by a margin, so that its day in any time zone is within them too.
+const hasSupportedDay = (instant: string) => instant >= '1900-01-03' && instant < '2199-12-29';
 
 /** An instant, always rewritten as UTC with milliseconds so that instants compare as text. */
 export const instantField = z.iso
   .datetime({ offset: true, error: TIME_MESSAGE, abort: true })
-  .refine(inSupportedYears, TIME_MESSAGE)
-  .overwrite(value => new Date(value).toISOString());
+  .overwrite(value => new Date(value).toISOString())
+  .refine(hasSupportedDay, TIME_MESSAGE);
 
 /** A field that may be left out or null. It always reads back as a value or null. */
 export const optional = <Schema extends z.ZodType>(schema: Schema) =>
@@ -37,6 +39,8 @@ export const textField = (min: number, max: number, message: string) =>
   z
     .string(message)
     .trim()
+    // Half an emoji, left by a cut, would come back from a database as several characters.
+    .overwrite(text => text.replace(/[\ud800-\udfff]/gu, '\ufffd'))
     .refine(text => {
       const length = text.length > max * 2 ? Infinity : [...text].length;
       return length >= min && length <= max;

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { idField, instantField } from '../common';
+import { idField, instantField, textField } from '../common';
 
 export const MAX_CHANGES_PER_REQUEST = 1000;
 
@@ -21,7 +21,7 @@ export const syncRequestSchema = z.object({
     .array(z.unknown(), 'Send the changes as a list.')
     .max(MAX_CHANGES_PER_REQUEST, 'Send at most 1,000 changes at a time.')
     .default([]),
-  deviceId: idField.optional(),
+  deviceId: textField(0, 120, 'That is not a device id we can use.').nullish(),
 });
 export type SyncRequest = z.input<typeof syncRequestSchema>;
 

@@ -66,7 +66,7 @@ export const exerciseSchema = z.object({
   name: nameField,
   metric: exerciseMetricField,
   /** Set by the server. Null for the catalogue's exercises. */
-  createdBy: optional(idField),
+  createdBy: optional(idField).catch(null),
   muscleGroup: optional(z.enum(MUSCLE_GROUPS, 'Choose a muscle group.')),
   /** On an assisted exercise a set's load is help, so less is better. */
   isAssisted: flagField,

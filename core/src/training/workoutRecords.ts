@@ -63,7 +63,7 @@ export const setLogSchema = z.object({
   distanceM: optional(distanceField),
   isWarmup: flagField,
   /** Derived. The server ignores what a client sends. */
-  isPersonalBest: flagField,
+  isPersonalBest: flagField.catch(false),
   /** When the set was done. The server fills in the workout's start when absent. */
   loggedAt: optional(instantField),
 });

@@ -25,8 +25,10 @@ export const bodyRules: RecordRules = {
       await dismissReadings(admitted, batch);
     },
     async prepare(changes, batch) {
-      for (const { data } of changes) {
-        if (data) data.date ??= dayAt(data.takenAt, batch.patient.timeZone);
+      for (const { data, stored } of changes) {
+        if (!data) continue;
+        const keptDate = stored?.takenAt === data.takenAt ? stored.date : null;
+        data.date ??= keptDate ?? dayAt(data.takenAt, batch.patient.timeZone);
       }
       await mergeRepeats(changes, batch);
     },

@@ -59,10 +59,22 @@ export type Api = FastifyInstance<
   ZodTypeProvider
 >;
 
+function readJsonBodies(api: Api): void {
+  // Prototype keys are removed and not refused, so that one cannot fail a whole batch of changes.
+  const parse = api.getDefaultJsonParser('remove', 'remove');
+  // Many clients name the type on every request, with a body or without.
+  api.addContentTypeParser<string>(
+    'application/json',
+    { parseAs: 'string' },
+    (request, text, done) => (text === '' ? done(null) : parse(request, text, done)),
+  );
+}
+
 export async function mountApi(api: Api, context: Context): Promise<DeclaredRoute[]> {
   api.setValidatorCompiler(validatorCompiler);
   api.setSerializerCompiler(serializerCompiler);
   answerErrorsPlainly(api, context);
+  readJsonBodies(api);
   await api.register(helmet, { contentSecurityPolicy: { directives: CONTENT_SECURITY } });
   await api.register(rateLimit, { global: false });
   await acceptSockets(api);

@@ -51,8 +51,10 @@ export const trainingRules: RecordRules = {
 
   workoutLog: {
     prepare(changes, { patient }) {
-      for (const { data } of changes) {
-        if (data) data.date ??= dayAt(data.startedAt, patient.timeZone);
+      for (const { data, stored } of changes) {
+        if (!data) continue;
+        const keptDate = stored?.startedAt === data.startedAt ? stored.date : null;
+        data.date ??= keptDate ?? dayAt(data.startedAt, patient.timeZone);
       }
     },
   },

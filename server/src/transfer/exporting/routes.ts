@@ -17,12 +17,18 @@ export function exportRoutes(api: Api, context: Context): void {
   for (const kind of CSV_EXPORTS) {
     api.get(
       `/patients/:id/exports/${kind}.csv`,
-      { config: { access: 'patientOrTheirCoach' }, schema: { params: patientParams } },
+      {
+        config: { access: 'patientOrTheirCoach' },
+        schema: { params: patientParams, produces: ['text/csv'] },
+      },
       ({ patient }, reply) =>
         sendFile(reply, `${kind}.csv`, 'text/csv', SHEETS[kind](context.db, patient)),
     );
   }
-  api.get('/me/export', { config: { access: 'patient' } }, ({ member }, reply) =>
-    sendFile(reply, 'everything.json', 'application/json', everythingOf(context, member)),
+  api.get(
+    '/me/export',
+    { config: { access: 'patient' }, schema: { produces: ['application/json'] } },
+    ({ member }, reply) =>
+      sendFile(reply, 'everything.json', 'application/json', everythingOf(context, member)),
   );
 }

@@ -65,6 +65,7 @@ export function importRoutes(api: Api, context: Context): void {
       bodyLimit: MAX_IMPORT_BYTES,
       schema: {
         description: 'Takes a CSV file of workouts or measurements as a text/csv body.',
+        consumes: ['text/csv'],
         querystring: importQuerySchema,
         response: { 200: importResultSchema, 422: importNeedsSchema },
       },
