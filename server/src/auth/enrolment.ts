@@ -23,6 +23,8 @@ export interface Invited {
 async function enrol(context: Context, tx: Db, { email, displayName, coach }: Invitation) {
   const role = coach ? 'patient' : 'coach';
   const coachId = coach?.id ?? null;
+  // Holding the coach's row makes a repeated request wait for the first one's account.
+  await tx.updateTable('users').set({ role: 'coach' }).where('id', '=', coachId).execute();
   const known = await tx
     .selectFrom('users')
     .selectAll()
@@ -46,8 +48,18 @@ async function enrol(context: Context, tx: Db, { email, displayName, coach }: In
   return { member: { ...known, ...change }, isNew: false };
 }
 
-async function mailInvitation(context: Context, member: Member, coach: Member | null) {
+async function tryToMail(context: Context, to: string, subject: string, lines: string[]) {
   if (!context.mailer) return 'notSetUp';
+  try {
+    await context.mailer.send({ to, subject, text: `${lines.join('\n\n')}\n` });
+    return 'sent';
+  } catch (error) {
+    context.reportError(error, `mailing "${subject}"`);
+    return 'failed';
+  }
+}
+
+function mailInvitation(context: Context, member: Member, coach: Member | null) {
   const { PUBLIC_URL } = context.settings;
   const lines = [
     `Hello ${member.displayName},`,
@@ -57,14 +69,7 @@ async function mailInvitation(context: Context, member: Member, coach: Member | 
     `Open the CoachFit app${PUBLIC_URL ? `, or ${PUBLIC_URL},` : ''} and enter this e-mail address.`,
     'We will send you a code to sign in with. There is no password to remember.',
   ];
-  try {
-    const text = `${lines.join('\n\n')}\n`;
-    await context.mailer.send({ to: member.email, subject: 'Welcome to CoachFit', text });
-    return 'sent';
-  } catch (error) {
-    context.reportError(error, 'sending an invitation');
-    return 'failed';
-  }
+  return tryToMail(context, member.email, 'Welcome to CoachFit', lines);
 }
 
 /** Creates the account. Inviting again lifts a sign-in lock and reopens an ended enrolment. */
@@ -81,11 +86,18 @@ async function signOutEverywhere({ bus }: Context, tx: Db, userId: string): Prom
 }
 
 /** Whoever reads the old address may be a stranger, so their access ends with it. */
-export const changeEmail = (context: Context, { id }: Member, email: string): Promise<void> =>
-  inTransaction(context.db, async tx => {
-    await tx.updateTable('users').set({ email }).where('id', '=', id).execute();
-    await signOutEverywhere(context, tx, id);
+export async function changeEmail(context: Context, member: Member, email: string): Promise<void> {
+  await inTransaction(context.db, async tx => {
+    await tx.updateTable('users').set({ email }).where('id', '=', member.id).execute();
+    await signOutEverywhere(context, tx, member.id);
   });
+  // An account that is in use must not change hands without a word to its owner.
+  if (!member.onboarded) return;
+  await tryToMail(context, member.email, 'Your CoachFit e-mail address has changed', [
+    'Your coach has moved your CoachFit account to another e-mail address, and you have been signed out.',
+    'If you did not expect this, tell whoever runs your program.',
+  ]);
+}
 
 /** Takes a member out of the program at once: their sessions end and their sockets close. */
 export function removeMember(context: Context, leaving: Leaving, db = context.db): Promise<void> {
