@@ -157,3 +157,11 @@ test('inviting the same new patient twice at once makes one account', async () =
   expect(replies.map(({ status }) => status)).toEqual([200, 200, 200]);
   expect((await coach.get('/clients')).body.clients).toHaveLength(1);
 });
+
+test('a row dated outside the years that are kept is skipped, and the rest are imported', async () => {
+  const rows = ['1900-01-01,,80', '2026-03-01,9999-12-31 10:00,81', '2026-03-02,,82'];
+  const raw = ['Date,Time,Weight (kg)', ...rows].join('\n');
+  const { send } = routes.find(({ name }) => name === 'POST /imports');
+  const { text } = await send({ raw, type: 'text/csv' }, clinic.neighbour);
+  expect(JSON.parse(text)).toMatchObject({ added: 1, skipped: [{ row: 2 }, { row: 3 }] });
+});

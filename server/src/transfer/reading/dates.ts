@@ -74,7 +74,9 @@ function readDay(words: string, order: DateOrder): string | null {
   if (!pattern) return null;
   for (const locale of pattern.includes('MMM') ? LOCALES : [enUS]) {
     const date = parse(words, pattern, CENTURY_ANCHOR, { locale });
-    if (isValid(date) && date.getFullYear() >= 1900) return lightFormat(date, 'yyyy-MM-dd');
+    // 1900 is a spreadsheet's empty date, and no record can be kept past 2199.
+    const isKeepable = date.getFullYear() > 1900 && date.getFullYear() < 2199;
+    if (isKeepable) return lightFormat(date, 'yyyy-MM-dd');
   }
   return null;
 }
