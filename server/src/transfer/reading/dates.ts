@@ -1,5 +1,4 @@
 import { DAY_MS, dayAt, dayNumber, instantAt, type ImportOptions } from '@coachfit/core';
-import { isValid } from 'date-fns/isValid';
 import { lightFormat } from 'date-fns/lightFormat';
 import { de } from 'date-fns/locale/de';
 import { enUS } from 'date-fns/locale/en-US';
