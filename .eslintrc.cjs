@@ -30,6 +30,28 @@ const USER_INTERFACE = {
   group: ['**/screens/**', '**/components/**'],
   message: 'The store and the services know nothing of the interface.',
 };
+const NOT_ON_HERMES = 'A phone runs Hermes, which lacks this.';
+const HERMES_GAPS = [
+  ...['toSorted', 'formatToParts', 'formatRange', 'randomUUID'].map(property => ({ property })),
+  ...Object.entries({
+    Array: ['fromAsync'],
+    Intl: [
+      'DisplayNames',
+      'ListFormat',
+      'Locale',
+      'RelativeTimeFormat',
+      'Segmenter',
+      'supportedValuesOf',
+    ],
+    Map: ['groupBy'],
+    Object: ['groupBy'],
+    crypto: ['subtle'],
+  }).flatMap(([object, names]) => names.map(property => ({ object, property }))),
+].map(gap => ({ ...gap, message: NOT_ON_HERMES }));
+const NEEDS_FULL_INTL = {
+  group: ['@date-fns/tz'],
+  message: 'It needs parts of Intl that Hermes lacks.',
+};
 const forbidImports = (...patterns) => ({ 'no-restricted-imports': ['error', { patterns }] });
 
 module.exports = {
@@ -66,7 +88,7 @@ module.exports = {
       files: ['core/src/**'],
       excludedFiles: TESTS,
       rules: {
-        ...forbidImports(APP_CODE, SERVER_CODE, {
+        ...forbidImports(APP_CODE, SERVER_CODE, NEEDS_FULL_INTL, {
           group: ['react', 'react-*', 'node:*'],
           message: 'Core is pure.',
         }),
@@ -80,12 +102,17 @@ module.exports = {
         ],
       },
     },
+    {
+      files: ['app/src/**', 'core/src/**'],
+      excludedFiles: [...TESTS, '*.web.*'],
+      rules: { 'no-restricted-properties': ['error', ...HERMES_GAPS] },
+    },
     { files: ['server/src/**'], rules: forbidImports(APP_CODE) },
     {
       files: ['app/src/**'],
       excludedFiles: TESTS,
       rules: {
-        ...forbidImports(SERVER_CODE, DEVICE_LIBRARIES),
+        ...forbidImports(SERVER_CODE, NEEDS_FULL_INTL, DEVICE_LIBRARIES),
         'no-restricted-globals': ['error', 'fetch', 'WebSocket', 'XMLHttpRequest'],
         'i18next/no-literal-string': 'error',
         'no-restricted-syntax': [
@@ -101,12 +128,15 @@ module.exports = {
     {
       files: ['app/src/store/**'],
       excludedFiles: TESTS,
-      rules: forbidImports(SERVER_CODE, DEVICE_LIBRARIES, USER_INTERFACE),
+      rules: forbidImports(SERVER_CODE, NEEDS_FULL_INTL, DEVICE_LIBRARIES, USER_INTERFACE),
     },
     {
       files: ['app/src/services/**'],
       excludedFiles: TESTS,
-      rules: { ...forbidImports(SERVER_CODE, USER_INTERFACE), 'no-restricted-globals': 'off' },
+      rules: {
+        ...forbidImports(SERVER_CODE, NEEDS_FULL_INTL, USER_INTERFACE),
+        'no-restricted-globals': 'off',
+      },
     },
   ],
 };
