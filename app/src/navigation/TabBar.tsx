@@ -1,9 +1,8 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, Platform, StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { ResumeWorkoutBar } from '../components/logger/ResumeWorkoutBar';
-import { Badge, Icon, type IconName, Text, Touchable } from '../components/ui';
+import { Badge, Icon, type IconName, Text, Touchable, useKeyboardShown } from '../components/ui';
 import { useIsCoach } from '../store/hooks';
 import { useUnreadCount } from '../store/messages/unread';
 import { layout, palette, space } from '../theme';
@@ -20,18 +19,11 @@ const ICONS: Record<keyof TabRoutes, IconName> = {
   ModerationTab: 'shield',
 };
 
-function useKeyboardShown(): boolean {
-  const [shown, setShown] = useState(false);
-  useEffect(() => {
-    const moment = Platform.OS === 'ios' ? 'Will' : 'Did';
-    const listeners = [
-      Keyboard.addListener(`keyboard${moment}Show`, () => setShown(true)),
-      Keyboard.addListener(`keyboard${moment}Hide`, () => setShown(false)),
-    ];
-    return () => listeners.forEach(listener => listener.remove());
-  }, []);
-  return shown;
-}
+// VoiceOver has no tab role: it reads the buttons of a tab bar as tabs.
+const ROLES =
+  Platform.OS === 'ios'
+    ? ({ list: { accessibilityRole: 'tabbar' }, tab: 'button' } as const)
+    : ({ list: { role: 'tablist' }, tab: 'tab' } as const);
 
 function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslation();
@@ -42,7 +34,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   return (
     <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
       {!isCoach && <ResumeWorkoutBar />}
-      <View role="tablist" style={styles.tabs}>
+      <View {...ROLES.list} style={styles.tabs}>
         {state.routes.map((route, index) => {
           const name = route.name as keyof TabRoutes;
           const selected = index === state.index;
@@ -55,7 +47,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps) {
           return (
             <Touchable
               key={name}
-              role="tab"
+              role={ROLES.tab}
               aria-selected={selected}
               onPress={open}
               style={styles.tab}

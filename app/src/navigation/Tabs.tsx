@@ -14,6 +14,7 @@ import { useIsCoach } from '../store/hooks';
 import { ALL_SCREENS } from './allScreens';
 import type { TabRoutes } from './appRoutes';
 import { setTabsShown } from './navigate';
+import { STACK_OPTIONS } from './screenTable';
 import { renderTabBar } from './TabBar';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
@@ -23,7 +24,7 @@ const Stack = createNativeStackNavigator();
 function stackFrom(home: ComponentType) {
   return function TabStack() {
     return (
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenOptions={STACK_OPTIONS}>
         <Stack.Screen name="Home" component={home} />
         {ALL_SCREENS.filter(screen => !screen.coversTabs).map(({ name, component }) => (
           <Stack.Screen key={name} name={name} component={component} />

@@ -12,3 +12,9 @@ export type ScreenTable<Routes> = {
     coversTabs?: boolean;
   };
 };
+
+export const STACK_OPTIONS = {
+  headerShown: false,
+  // From iOS 26 a swipe anywhere goes back, which would take the drag that reads a chart.
+  fullScreenGestureEnabled: false,
+};

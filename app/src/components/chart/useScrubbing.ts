@@ -42,7 +42,8 @@ export function useScrubbing(stops: readonly Stop[], onSelect?: (date: string) =
   const sliderProps = {
     accessible: true,
     focusable: true,
-    role: 'slider',
+    // iOS ignores `role: 'slider'`, and VoiceOver could then not step through the days.
+    accessibilityRole: 'adjustable',
     'aria-valuemin': 0,
     'aria-valuemax': stops.length - 1,
     'aria-valuenow': index,

@@ -11,7 +11,7 @@ import { selectBeatenBy } from '../../store/training/exerciseHistory';
 import { selectExercise, selectWorkoutSets } from '../../store/training/selectors';
 import { palette, radius, space, tint } from '../../theme';
 import { describeBest, formatSet } from '../../utils/formatTraining';
-import { columnStyle, Row, Stack, Text, Touchable, useAnnouncement } from '../ui';
+import { columnStyle, liveInBrowser, Row, Stack, Text, Touchable, useAnnouncement } from '../ui';
 import { BestChanges } from './BestChanges';
 import { Trophy } from './Trophy';
 
@@ -114,7 +114,11 @@ export function BestBanner({ workoutId, children }: { workoutId: string; childre
   return (
     <View style={styles.layers}>
       <View style={styles.layer}>{children}</View>
-      <View aria-live="assertive" pointerEvents="box-none" style={[styles.layer, styles.above]}>
+      <View
+        aria-live={liveInBrowser('assertive')}
+        pointerEvents="box-none"
+        style={[styles.layer, styles.above]}
+      >
         {best && (
           <Banner key={best.id} set={best} isHurried={waiting !== undefined} onDone={markSeen} />
         )}

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { z } from 'zod';
 import { layout } from '../../theme';
 import { IconButton, Notice, Row, TextField, useForm } from '../ui';
@@ -15,6 +15,12 @@ interface ComposerProps {
   /** A control before the field. */
   leading?: ReactNode;
 }
+
+/** A phone's field grows with its text by itself. A browser's must be told its height. */
+const rowsFor = (text: string) =>
+  Platform.OS === 'web'
+    ? Math.min(5, text.split('\n').length + Math.floor(text.length / 34))
+    : undefined;
 
 /** The line at the foot of a conversation, for messages and comments. */
 export function Composer({
@@ -44,10 +50,7 @@ export function Composer({
           grow
           hideLabel
           multiline
-          numberOfLines={Math.min(
-            5,
-            field.value.split('\n').length + Math.floor(field.value.length / 34),
-          )}
+          numberOfLines={rowsFor(field.value)}
           label={label}
           placeholder={label}
           value={field.value}

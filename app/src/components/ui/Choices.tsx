@@ -122,6 +122,8 @@ const styles = StyleSheet.create({
   chosenPill: { backgroundColor: palette.mint },
   trough: {
     flexDirection: 'row',
+    // With large text, a second line is better than words broken in two.
+    flexWrap: 'wrap',
     paddingHorizontal: space.xs,
     borderRadius: radius.card,
     backgroundColor: tint(palette.ink, 0.05),

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { radius, space, tint, tones } from '../../theme';
 import { Icon, type IconName } from '../icons';
-import { useAnnouncement } from './announce';
+import { liveInBrowser, useAnnouncement } from './announce';
 import { type Action, Button } from './Button';
 import { Row, Stack } from './Layout';
 import { Text } from './Text';
@@ -40,7 +40,7 @@ export function Notice({ message, title, tone = 'info', icon, action }: NoticePr
       <Row
         gap="md"
         role={urgent ? 'alert' : undefined}
-        aria-live={urgent ? 'assertive' : undefined}
+        aria-live={urgent ? liveInBrowser('assertive') : undefined}
         style={styles.body}
       >
         <Icon name={icon ?? look.icon} color={color} />

@@ -33,7 +33,8 @@ export function ToggleRow({ label, detail, value, onChange, disabled }: ToggleRo
         {detail ? <Text variant="detail">{detail}</Text> : null}
       </Pressable>
       <Switch
-        aria-label={label}
+        // A phone's switch does not read `aria-label`.
+        accessibilityLabel={label}
         value={value}
         onValueChange={onChange}
         disabled={disabled}

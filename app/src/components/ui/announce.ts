@@ -1,9 +1,13 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo, Platform } from 'react-native';
 
-/** Speaks a message as it appears. Android and browsers do that from `aria-live`; iOS must be told. */
+/** Has a phone's screen reader speak a message as it appears. A browser needs `liveInBrowser`. */
 export function useAnnouncement(message: string | undefined): void {
   useEffect(() => {
-    if (message && Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(message);
+    if (message) AccessibilityInfo.announceForAccessibility(message);
   }, [message]);
 }
+
+/** The `aria-live` of a view whose message is also announced, so Android does not say it twice. */
+export const liveInBrowser = (urgency: 'polite' | 'assertive') =>
+  Platform.OS === 'web' ? urgency : undefined;

@@ -1,5 +1,5 @@
 export { BrandMark, Icon, type IconName } from '../icons';
-export { useAnnouncement } from './announce';
+export { liveInBrowser, useAnnouncement } from './announce';
 export { type Action, Button } from './Button';
 export { Card } from './Card';
 export { Chip } from './Chip';
@@ -33,3 +33,5 @@ export { Stepper } from './Stepper';
 export { Text } from './Text';
 export { ToggleRow } from './ToggleRow';
 export { Touchable } from './Touchable';
+export { useBackButton } from './useBackButton';
+export { useKeyboardShown } from './useKeyboardShown';

@@ -15,6 +15,7 @@ import {
   SubmitButton,
   Text,
   useForm,
+  useBackButton,
 } from '../../components/ui';
 import { requestNotificationPermission } from '../../services/notificationPermission';
 import { useAppDispatch, useUser } from '../../store/hooks';
@@ -72,12 +73,14 @@ export function OnboardingScreen() {
   const [index, setIndex] = useState(0);
   const { name, Body } = STEPS[index] ?? STEPS[0];
   const step = t('signIn.step', { step: index + 1, steps: STEPS.length });
+  const stepBack = () => setIndex(index - 1);
+  useBackButton(index > 0, stepBack);
   return (
     <Page
       glow
       eyebrow={step}
       title={t(`signIn.steps.${name}.title`)}
-      onBack={index > 0 ? () => setIndex(index - 1) : undefined}
+      onBack={index > 0 ? stepBack : undefined}
       banner={<SyncBanner />}
     >
       <Stack gap="lg">

@@ -1,7 +1,8 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ComponentProps, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '../../components/Screen';
-import { Button, Notice, Stack } from '../../components/ui';
+import { Button, Notice, Stack, useBackButton } from '../../components/ui';
 import type { ImportFlow } from './useImportFlow';
 
 interface StepScreenProps {
@@ -17,6 +18,7 @@ export function StepScreen({ flow, action, problem, children }: StepScreenProps)
   const { t } = useTranslation();
   const { step, busy, error } = flow;
   const isDeciding = ['columns', 'questions', 'preview'].includes(step.name) && !busy;
+  useBackButton(useIsFocused() && isDeciding, flow.restart);
   return (
     <Screen
       title={t('transfer.title')}

@@ -75,7 +75,7 @@ export function MomentInput({ mode, label, error, value, onChange, min, max }: M
         <Icon name={icon} tone="muted" />
       </Touchable>
       {draft && (
-        <Sheet visible title={label} onClose={() => setDraft(null)}>
+        <Sheet visible contentDrags title={label} onClose={() => setDraft(null)}>
           <DateTimePicker
             mode={mode}
             display={mode === 'date' ? 'inline' : 'spinner'}

@@ -37,7 +37,7 @@ export function OverlayHost({ children }: { children: ReactNode }) {
         </Level>
       ))}
       {question && <ConfirmDialog {...question} />}
-      <ToastArea atTop={Boolean(top)} />
+      <ToastArea overSheet={Boolean(top)} />
     </View>
   );
 }

@@ -18,6 +18,8 @@ import { useSheetFocus } from './useSheetFocus';
 const MAX_WIDTH = 560;
 const SLIDE = { duration: SLIDE_MS };
 const FULL_HEIGHT = ['100%'];
+/** Without a threshold, Android drags the sheet instead of a row that scrolls sideways in it. */
+const DRAG_STARTS_AT: [number, number] = [-12, 12];
 
 export interface SheetProps {
   visible: boolean;
@@ -30,6 +32,8 @@ export interface SheetProps {
   locked?: boolean;
   /** Full height whatever the content, so that search results do not resize it. */
   tall?: boolean;
+  /** Leaves every drag on the content to the content, as the wheels of a time picker need. */
+  contentDrags?: boolean;
   /** Mounted only while the sheet is open. */
   children: ReactNode;
 }
@@ -50,6 +54,7 @@ function SheetFrame({
   dirty,
   locked,
   tall,
+  contentDrags,
   children,
 }: Omit<SheetProps, 'visible'>) {
   const { t } = useTranslation();
@@ -92,6 +97,8 @@ function SheetFrame({
         snapPoints={tall ? FULL_HEIGHT : undefined}
         topInset={insets.top + space.xxl}
         enablePanDownToClose={!guarded && !locked}
+        enableContentPanningGesture={!contentDrags}
+        activeOffsetY={DRAG_STARTS_AT}
         onClose={leaving ? undefined : onClose}
         keyboardBlurBehavior="restore"
         // By default the library presents the whole sheet as one slider, hiding what is in it.

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { palette, radius, space } from '../../../theme';
-import { useAnnouncement } from '../announce';
+import { liveInBrowser, useAnnouncement } from '../announce';
 import { Button } from '../Button';
 import { Row, Stack } from '../Layout';
 import { Text } from '../Text';
@@ -53,7 +53,7 @@ export function ConfirmDialog({
         role="alertdialog"
         aria-modal
         aria-label={title}
-        aria-live="assertive"
+        aria-live={liveInBrowser('assertive')}
         onAccessibilityEscape={decline}
         style={styles.dialog}
       >

@@ -5,12 +5,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { palette, radius, space } from '../../../theme';
 import { explainAndReport } from '../../../utils/errorMessage';
 import { Icon } from '../../icons';
-import { useAnnouncement } from '../announce';
+import { liveInBrowser, useAnnouncement } from '../announce';
 import { type Action, Button } from '../Button';
 import { IconButton } from '../IconButton';
 import { columnStyle, Row } from '../Layout';
 import { NOTICE_LOOKS, type NoticeTone } from '../Notice';
 import { Text } from '../Text';
+import { useKeyboardShown } from '../useKeyboardShown';
 import { createSignal } from './signal';
 
 const BRIEF_MS = 3500;
@@ -35,8 +36,9 @@ export const showError = (thrown: unknown): void =>
 
 const dismiss = () => currentToast.update(() => null);
 
-/** `atTop` keeps it off the buttons of an open sheet. */
-export function ToastArea({ atTop }: { atTop: boolean }) {
+/** It moves to the top to keep off the buttons of an open sheet, and out from under the keyboard. */
+export function ToastArea({ overSheet }: { overSheet: boolean }) {
+  const atTop = useKeyboardShown() || overSheet;
   const toast = currentToast.useValue();
   const insets = useSafeAreaInsets();
   const place = atTop ? { top: insets.top + space.sm } : { bottom: insets.bottom + LIFT };
@@ -47,7 +49,11 @@ export function ToastArea({ atTop }: { atTop: boolean }) {
     return () => clearTimeout(timer);
   }, [toast]);
   return (
-    <View aria-live="polite" pointerEvents="box-none" style={[columnStyle, styles.area, place]}>
+    <View
+      aria-live={liveInBrowser('polite')}
+      pointerEvents="box-none"
+      style={[columnStyle, styles.area, place]}
+    >
       {toast && <ToastCard {...toast} />}
     </View>
   );
