@@ -24,7 +24,7 @@ async function show(from) {
 
 it('lets a screen reader step through the days, without drawing the canvas again', async () => {
   await show('2026-06-01');
-  const slider = () => screen.getByRole('slider', { name: 'Weight fell' });
+  const slider = () => screen.getByRole('adjustable', { name: 'Weight fell' });
   const drawing = () => screen.UNSAFE_getByType('Canvas').props.children;
   const swipe = actionName =>
     fireEvent(slider(), 'accessibilityAction', { nativeEvent: { actionName } });
@@ -40,5 +40,5 @@ it('lets a screen reader step through the days, without drawing the canvas again
 it('says so when a period has nothing to read', async () => {
   await show('2026-06-24');
   expect(screen.getByText('Nothing recorded in this period')).toBeTruthy();
-  expect(screen.queryByRole('slider')).toBeNull();
+  expect(screen.queryByRole('adjustable')).toBeNull();
 });

@@ -111,6 +111,7 @@ describe('a sheet', () => {
   });
 
   test("closes alone, from the top of a stack, on Android's back button", async () => {
+    jest.replaceProperty(Platform, 'OS', 'android');
     const listeners = new Set();
     jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_, listener) => {
       listeners.add(listener);
