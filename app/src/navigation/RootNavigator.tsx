@@ -11,6 +11,7 @@ import type { appStore } from '../store/appStore';
 import { useAppSelector } from '../store/hooks';
 import { selectUser } from '../store/session/selectors';
 import { ALL_SCREENS } from './allScreens';
+import { STACK_OPTIONS } from './screenTable';
 import { Tabs } from './Tabs';
 
 const Root = createNativeStackNavigator();
@@ -38,7 +39,7 @@ export function RootNavigator() {
     <>
       <>
         <PageNotifications />
-        <Root.Navigator screenOptions={{ headerShown: false }}>
+        <Root.Navigator screenOptions={STACK_OPTIONS}>
           <Root.Screen name="Tabs" component={Tabs} />
           {ALL_SCREENS.map(({ name, component }) => (
             <Root.Screen key={name} name={name} component={component} />
