@@ -11,6 +11,7 @@ import type { appStore } from '../store/appStore';
 import { useAppSelector } from '../store/hooks';
 import { selectUser } from '../store/session/selectors';
 import { ALL_SCREENS } from './allScreens';
+import { restOutOfView } from './RestsOutOfView';
 import { STACK_OPTIONS } from './screenTable';
 import { Tabs } from './Tabs';
 
@@ -39,7 +40,7 @@ export function RootNavigator() {
     <>
       <>
         <PageNotifications />
-        <Root.Navigator screenOptions={STACK_OPTIONS}>
+        <Root.Navigator screenLayout={restOutOfView} screenOptions={STACK_OPTIONS}>
           <Root.Screen name="Tabs" component={Tabs} />
           {ALL_SCREENS.map(({ name, component }) => (
             <Root.Screen key={name} name={name} component={component} />

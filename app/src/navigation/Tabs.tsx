@@ -14,6 +14,7 @@ import { useIsCoach } from '../store/hooks';
 import { ALL_SCREENS } from './allScreens';
 import type { TabRoutes } from './appRoutes';
 import { setTabsShown } from './navigate';
+import { restOutOfView } from './RestsOutOfView';
 import { STACK_OPTIONS } from './screenTable';
 import { renderTabBar } from './TabBar';
 
@@ -24,7 +25,7 @@ const Stack = createNativeStackNavigator();
 function stackFrom(home: ComponentType) {
   return function TabStack() {
     return (
-      <Stack.Navigator screenOptions={STACK_OPTIONS}>
+      <Stack.Navigator screenLayout={restOutOfView} screenOptions={STACK_OPTIONS}>
         <Stack.Screen name="Home" component={home} />
         {ALL_SCREENS.filter(screen => !screen.coversTabs).map(({ name, component }) => (
           <Stack.Screen key={name} name={name} component={component} />
@@ -51,8 +52,8 @@ const COACH_TABS: TabTable = [
   ['ModerationTab', ModerationScreen],
 ];
 
-const aboveTabBar = ({ children }: { children: ReactNode }) => (
-  <AboveTabBar>{children}</AboveTabBar>
+const aboveTabBar = (screen: { children: ReactNode }) => (
+  <AboveTabBar>{restOutOfView(screen)}</AboveTabBar>
 );
 
 export function Tabs() {

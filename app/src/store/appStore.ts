@@ -12,6 +12,7 @@ import { notificationsWatcher } from './notifications/notificationsWatcher';
 import { remindersWatcher } from './schedule/remindersWatcher';
 import { syncWatcher } from './sync/syncWatcher';
 import { exportsWatcher } from './transfer/exportsWatcher';
+import { warmUpWatcher } from './warmUpWatcher';
 
 /** The one store, shared by the screens and the background task. */
 export const appStore = createStore({
@@ -31,5 +32,6 @@ export const appStore = createStore({
     exportsWatcher,
     notificationsWatcher,
     backgroundWatcher,
+    warmUpWatcher,
   ],
 });

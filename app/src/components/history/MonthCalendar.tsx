@@ -2,12 +2,13 @@ import { chunk, daysInRange, mondayOf, shiftDay } from '@coachfit/core';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { shallowEqual } from 'react-redux';
+import { useAppSelector } from '../../store/hooks';
 import { selectWorkoutsOn } from '../../store/training/overview';
 import { selectWorkoutTotals } from '../../store/training/totals';
 import { layout, palette, radius, tint } from '../../theme';
 import { formatDay } from '../../utils/format';
 import { Card, Icon, IconButton, Row, Text, Touchable } from '../ui';
-import { useSelectorInView } from './useSelectorInView';
 
 interface MonthCalendarProps {
   /** `YYYY-MM`, as are `first` and `last`, the months that can be stepped to. */
@@ -31,12 +32,14 @@ export function MonthCalendar(props: MonthCalendarProps) {
     () => daysInRange(mondayOf(start), shiftDay(mondayOf(shiftDay(`${next}-01`, -1)), 6)),
     [start, next],
   );
-  const marks = useSelectorInView(state =>
-    days.map((day): Mark => {
-      const workouts = selectWorkoutsOn(state, [day]).filter(log => log.status === 'completed');
-      if (workouts.length === 0) return 'rest';
-      return workouts.some(log => selectWorkoutTotals(state, log.id).bests) ? 'best' : 'trained';
-    }),
+  const marks = useAppSelector(
+    state =>
+      days.map((day): Mark => {
+        const workouts = selectWorkoutsOn(state, [day]).filter(log => log.status === 'completed');
+        if (workouts.length === 0) return 'rest';
+        return workouts.some(log => selectWorkoutTotals(state, log.id).bests) ? 'best' : 'trained';
+      }),
+    shallowEqual,
   );
 
   function renderDay(day: string) {

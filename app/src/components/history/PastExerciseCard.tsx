@@ -10,7 +10,6 @@ import { formatSet, formatSetPace, formatTargets } from '../../utils/formatTrain
 import { Card, Chip, Icon, Row, Stack, Text, Touchable } from '../ui';
 import { BeatenLines } from './BeatenLines';
 import { exerciseColor } from './exerciseColor';
-import { useSelectorInView } from './useSelectorInView';
 
 interface PastExerciseCardProps {
   exerciseId: string;
@@ -24,7 +23,7 @@ export function PastExerciseCard({ exerciseId, planned, sets }: PastExerciseCard
   const navigation = useAppNavigation();
   const system = useUnitSystem();
   const exercise = useAppSelector(state => selectExercise(state, exerciseId));
-  const { beaten } = useSelectorInView(state => selectExerciseHistory(state, exerciseId));
+  const { beaten } = useAppSelector(state => selectExerciseHistory(state, exerciseId));
   if (!exercise) return null;
   const targets = planned && formatTargets(exercise, planned, system);
   const working = sets.filter(set => !set.isWarmup);

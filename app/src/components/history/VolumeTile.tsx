@@ -1,14 +1,14 @@
 import { shiftDay, sumBy } from '@coachfit/core';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { shallowEqual } from 'react-redux';
 import { openTab } from '../../navigation/navigate';
-import { useUnitSystem } from '../../store/hooks';
+import { useAppSelector, useUnitSystem } from '../../store/hooks';
 import { selectWeeklyVolumes } from '../../store/training/overview';
 import { formatSigned, quantityParts } from '../../utils/format';
 import { useToday } from '../../utils/useClock';
 import { Sparkline } from '../chart';
 import { Card, Stat } from '../ui';
-import { useSelectorInView } from './useSelectorInView';
 
 const WEEKS = 4;
 
@@ -17,7 +17,10 @@ export function VolumeTile() {
   const { t } = useTranslation();
   const system = useUnitSystem();
   const today = useToday();
-  const volumes = useSelectorInView(state => selectWeeklyVolumes(state, today, 2 * WEEKS));
+  const volumes = useAppSelector(
+    state => selectWeeklyVolumes(state, today, 2 * WEEKS),
+    shallowEqual,
+  );
   const points = useMemo(
     () => volumes.map((value, at) => ({ date: shiftDay(today, 7 * at), value })),
     [volumes, today],

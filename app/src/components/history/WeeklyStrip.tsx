@@ -1,20 +1,23 @@
 import { shiftDay } from '@coachfit/core';
 import { useTranslation } from 'react-i18next';
+import { shallowEqual } from 'react-redux';
 import { openTab } from '../../navigation/navigate';
-import { useUnitSystem } from '../../store/hooks';
+import { useAppSelector, useUnitSystem } from '../../store/hooks';
 import { selectWeekTotals } from '../../store/training/overview';
 import { formatNumber, quantityParts } from '../../utils/format';
 import { useToday } from '../../utils/useClock';
 import { Card, Icon, Row, Stat, Text } from '../ui';
-import { useSelectorInView } from './useSelectorInView';
 
 /** This week's workouts, bests and volume, on Today. */
 export function WeeklyStrip() {
   const { t } = useTranslation();
   const system = useUnitSystem();
   const today = useToday();
-  const week = useSelectorInView(state => selectWeekTotals(state, today));
-  const lastWeek = useSelectorInView(state => selectWeekTotals(state, shiftDay(today, -7)));
+  const week = useAppSelector(state => selectWeekTotals(state, today), shallowEqual);
+  const lastWeek = useAppSelector(
+    state => selectWeekTotals(state, shiftDay(today, -7)),
+    shallowEqual,
+  );
   const mass = (kg: number) => quantityParts(kg, 'mass', system, { decimals: 0 });
 
   // A week that has only just begun is never drawn as a fall.

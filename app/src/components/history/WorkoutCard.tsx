@@ -1,23 +1,24 @@
 import type { WorkoutLog } from '@coachfit/core';
 import { useTranslation } from 'react-i18next';
+import { shallowEqual } from 'react-redux';
 import { useAppNavigation } from '../../navigation/navigate';
-import { useUnitSystem } from '../../store/hooks';
+import { useAppSelector, useUnitSystem } from '../../store/hooks';
 import { selectExercise, selectWorkoutSets, workoutDay } from '../../store/training/selectors';
 import { selectWorkoutTotals } from '../../store/training/totals';
 import { formatQuantity, formatRelativeDay } from '../../utils/format';
 import { formatWorkoutLength } from '../../utils/formatTraining';
 import { UnsentMark } from '../sync';
 import { Card, Chip, Icon, Row, Stack, Text } from '../ui';
-import { useSelectorInView } from './useSelectorInView';
 
 export function WorkoutCard({ workout, today }: { workout: WorkoutLog; today: string }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const system = useUnitSystem();
-  const { sets, volumeKg, bests } = useSelectorInView(state =>
-    selectWorkoutTotals(state, workout.id),
+  const { sets, volumeKg, bests } = useAppSelector(
+    state => selectWorkoutTotals(state, workout.id),
+    shallowEqual,
   );
-  const exerciseNames = useSelectorInView(state => {
+  const exerciseNames = useAppSelector(state => {
     const ids = new Set(selectWorkoutSets(state, workout.id).map(set => set.exerciseId));
     return [...ids].flatMap(id => selectExercise(state, id)?.name ?? []).join(', ');
   });

@@ -1,18 +1,19 @@
 import type { WorkoutLog } from '@coachfit/core';
 import { useTranslation } from 'react-i18next';
-import { useUnitSystem } from '../../store/hooks';
+import { shallowEqual } from 'react-redux';
+import { useAppSelector, useUnitSystem } from '../../store/hooks';
 import { selectWorkoutTotals } from '../../store/training/totals';
 import { formatNumber, quantityParts } from '../../utils/format';
 import { formatEffort, formatWorkoutLength } from '../../utils/formatTraining';
 import { Card, Divider, Notice, Row, Stat, Text } from '../ui';
-import { useSelectorInView } from './useSelectorInView';
 
 /** A workout's figures, and what the patient said about it. */
 export function WorkoutOverview({ workout }: { workout: WorkoutLog }) {
   const { t } = useTranslation();
   const system = useUnitSystem();
-  const { sets, volumeKg, bests } = useSelectorInView(state =>
-    selectWorkoutTotals(state, workout.id),
+  const { sets, volumeKg, bests } = useAppSelector(
+    state => selectWorkoutTotals(state, workout.id),
+    shallowEqual,
   );
   const length = formatWorkoutLength(workout);
   const { effort, note } = workout;

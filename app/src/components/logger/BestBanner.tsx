@@ -22,7 +22,7 @@ const FADE_MS = 250;
 
 const DROP_IN = {
   animationName: css.keyframes({
-    from: { opacity: 0, transform: [{ translateY: -48 }, { scale: 0.92 }] },
+    from: { opacity: 0.6, transform: [{ translateY: -48 }, { scale: 0.92 }] },
     '55%': { opacity: 1, transform: [{ translateY: 4 }, { scale: 1.02 }] },
     to: { opacity: 1, transform: [{ translateY: 0 }, { scale: 1 }] },
   }),

@@ -15,7 +15,6 @@ import { selectHistoryReady } from '../../store/records/selectors';
 import { selectExercise, selectWorkoutSets, workoutDay } from '../../store/training/selectors';
 import { formatDaysAgo, formatRelativeDay, formatTime } from '../../utils/format';
 import { useToday } from '../../utils/useClock';
-import { useSelectorInView } from '../history/useSelectorInView';
 import { Button, Card, Chip, LoadingState, Row, Stack, Text } from '../ui';
 import { WorkoutClock } from './Clocks';
 import { StartWorkoutButton } from './StartWorkoutButton';
@@ -40,7 +39,7 @@ function DraftHero({ draft, today }: { draft: WorkoutLog; today: string }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const isInView = useIsFocused();
-  const count = useSelectorInView(state => selectWorkoutSets(state, draft.id).length);
+  const count = useAppSelector(state => selectWorkoutSets(state, draft.id).length);
   const day = workoutDay(draft);
   return (
     <Card wash="mint" gap="md">

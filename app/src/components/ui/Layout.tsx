@@ -1,11 +1,11 @@
 import type { Ref } from 'react';
-import { type FlexStyle, StyleSheet, View, type ViewProps } from 'react-native';
-import { layout, palette, type Space, space } from '../../theme';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import { layout, palette, type Space, space, styleForEach } from '../../theme';
 
 interface BoxProps extends ViewProps {
   gap?: Space | 'none';
-  align?: FlexStyle['alignItems'];
-  justify?: FlexStyle['justifyContent'];
+  align?: keyof typeof alignments;
+  justify?: keyof typeof justifications;
   wrap?: boolean;
   /** Takes the free space of its parent; siblings that all grow share it equally. */
   grow?: boolean;
@@ -14,7 +14,11 @@ interface BoxProps extends ViewProps {
 
 /** Children one under another. */
 export function Stack({ gap = 'md', align, justify, wrap, grow, style, ...rest }: BoxProps) {
-  const flow = { gap: gap === 'none' ? 0 : space[gap], alignItems: align, justifyContent: justify };
+  const flow = [
+    gap !== 'none' && gaps[gap],
+    align && alignments[align],
+    justify && justifications[justify],
+  ];
   return <View style={[flow, wrap && styles.wrap, grow && styles.grow, style]} {...rest} />;
 }
 
@@ -27,6 +31,21 @@ export function Divider() {
   return <View style={styles.divider} />;
 }
 
+const gaps = styleForEach(space, gap => ({ gap }));
+const alignments = StyleSheet.create({
+  'flex-start': { alignItems: 'flex-start' },
+  center: { alignItems: 'center' },
+  'flex-end': { alignItems: 'flex-end' },
+  stretch: { alignItems: 'stretch' },
+  baseline: { alignItems: 'baseline' },
+});
+const justifications = StyleSheet.create({
+  'flex-start': { justifyContent: 'flex-start' },
+  center: { justifyContent: 'center' },
+  'flex-end': { justifyContent: 'flex-end' },
+  'space-between': { justifyContent: 'space-between' },
+  'space-around': { justifyContent: 'space-around' },
+});
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
   wrap: { flexWrap: 'wrap' },

@@ -1,6 +1,6 @@
 import { createContext, useContext } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
-import { textStyles, type TextVariant, type Tone, tones } from '../../theme';
+import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { styleForEach, textStyles, type TextVariant, type Tone, tones } from '../../theme';
 
 /** True inside a gradient card, where muted text is lifted to stay readable. */
 export const OnWashContext = createContext(false);
@@ -28,18 +28,27 @@ export function Text({
   ...rest
 }: TextProps) {
   const onWash = useContext(OnWashContext);
-  const type = textStyles[variant];
-  const own = {
-    color: color ?? tones[onWash && tone === 'muted' ? 'soft' : tone],
-    textAlign: align,
-    ...(grow ? { flex: 1 } : { flexShrink: 1 }),
-  };
   return (
     <NativeText
       // Type that is already large needs less enlarging, and would not fit a phone at double size.
-      maxFontSizeMultiplier={type.fontSize >= 24 ? 1.4 : 2}
-      style={[type, own, style]}
+      maxFontSizeMultiplier={textStyles[variant].fontSize >= 24 ? 1.4 : 2}
+      style={[
+        variantStyles[variant],
+        color === undefined ? toneStyles[onWash && tone === 'muted' ? 'soft' : tone] : { color },
+        align && styles[align],
+        grow ? styles.grow : styles.shrink,
+        style,
+      ]}
       {...rest}
     />
   );
 }
+
+const variantStyles = StyleSheet.create(textStyles);
+const toneStyles = styleForEach(tones, color => ({ color }));
+const styles = StyleSheet.create({
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
+  grow: { flex: 1 },
+  shrink: { flexShrink: 1 },
+});

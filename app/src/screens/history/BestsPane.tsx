@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 import { BestMomentRow } from '../../components/history/BestMomentRow';
 import { TrainedExerciseCard } from '../../components/history/TrainedExerciseCard';
-import { useSelectorInView } from '../../components/history/useSelectorInView';
 import { Pane, usePaneListProps } from '../../components/Pane';
 import { WhenLoaded } from '../../components/sync';
 import {
@@ -17,7 +16,7 @@ import {
   Stack,
 } from '../../components/ui';
 import { useAppNavigation } from '../../navigation/navigate';
-import { useIsCoach } from '../../store/hooks';
+import { useAppSelector, useIsCoach } from '../../store/hooks';
 import {
   bestMoments,
   haveSameHistories,
@@ -36,10 +35,10 @@ function Bests() {
   const listProps = usePaneListProps();
   const isCoach = useIsCoach();
   const today = useToday();
-  const trained = useSelectorInView(selectTrainedExercises, haveSameHistories);
+  const trained = useAppSelector(selectTrainedExercises, haveSameHistories);
   const [query, setQuery] = useState('');
   const [group, setGroup] = useState<MuscleGroup | 'all'>('all');
-  const recent = useMemo(() => bestMoments(trained).slice(0, RECENT_BESTS), [trained]);
+  const recent = useMemo(() => bestMoments(trained, RECENT_BESTS), [trained]);
   const groups = MUSCLE_GROUPS.filter(key => trained.some(it => it.exercise.muscleGroup === key));
 
   const shown = useMemo(() => {
@@ -111,6 +110,8 @@ function Bests() {
     <FlatList
       {...listProps}
       data={shown}
+      initialNumToRender={4}
+      windowSize={5}
       keyExtractor={item => item.exercise.id}
       ListHeaderComponent={header}
       ListFooterComponent={importButton}

@@ -2,10 +2,10 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 import { BestMomentRow } from '../../components/history/BestMomentRow';
-import { useSelectorInView } from '../../components/history/useSelectorInView';
 import { usePaneListProps } from '../../components/Pane';
 import { Screen } from '../../components/Screen';
 import { Card, EmptyState, SectionHeading, Stack } from '../../components/ui';
+import { useAppSelector } from '../../store/hooks';
 import {
   bestMoments,
   haveSameHistories,
@@ -18,7 +18,7 @@ export function BestsTimelineScreen() {
   const { t } = useTranslation();
   const listProps = usePaneListProps();
   const today = useToday();
-  const trained = useSelectorInView(selectTrainedExercises, haveSameHistories);
+  const trained = useAppSelector(selectTrainedExercises, haveSameHistories);
   const moments = useMemo(() => bestMoments(trained), [trained]);
   const monthAt = (index: number) => moments[index]?.set.date.slice(0, 7);
 

@@ -6,7 +6,6 @@ import { BestsTable } from '../../components/history/BestsTable';
 import { ExerciseChart } from '../../components/history/ExerciseChart';
 import { ExerciseSessionCard } from '../../components/history/ExerciseSessionCard';
 import { StandingBestsCard } from '../../components/history/StandingBestsCard';
-import { useSelectorInView } from '../../components/history/useSelectorInView';
 import { usePaneListProps } from '../../components/Pane';
 import { Screen } from '../../components/Screen';
 import { WhenLoaded } from '../../components/sync';
@@ -32,7 +31,7 @@ function ExerciseRecord({ exercise }: { exercise: Exercise }) {
   const { t } = useTranslation();
   const listProps = usePaneListProps();
   const today = useToday();
-  const history = useSelectorInView(state => selectExerciseHistory(state, exercise.id));
+  const history = useAppSelector(state => selectExerciseHistory(state, exercise.id));
   const sessions = useMemo(
     () => [...groupBy(history.sets, set => set.workoutLogId)].reverse(),
     [history.sets],

@@ -3,13 +3,12 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 import { MonthCalendar } from '../../components/history/MonthCalendar';
-import { useSelectorInView } from '../../components/history/useSelectorInView';
 import { WorkoutCard } from '../../components/history/WorkoutCard';
 import { LogPastWorkoutButton } from '../../components/logger/LogPastWorkoutButton';
 import { usePaneListProps } from '../../components/Pane';
 import { WhenLoaded } from '../../components/sync';
 import { ChipGroup, EmptyState, Row, SectionHeading, Stack } from '../../components/ui';
-import { useIsCoach } from '../../store/hooks';
+import { useAppSelector, useIsCoach } from '../../store/hooks';
 import { selectFinishedWorkouts } from '../../store/training/overview';
 import { workoutDay } from '../../store/training/selectors';
 import { formatDay } from '../../utils/format';
@@ -24,7 +23,7 @@ function History() {
   const listProps = usePaneListProps();
   const isCoach = useIsCoach();
   const today = useToday();
-  const workouts = useSelectorInView(selectFinishedWorkouts, Object.is);
+  const workouts = useAppSelector(selectFinishedWorkouts);
   const [view, setView] = useState<(typeof VIEWS)[number]>('list');
   const [month, setMonth] = useState(today.slice(0, 7));
   const [day, setDay] = useState<string | null>(null);
@@ -70,7 +69,7 @@ function History() {
     <FlatList
       {...listProps}
       data={rows}
-      initialNumToRender={8}
+      initialNumToRender={6}
       windowSize={5}
       ListHeaderComponent={header}
       ListEmptyComponent={

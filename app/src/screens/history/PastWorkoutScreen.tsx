@@ -2,7 +2,6 @@ import { groupBy, type WorkoutLog } from '@coachfit/core';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'react-redux';
 import { PastExerciseCard } from '../../components/history/PastExerciseCard';
-import { useSelectorInView } from '../../components/history/useSelectorInView';
 import { WorkoutOverview } from '../../components/history/WorkoutOverview';
 import { Screen } from '../../components/Screen';
 import { useSave, WhenLoaded } from '../../components/sync';
@@ -18,7 +17,7 @@ import { formatRelativeDay, formatTime } from '../../utils/format';
 import { useToday } from '../../utils/useClock';
 
 function WorkoutDetails({ workout }: { workout: WorkoutLog }) {
-  const sets = useSelectorInView(state => selectWorkoutSets(state, workout.id));
+  const sets = useAppSelector(state => selectWorkoutSets(state, workout.id));
   const setsByExercise = groupBy(sets, set => set.exerciseId);
   const listedIds = workout.exercises.map(item => item.exerciseId);
   return (

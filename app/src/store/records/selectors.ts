@@ -89,8 +89,10 @@ export const selectCaughtUp = (state: RootState): boolean =>
 export const selectIsUnsent = (state: RootState, type: RecordType, id: string): boolean =>
   selectPatientRecords(state)?.unsent[recordKey(type, id)] ?? false;
 
+const countOf = weakMapMemoize((marks: object) => Object.keys(marks).length);
+
 export const selectUnsentCount = (state: RootState): number =>
-  Object.keys(selectPatientRecords(state)?.unsent ?? NO_SHARDS).length;
+  countOf(selectPatientRecords(state)?.unsent ?? NO_SHARDS);
 
 export const selectRefusedEdits = (state: RootState): readonly RefusedEdit[] =>
   selectPatientRecords(state)?.refused ?? NONE;

@@ -52,7 +52,7 @@ export function selectWeeklyVolumes(state: RootState, today: string, count: numb
   );
 }
 
-const selectTrainedIds = createSelector(
+export const selectTrainedIds = createSelector(
   [(state: RootState) => selectRecords(state, 'setLog')],
   sets => [...new Set(sets.map(set => set.exerciseId))],
 );
@@ -77,12 +77,19 @@ export interface BestMoment extends TrainedExercise {
   set: PastSet;
 }
 
-/** Every set that beat a best, the latest first. */
-export const bestMoments = (trained: TrainedExercise[]): BestMoment[] =>
+/** Looks back only as far as it must. */
+function latestBestSets({ sets, beaten }: ExerciseHistory, most: number): PastSet[] {
+  const found: PastSet[] = [];
+  for (let at = sets.length - 1; at >= 0 && found.length < Math.min(most, beaten.size); at--) {
+    const set = sets[at];
+    if (set && beaten.has(set.id)) found.push(set);
+  }
+  return found;
+}
+
+/** The sets that beat a best, the latest first. */
+export const bestMoments = (trained: TrainedExercise[], most = Infinity): BestMoment[] =>
   trained
-    .flatMap(item =>
-      item.history.sets
-        .filter(set => item.history.beaten.has(set.id))
-        .map(set => ({ ...item, set })),
-    )
-    .sort((a, b) => compareSets(b.set, a.set));
+    .flatMap(item => latestBestSets(item.history, most).map(set => ({ ...item, set })))
+    .sort((a, b) => compareSets(b.set, a.set))
+    .slice(0, most);

@@ -1,12 +1,14 @@
 import { type SetLog, sumBy, volumeOf } from '@coachfit/core';
 import type { RootState } from '../createStore';
-import { selectHistoryReady } from '../records/selectors';
+import { selectHistoryReady, selectUnsentCount } from '../records/selectors';
 import { selectBeatenBy } from './exerciseHistory';
 import { selectExercise, selectWorkoutSets } from './selectors';
 
-/** Until the older months are in memory, the server's last verdict stands in. */
+/** The server's verdict needs no replay. It stands until this device has edits that it has not seen. */
 export const selectIsBest = (state: RootState, set: SetLog): boolean =>
-  selectHistoryReady(state) ? selectBeatenBy(state, set).length > 0 : set.isPersonalBest;
+  selectHistoryReady(state) && selectUnsentCount(state) > 0
+    ? selectBeatenBy(state, set).length > 0
+    : set.isPersonalBest;
 
 export const selectWorkoutVolume = (state: RootState, workoutId: string): number =>
   sumBy(selectWorkoutSets(state, workoutId), set => {

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFoodDays, usePatientToday } from '../../../store/nutrition/hooks';
 import { formatDay } from '../../../utils/format';
+import { BelowTheFold } from '../../BelowTheFold';
 import { ChipGroup, ListCard, SectionHeading, Stepper } from '../../ui';
 import { WhenDaysLoaded } from '../WhenDaysLoaded';
 import { Averages } from './Averages';
@@ -52,11 +53,13 @@ export function NutritionTrends() {
         <IntakeChart from={from} to={to} days={days} />
         <Averages days={days} />
         <SectionHeading title={t('nutrition.trends.days')} />
-        <ListCard>
-          {[...days].reverse().map(day => (
-            <DayRow key={day.date} day={day} today={today} />
-          ))}
-        </ListCard>
+        <BelowTheFold>
+          <ListCard>
+            {[...days].reverse().map(day => (
+              <DayRow key={day.date} day={day} today={today} />
+            ))}
+          </ListCard>
+        </BelowTheFold>
       </WhenDaysLoaded>
     </>
   );
