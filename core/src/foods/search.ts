@@ -22,6 +22,15 @@ function tableMatches(words: string[], unfinished: boolean, limit: number): Matc
   return [];
 }
 
+// The next keystroke shows mostly the same foods, and unpacking them is a fifth of its work.
+const shownFoods = new Map<number, Food>();
+
+function shownFood({ row }: Match): Food {
+  const food = shownFoods.get(row) ?? foodInRow(row);
+  shownFoods.set(row, food);
+  return food;
+}
+
 /** The patient's matching foods, then the table's, plainest first. The query may be half typed. */
 export function searchFoods(query: string, ownFoods: readonly OwnFood[] = [], limit = 20): Food[] {
   const typed = plainWords(query);
@@ -36,5 +45,5 @@ export function searchFoods(query: string, ownFoods: readonly OwnFood[] = [], li
   const fromTable = tableMatches(words, unfinished, limit)
     .filter(({ family }) => !ownFamilies.includes(family))
     .slice(0, limit - own.length);
-  return [...own, ...fromTable.map(({ row }) => foodInRow(row))];
+  return [...own, ...fromTable.map(shownFood)];
 }

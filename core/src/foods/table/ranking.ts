@@ -1,5 +1,6 @@
+import { sumBy } from '../../common';
 import { FOOD_WORDS, WORD_FOODS } from './index.generated';
-import { digitAt, MAX_WORD_WEIGHT, ROW_WIDTH, rowAt, SMALL_WIDTH, smallAt } from './packing';
+import { digitAt, MAX_WORD_WEIGHT, pack, ROW_WIDTH, rowAt, SMALL_WIDTH, smallAt } from './packing';
 import type { Meanings } from './vocabulary';
 
 /**
@@ -46,10 +47,12 @@ function costOf(line: string, typedWords: readonly Meanings[]): number {
 
 /** Keeps `best` sorted, within `limit`, and with one match a family. */
 function keep(best: Match[], match: Match, limit: number) {
-  const relative = best.findIndex(({ family }) => family === match.family);
-  if (relative >= 0) {
-    if ((best[relative]?.cost ?? 0) <= match.cost) return;
-    best.splice(relative, 1);
+  for (let at = 0; at < best.length; at++) {
+    const other = best[at];
+    if (other?.family !== match.family) continue;
+    if (other.cost <= match.cost) return;
+    best.splice(at, 1);
+    break;
   }
   let at = best.length;
   while (at > 0 && (best[at - 1]?.cost ?? 0) > match.cost) at--;
@@ -63,6 +66,12 @@ function foodCount(meanings: Meanings): number {
   return count;
 }
 
+/** A word with one meaning as a line holds it, so that most lines are ruled out without a walk. */
+function soleMeaning(meanings: Meanings | undefined): string {
+  const [word] = meanings?.size === 1 ? meanings.keys() : [];
+  return word === undefined ? '' : pack(word, SMALL_WIDTH);
+}
+
 /** Adds to `best` the cheapest foods whose names hold all the typed words. */
 export function collectMatches(
   best: Match[],
@@ -71,11 +80,12 @@ export function collectMatches(
   limit: number,
 ) {
   if (typedWords.some(meanings => meanings.size === 0)) return;
-  const [rarest = []] = typedWords
+  const [rarest = [], ...others] = typedWords
     .map(meanings => ({ meanings, count: typedWords.length > 1 ? foodCount(meanings) : 0 }))
     .sort((a, b) => a.count - b.count)
     .map(({ meanings }) => meanings);
-  const mostSavedByOthers = MAX_WORD_WEIGHT * (typedWords.length - 1);
+  const mostSavedByOthers = sumBy(others, other => MAX_WORD_WEIGHT - Math.min(...other.values()));
+  const needed = soleMeaning(others[0]);
   let worst = best[limit - 1]?.cost ?? Infinity;
   for (const [word, readingCost] of rarest) {
     const foods = WORD_FOODS[word] ?? '';
@@ -83,10 +93,9 @@ export function collectMatches(
       const costByThisWord = smallAt(foods, at + ROW_WIDTH) + readingCost + extraCost;
       if (costByThisWord - mostSavedByOthers >= worst) break;
       const row = rowAt(foods, at);
-      const cost =
-        typedWords.length === 1
-          ? costByThisWord
-          : costOf(FOOD_WORDS[row] ?? '', typedWords) + extraCost;
+      const line = FOOD_WORDS[row] ?? '';
+      if (!line.includes(needed)) continue;
+      const cost = others.length === 0 ? costByThisWord : costOf(line, typedWords) + extraCost;
       if (cost >= worst) continue;
       keep(best, { row, family: familyOf(row), cost }, limit);
       worst = best[limit - 1]?.cost ?? Infinity;
