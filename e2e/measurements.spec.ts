@@ -130,6 +130,33 @@ test('readings are back-dated, edited and deleted offline, in pounds, far from t
     ]);
 });
 
+test("deleting a device's reading can be undone, and otherwise outlasts a restart", async ({
+  program,
+  open,
+}) => {
+  const patient = await program.addPatient();
+  await patient.push([reading(1, 81), reading(0, 80, { source: 'health_store', externalId: 'h' })]);
+  const page = await open(patient, { now: NOW });
+  const readings = page.getByTestId('reading');
+  async function deleteLatest() {
+    await readings.first().click();
+    await button(page, 'Delete reading').click();
+    await expect(readings).toHaveCount(1);
+  }
+  await openMetric(page);
+  await deleteLatest();
+  await button(page, 'Undo').click();
+  await expect(readings).toHaveCount(2);
+  await page.clock.fastForward('00:30');
+  await deleteLatest();
+  expect(await routePoints(patient)).toHaveLength(2);
+
+  await page.reload();
+  await expect(page.getByTestId('metric-weight_kg')).toContainText('81.0');
+  await page.clock.fastForward('00:30');
+  await expect.poll(() => routePoints(patient)).toMatchObject([{ value: 81 }]);
+});
+
 test('ten years of weight are read by dragging and by keyboard, and two dates compared', async ({
   program,
   open,

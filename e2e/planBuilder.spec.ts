@@ -12,13 +12,13 @@ import {
   test,
   text,
 } from './support/fixtures';
+import { pickExercise } from './support/training';
 
 const group = (page, name) => page.getByRole('group', { name, exact: true });
 
 async function addExercise(page, day, name) {
   await button(group(page, day), 'Add exercise').click();
-  await page.getByLabel('Search exercises', { exact: true }).fill(name);
-  await button(page.getByRole('dialog'), name).click();
+  await pickExercise(page, name);
 }
 
 async function chooseOption(page, subject, option) {

@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { strongFile } from '../server/src/transfer/__tests__/files';
 import { button, choice, expect, expectAccessible, test, text } from './support/fixtures';
+import { pickExercise } from './support/training';
 import { logLift, patientWithPlan } from './support/training';
 
 async function chooseFile(page, name, content) {
@@ -37,8 +38,7 @@ test('a patient imports past workouts, and then earns a best against them', asyn
   await expect(text(page, '1 row skipped')).toBeVisible();
   await expectAccessible(page);
   await button(page, /^Kniebeuge/).click();
-  await page.getByLabel('Search exercises', { exact: true }).fill('squat');
-  await button(page.getByRole('dialog'), 'Squat').click();
+  await pickExercise(page, 'Squat');
   await expect(text(page, 'Counts as Squat')).toBeVisible();
   await button(page, /^Kniebeuge/).click();
   await button(page, 'Count as another exercise').click();

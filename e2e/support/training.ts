@@ -38,10 +38,15 @@ export async function logLift(page, weight) {
   await logButton(page).click();
 }
 
+/** Searches the open exercise picker and chooses the exercise of exactly that name. */
+export async function pickExercise(page, name) {
+  await page.getByLabel('Search exercises', { exact: true }).fill(name);
+  await page.getByRole('dialog').getByText(name, { exact: true }).click();
+}
+
 export async function addExercise(page, name) {
   await button(page, 'Add exercise').click();
-  await page.getByLabel('Search exercises', { exact: true }).fill(name);
-  await button(page.getByRole('dialog'), name).click();
+  await pickExercise(page, name);
   await expect(page.getByRole('group', { name })).toBeVisible();
 }
 

@@ -38,15 +38,13 @@ export function RootNavigator() {
   if (user.role === 'patient' && !user.onboarded) return <OnboardingScreen />;
   return (
     <>
-      <>
-        <PageNotifications />
-        <Root.Navigator screenLayout={restOutOfView} screenOptions={STACK_OPTIONS}>
-          <Root.Screen name="Tabs" component={Tabs} />
-          {ALL_SCREENS.map(({ name, component }) => (
-            <Root.Screen key={name} name={name} component={component} />
-          ))}
-        </Root.Navigator>
-      </>
+      <PageNotifications />
+      <Root.Navigator screenLayout={restOutOfView} screenOptions={STACK_OPTIONS}>
+        <Root.Screen name="Tabs" component={Tabs} />
+        {ALL_SCREENS.map(({ name, component }) => (
+          <Root.Screen key={name} name={name} component={component} />
+        ))}
+      </Root.Navigator>
       {user.role === 'patient' && <GoalCelebration />}
       {user.role === 'patient' && <LinkFinisher patientId={user.id} />}
     </>

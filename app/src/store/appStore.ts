@@ -4,6 +4,7 @@ import { storage } from '../services/storage';
 import { tokenVault } from '../services/tokenVault';
 import { uploadsWatcher } from './photos/uploadsWatcher';
 import { backgroundWatcher } from './backgroundWatcher';
+import { leavingReadingsWatcher } from './body/leavingReadings';
 import { createStore } from './createStore';
 import { healthStoreWatcher } from './devices/healthStoreWatcher';
 import { restWatcher } from './logger/restWatcher';
@@ -27,6 +28,7 @@ export const appStore = createStore({
     syncWatcher,
     remindersWatcher,
     restWatcher,
+    leavingReadingsWatcher,
     messagesWatcher,
     uploadsWatcher,
     exportsWatcher,

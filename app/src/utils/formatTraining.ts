@@ -53,7 +53,7 @@ export const formatPace = (secondsPerKm: number, system: UnitSystem): string =>
 export const formatSetPace = ({ distanceM, seconds }: SetValues, system: UnitSystem) =>
   distanceM && seconds ? formatPace(paceOf(distanceM, seconds), system) : undefined;
 
-/** `100 kg × 5`, `12 reps`, `8 reps, 20 kg help`, `45 s` or `5 km in 28:30`. */
+/** `100 kg × 5`, `12 reps`, `8 reps, 20 kg assist`, `45 s` or `5 km in 28:30`. */
 export function formatSet(exercise: ExerciseRules, set: SetValues, system: UnitSystem): string {
   const time = set.seconds ? formatSetTime(set.seconds) : '';
   if (exercise.metric === 'duration') return time;
@@ -83,7 +83,12 @@ export function formatTargets(exercise: ExerciseRules, item: Targets, system: Un
     distanceM: item.targetDistanceM,
   };
   const sets = item.targetSets && i18n.t('history.sets', { count: item.targetSets });
-  return [sets, formatSet(exercise, values, system)].filter(Boolean).join(' · ');
+  // Alone, `5:00` could be minutes or hours.
+  const isWholeMinutes = !values.distanceM && values.seconds && values.seconds % 60 === 0;
+  const aim = isWholeMinutes
+    ? formatDuration(values.seconds ?? 0)
+    : formatSet(exercise, values, system);
+  return [sets, aim].filter(Boolean).join(' · ');
 }
 
 /** `Heaviest load`, or `Fastest 5 km` for a pace that is the best over its distance. */

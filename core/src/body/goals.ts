@@ -12,7 +12,7 @@ export interface GoalHistory {
 
 export interface GoalStanding {
   currentValue: number;
-  /** From 0 to 100, and 100 only at the target. */
+  /** From 0 to 100, and 100 only once the target has been reached. */
   progress: number;
   status: Goal['status'];
   /** The day on which the target was first reached, where history tells. */
@@ -61,10 +61,11 @@ export function goalStanding(goal: GoalTerms, history: GoalHistory, today: strin
   const atTarget = reaches(goal, current);
   const achievedOn = past.find(point => reaches(goal, point.value))?.date ?? null;
   const share = (current - goal.startValue) / (goal.targetValue - goal.startValue);
-  const earned = atTarget || achievedOn ? 'achieved' : 'active';
+  const isReached = atTarget || achievedOn !== null;
+  const earned = isReached ? 'achieved' : 'active';
   return {
     currentValue: current,
-    progress: atTarget ? 100 : clamp(roundTo(share * 100, 2), 0, 99.99),
+    progress: isReached ? 100 : clamp(roundTo(share * 100, 2), 0, 99.99),
     status: goal.status === 'abandoned' ? 'abandoned' : earned,
     achievedOn,
   };

@@ -22,8 +22,14 @@ export const unplannedItem = (exerciseId: string): WorkoutExercise =>
   workoutExerciseSchema.parse({ exerciseId });
 
 /** A copy of a plan day's targets, so that later edits to the plan leave the workout alone. */
-export const snapshotOf = (items: readonly PlanItem[]): WorkoutExercise[] =>
-  items.map(item => workoutExerciseSchema.parse(item));
+export function snapshotOf(items: readonly PlanItem[]): WorkoutExercise[] {
+  const listed = groupBy(items, item => item.exerciseId);
+  return items.map(item => {
+    const repeats = listed.get(item.exerciseId) ?? [];
+    const listing = repeats.length > 1 ? repeats.indexOf(item) : null;
+    return workoutExerciseSchema.parse({ ...item, listing });
+  });
+}
 
 function takeShare(item: WorkoutExercise, sets: SetLog[]): SetLog[] {
   if (item.skipped) return [];
@@ -31,32 +37,42 @@ function takeShare(item: WorkoutExercise, sets: SetLog[]): SetLog[] {
   return sets.splice(0, last ? sets.indexOf(last) + 1 : sets.length);
 }
 
+/** The entries of one exercise. Sets that name none of them fill the first one first. */
+function shareOut(items: readonly WorkoutExercise[], sets: readonly SetLog[]): WorkoutEntry[] {
+  const listings = new Set(items.flatMap(item => item.listing ?? []));
+  const areNumbered = listings.size === items.length;
+  const isPlaced = ({ listing }: SetLog) =>
+    areNumbered && listing !== null && listings.has(listing);
+  const loose = sets.filter(set => !isPlaced(set));
+  return items.map((item, at) => ({
+    key: entryKey(item.exerciseId, areNumbered ? (item.listing ?? at) : at),
+    item,
+    sets: [
+      ...(at === items.length - 1 ? loose : takeShare(item, loose)),
+      ...sets.filter(set => isPlaced(set) && set.listing === item.listing),
+    ],
+  }));
+}
+
 /**
- * Gives each exercise its sets, which must be in order. An exercise listed twice, such as a walk
- * before and after, fills its first entry first. Sets of unlisted exercises come last.
+ * Gives each exercise its sets, which must be in order. An exercise may be listed twice, such as a
+ * walk before and after. Sets of unlisted exercises come last.
  */
 export function entriesOf(
   items: readonly WorkoutExercise[],
   sets: readonly SetLog[],
 ): WorkoutEntry[] {
-  const setsLeft = groupBy(sets, set => set.exerciseId);
-  const listed = groupBy(items, item => item.exerciseId);
-  const unlisted = [...setsLeft.keys()].filter(id => !listed.has(id)).map(unplannedItem);
-  return [...items, ...unlisted].map(item => {
-    const repeats = listed.get(item.exerciseId) ?? [item];
-    const turn = repeats.indexOf(item);
-    const own = setsLeft.get(item.exerciseId) ?? [];
-    return {
-      key: entryKey(item.exerciseId, turn),
-      item,
-      sets: turn === repeats.length - 1 ? own : takeShare(item, own),
-    };
-  });
+  const setsOf = groupBy(sets, set => set.exerciseId);
+  const listedIds = new Set(items.map(item => item.exerciseId));
+  const all = [...items, ...[...setsOf.keys()].filter(id => !listedIds.has(id)).map(unplannedItem)];
+  return [...groupBy(all, item => item.exerciseId)]
+    .flatMap(([id, repeats]) => shareOut(repeats, setsOf.get(id) ?? []))
+    .sort((a, b) => all.indexOf(a.item) - all.indexOf(b.item));
 }
 
 export const entryKey = (exerciseId: string, turn = 0): string => `${exerciseId} ${turn}`;
 
-const setsToGo = ({ item, sets }: WorkoutEntry): number =>
+export const setsToGo = ({ item, sets }: WorkoutEntry): number =>
   item.skipped ? 0 : Math.max(0, (item.targetSets ?? 0) - workingSets(sets).length);
 
 export const plannedSetsToGo = (entries: readonly WorkoutEntry[]): number =>

@@ -9,11 +9,12 @@ import {
   isHeavier,
   isSameLoad,
   type PlacedSet,
+  setProblem,
   type SetValues,
   type WorkoutExercise,
   type WorkoutLog,
 } from '../training';
-import { type WorkoutEntry, workingSets } from './entries';
+import { setsToGo, type WorkoutEntry, workingSets } from './entries';
 import { inputsOf } from './setInputs';
 
 const STARTING_REPS = 10;
@@ -32,6 +33,15 @@ export function valuesFor(exercise: ExerciseRules, from: Partial<SetValues>): Se
   return values;
 }
 
+/** The sets still to go, exactly as prescribed. None if the plan leaves a value to the patient. */
+export function setsAsPlanned(exercise: ExerciseRules, entry: WorkoutEntry): SetValues[] {
+  const planned = valuesFor(exercise, plannedValues(entry.item));
+  const lacksLoad = inputsOf(exercise).includes('loadKg') && planned.loadKg === null;
+  return lacksLoad || setProblem(exercise, planned)
+    ? []
+    : Array.from({ length: setsToGo(entry) }, () => planned);
+}
+
 const isSameSet = (a: SetValues, b: SetValues | undefined): boolean =>
   b !== undefined &&
   isSameLoad(a.loadKg ?? 0, b.loadKg ?? 0) &&
@@ -39,10 +49,14 @@ const isSameSet = (a: SetValues, b: SetValues | undefined): boolean =>
   a.seconds === b.seconds &&
   a.distanceM === b.distanceM;
 
-/** The working sets of the last workout before this one. `history` is oldest first. */
-export function lastTimeSets<Item extends PlacedSet>(
+/**
+ * The working sets of the last workout before this one. `history` is oldest first. For an exercise
+ * listed twice, they are those of the same `listing`, if it had any.
+ */
+export function lastTimeSets<Item extends PlacedSet & { listing?: number | null }>(
   history: readonly Item[],
   workout: Pick<WorkoutLog, 'id' | 'startedAt'>,
+  listing: number | null = null,
 ): Item[] {
   const found: Item[] = [];
   // From the end, so that years of earlier sets are never looked at.
@@ -53,7 +67,8 @@ export function lastTimeSets<Item extends PlacedSet>(
       compareText(set.startedAt, workout.startedAt) || compareText(set.workoutLogId, workout.id);
     if (order < 0 && !set.isWarmup) found.unshift(set);
   }
-  return found;
+  const alike = found.filter(set => listing !== null && set.listing === listing);
+  return alike.length > 0 ? alike : found;
 }
 
 /**

@@ -12,9 +12,13 @@ import {
 import { recordKind, type Saved } from '../sync/recordKind';
 import { distanceField, loadField, repsField, restField, secondsField } from './setFields';
 
+/** Tells apart the entries of an exercise that a workout lists more than once. */
+const listingField = optional(wholeNumberField(0, 99, 'That set has no place in its workout.'));
+
 /** One exercise of a workout, with its targets as they stood when the workout began. */
 export const workoutExerciseSchema = z.object({
   exerciseId: idField,
+  listing: listingField,
   targetSets: optional(wholeNumberField(1, 100, 'Enter 1 to 100 sets.')),
   targetReps: optional(repsField),
   targetLoadKg: optional(loadField),
@@ -23,6 +27,7 @@ export const workoutExerciseSchema = z.object({
   restSeconds: optional(restField),
   cue: noteField,
   note: noteField,
+  /** No more sets are to come, whether or not some were done. */
   skipped: flagField,
 });
 export type WorkoutExercise = z.output<typeof workoutExerciseSchema>;
@@ -56,6 +61,7 @@ export type WorkoutLog = Saved<typeof workoutLogSchema>;
 export const setLogSchema = z.object({
   workoutLogId: idField,
   exerciseId: idField,
+  listing: listingField,
   setIndex: wholeNumberField(0, 10_000, 'That set has no place in its workout.'),
   reps: optional(repsField),
   loadKg: optional(loadField),

@@ -72,6 +72,7 @@ export const trainingMigration: Migration = {
     await recordTable(schema, 'setLogs')
       .addColumn('workoutLogId', 'text', required)
       .addColumn('exerciseId', 'text', required)
+      .addColumn('listing', 'integer')
       .addColumn('setIndex', 'integer', required)
       .addColumn('reps', 'integer', notNegative('reps'))
       .addColumn('loadKg', 'double precision', notNegative('loadKg'))

@@ -15,8 +15,9 @@ export function useKcalOverlay(isShown: boolean, from: string, to: string) {
   const days = useFoodDays(isShown ? from : shiftDay(to, 1), to);
 
   return useMemo(() => {
+    // Over a long period a bar is an average, which a partly logged day would drag down.
     const eaten = days
-      .filter(day => day.status !== 'not_logged')
+      .filter(day => day.status === 'logged')
       .map(({ date, totals }) => ({ date, value: totals.kcal }));
     const targets = days.map(({ date, target }) => ({ date, value: target?.kcal ?? null }));
     const series: ChartSeries[] = [
@@ -28,6 +29,7 @@ export function useKcalOverlay(isShown: boolean, from: string, to: string) {
       const day = days[daysBetween(from, date)];
       if (!day || day.status === 'not_logged') return undefined;
       const kcal = formatNumber(day.totals.kcal);
+      if (day.status === 'partly_logged') return t('body.chart.kcalPartly', { eaten: kcal });
       return day.target
         ? t('body.chart.kcalOfTarget', { eaten: kcal, target: formatNumber(day.target.kcal) })
         : t('body.chart.kcalEaten', { eaten: kcal });

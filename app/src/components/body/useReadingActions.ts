@@ -1,11 +1,11 @@
 import type { Measurement } from '@coachfit/core';
 import { useTranslation } from 'react-i18next';
 import { useDeleteReadingMutation, useRecordReadingsMutation } from '../../store/body/api';
+import { deleteReadingSoon, spareReadings } from '../../store/body/leavingReadings';
 import { useAppDispatch, useIsCoach, usePatient } from '../../store/hooks';
 import { saveRecords } from '../../store/records/saveRecords';
-import { sourceName } from '../../utils/formatBody';
 import { useSave } from '../sync';
-import { confirm } from '../ui';
+import { confirm, showError, showToast } from '../ui';
 import type { NewReading } from './readingDraft';
 
 /** A patient's readings are saved on the phone first; a coach's go to the server. */
@@ -27,22 +27,27 @@ export function useReadingActions() {
     }
   }
 
-  /** Offers Undo where the deletion can be undone, and asks first where it cannot. */
+  /** A patient is offered Undo. A coach, whose deletion is made on the server, is asked first. */
   async function remove(reading: Measurement): Promise<boolean> {
-    const deletion = [{ type: 'measurement', id: reading.id, data: null } as const];
+    const message = t('body.entry.deleted');
     if (!isCoach && reading.source === 'manual') {
-      return saveLocally(deletion, { undoMessage: t('body.entry.deleted') });
+      return saveLocally([{ type: 'measurement', id: reading.id, data: null }], {
+        undoMessage: message,
+      });
+    }
+    if (!isCoach) {
+      await dispatch(deleteReadingSoon(reading.id));
+      const undo = () => dispatch(spareReadings([reading.id])).catch(showError);
+      showToast({ message, action: { label: t('common.undo'), onPress: undo } });
+      return true;
     }
     const agreed = await confirm({
       title: t('body.entry.deleteTitle'),
-      message: isCoach
-        ? t('body.entry.deleteForClient')
-        : t('body.entry.deleteFromDevice', { source: sourceName(reading) }),
+      message: t('body.entry.deleteForClient'),
       confirmLabel: t('common.delete'),
       destructive: true,
     });
     if (!agreed) return false;
-    if (!isCoach) return saveLocally(deletion);
     await deleteForClient({ patientId, id: reading.id }).unwrap();
     return true;
   }

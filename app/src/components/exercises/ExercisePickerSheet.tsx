@@ -81,7 +81,6 @@ function Picker({ onPick, onClose, own, onCreate, initialQuery = '' }: PickerPro
           <ListRow
             key={exercise.id}
             title={exercise.name}
-            label={exercise.name}
             detail={[
               exercise.muscleGroup && t(`common.muscles.${exercise.muscleGroup}`),
               t(`logger.picker.metrics.${exercise.metric}`),

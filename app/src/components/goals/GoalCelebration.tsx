@@ -1,9 +1,10 @@
 import type { Goal } from '@coachfit/core';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useRef, useState, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, { FadeOut, ZoomIn } from 'react-native-reanimated';
 import { shallowEqual } from 'react-redux';
+import { navigationRef } from '../../navigation/navigate';
 import { haptics } from '../../services/haptics';
 import { selectTrackedGoals } from '../../store/body/goals';
 import { useAppSelector, useUnitSystem } from '../../store/hooks';
@@ -16,16 +17,25 @@ import { useGoalName } from './useGoalName';
 
 const SHOWN_MS = 3500;
 
+/** The logger needs its whole screen, and the summary has a celebration of its own. */
+const BUSY_SCREENS: (string | undefined)[] = ['Logger', 'WorkoutSummary'];
+const onNavigation = (notify: () => void) => navigationRef.addListener('state', notify);
+const isOnBusyScreen = () =>
+  navigationRef.isReady() && BUSY_SCREENS.includes(navigationRef.getCurrentRoute()?.name);
+
 /** Goals seen to go from active to achieved, so that old ones are not cheered at every start. */
 function useNewlyAchieved(): Goal | undefined {
   const today = usePatientToday();
+  const isHeld = useSyncExternalStore(onNavigation, isOnBusyScreen);
+  // Goals are judged again after the wait, so a slip corrected meanwhile is never cheered.
   const tracked = useAppSelector(
-    state => (selectHistoryReady(state) ? selectTrackedGoals(state, today) : []),
+    state => (selectHistoryReady(state) && !isHeld ? selectTrackedGoals(state, today) : null),
     shallowEqual,
   );
   const wereActive = useRef(new Set<string>());
   const [queue, setQueue] = useState<Goal[]>([]);
   useEffect(() => {
+    if (!tracked) return;
     const having = (wanted: Goal['status']) =>
       tracked.flatMap(({ goal, status }) => (status === wanted ? goal : []));
     const reached = having('achieved').filter(({ id }) => wereActive.current.has(id));
@@ -33,7 +43,7 @@ function useNewlyAchieved(): Goal | undefined {
     if (reached.length > 0) setQueue(waiting => [...waiting, ...reached]);
   }, [tracked]);
 
-  const [current] = queue;
+  const current = isHeld ? undefined : queue[0];
   useEffect(() => {
     if (!current) return;
     haptics.celebrate();
@@ -64,7 +74,7 @@ function Cheer({ goal }: { goal: Goal }) {
   );
 }
 
-/** Floats over any screen for a moment. Taps pass through it, so it never interrupts a set. */
+/** Floats over the screen for a moment, and lets taps pass through. */
 export function GoalCelebration() {
   const goal = useNewlyAchieved();
   return (

@@ -9,6 +9,8 @@ interface BeatenLinesProps {
   bests: readonly BeatenBest[];
 }
 
+const DERIVED: readonly BeatenBest['kind'][] = ['est_1rm', 'fastest'];
+
 /** One line for each kind of best that a set beat, with its gain. */
 export function BeatenLines({ exercise, bests }: BeatenLinesProps) {
   const { t } = useTranslation();
@@ -17,7 +19,8 @@ export function BeatenLines({ exercise, bests }: BeatenLinesProps) {
     const words = describeBest(exercise, best, system);
     return (
       <Text key={best.kind} variant="detail">
-        {t('history.bests.line', words)}{' '}
+        {/* The set beside it already shows every value but the estimate and the pace. */}
+        {DERIVED.includes(best.kind) ? t('history.bests.line', words) : words.kind}{' '}
         <Text variant="label" tone="gold">
           {words.gain}
         </Text>

@@ -1,4 +1,4 @@
-import type { SetLog, WorkoutExercise } from '@coachfit/core';
+import type { WorkoutEntry } from '@coachfit/core';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAppNavigation } from '../../navigation/navigate';
@@ -11,23 +11,18 @@ import { Card, Chip, Icon, Row, Stack, Text, Touchable } from '../ui';
 import { BeatenLines } from './BeatenLines';
 import { exerciseColor } from './exerciseColor';
 
-interface PastExerciseCardProps {
-  exerciseId: string;
-  planned: WorkoutExercise | undefined;
-  sets: SetLog[];
-}
-
 /** One exercise of a past workout: what was done, beside what the plan asked for. */
-export function PastExerciseCard({ exerciseId, planned, sets }: PastExerciseCardProps) {
+export function PastExerciseCard({ entry: { item: planned, sets } }: { entry: WorkoutEntry }) {
+  const { exerciseId } = planned;
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const system = useUnitSystem();
   const exercise = useAppSelector(state => selectExercise(state, exerciseId));
   const { beaten } = useAppSelector(state => selectExerciseHistory(state, exerciseId));
   if (!exercise) return null;
-  const targets = planned && formatTargets(exercise, planned, system);
+  const targets = formatTargets(exercise, planned, system);
   const working = sets.filter(set => !set.isWarmup);
-  const progress = { done: working.length, count: planned?.targetSets ?? 0 };
+  const progress = { done: working.length, count: planned.targetSets ?? 0 };
 
   return (
     <Card stripe={exerciseColor(exercise)} label={exercise.name} gap="xs">
@@ -76,7 +71,7 @@ export function PastExerciseCard({ exerciseId, planned, sets }: PastExerciseCard
           </Row>
         );
       })}
-      {planned?.note ? <Text tone="soft">{planned.note}</Text> : null}
+      {planned.note ? <Text tone="soft">{planned.note}</Text> : null}
     </Card>
   );
 }

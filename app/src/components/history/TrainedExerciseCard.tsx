@@ -1,7 +1,7 @@
 import { dailyTops, standingBests } from '@coachfit/core';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useAppNavigation } from '../../navigation/navigate';
 import { useUnitSystem } from '../../store/hooks';
 import type { TrainedExercise } from '../../store/training/overview';
@@ -12,6 +12,8 @@ import { Card, Row, Stack, Text } from '../ui';
 import { exerciseColor } from './exerciseColor';
 
 const TREND_SETS = 40;
+/** On a narrower screen, or with larger text, the name needs the sparkline's room. */
+const SPARKLINE_FROM_WIDTH = 350;
 
 export function TrainedExerciseCard({
   exercise,
@@ -21,6 +23,7 @@ export function TrainedExerciseCard({
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const system = useUnitSystem();
+  const { width, fontScale } = useWindowDimensions();
   const { sets, state } = history;
   const [best] = standingBests(state);
   const kind = best?.kind;
@@ -45,7 +48,7 @@ export function TrainedExerciseCard({
             {[t('history.workouts', { count }), formatDaysAgo(lastDay, today)].join(' · ')}
           </Text>
         </Stack>
-        {trend.length > 1 && (
+        {trend.length > 1 && width / fontScale >= SPARKLINE_FROM_WIDTH && (
           <Sparkline points={trend} color={exerciseColor(exercise)} width={50} height={24} />
         )}
         {best && (

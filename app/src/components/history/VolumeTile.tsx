@@ -1,6 +1,7 @@
 import { shiftDay, sumBy } from '@coachfit/core';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { shallowEqual } from 'react-redux';
 import { openTab } from '../../navigation/navigate';
 import { useAppSelector, useUnitSystem } from '../../store/hooks';
@@ -42,9 +43,17 @@ export function VolumeTile() {
       };
 
   return (
-    <Card grow wash="slate" padding="md" onPress={() => openTab('TrainTab', { pane: 'bests' })}>
+    <Card
+      style={styles.tile}
+      grow
+      wash="slate"
+      padding="md"
+      onPress={() => openTab('TrainTab', { pane: 'bests' })}
+    >
       <Stat label={t('history.volume.title')} {...figure} />
       {recentKg > 0 && <Sparkline points={points} />}
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ tile: { justifyContent: 'space-between' } });

@@ -17,9 +17,10 @@ export function BestChanges({ exercise, bests }: BestChangesProps) {
     const words = describeBest(exercise, best, system);
     return (
       <Row key={words.kind} accessible justify="space-between">
-        <Text variant="detail" tone="soft" grow>
-          {words.kind} <Text variant="label">{t('logger.best.change', words)}</Text>
-        </Text>
+        <Row grow wrap gap="none">
+          <Text variant="detail" tone="soft">{`${words.kind}\u00a0`}</Text>
+          <Text variant="label">{t('logger.best.change', words)}</Text>
+        </Row>
         <Text variant="label" tone="gold">
           {words.gain}
         </Text>

@@ -1,7 +1,7 @@
 import { type Exercise, isSettled, workingSets, type WorkoutEntry } from '@coachfit/core';
 import { memo, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 import { useUnitSystem } from '../../store/hooks';
 import { radius, space } from '../../theme';
@@ -9,12 +9,14 @@ import { formatTargets } from '../../utils/formatTraining';
 import { exerciseColor } from '../history/exerciseColor';
 import { Card, Icon, IconButton, type IconName, Row, Stack, Text, Touchable } from '../ui';
 import { SetChip, SetRow } from './LoggedSets';
+import { TickCircle } from './TickCircle';
 
 interface ExerciseCardProps {
   entry: WorkoutEntry;
   exercise: Exercise;
   onToggle: (entry: WorkoutEntry, open: boolean) => void;
   onMenu: (key: string) => void;
+  onTick: (entry: WorkoutEntry) => void;
   /** The panel for the next set. A card is open when it has one. */
   panel?: ReactNode;
   ref?: Ref<View>;
@@ -34,7 +36,7 @@ function Remark({ icon, label, words }: { icon: IconName; label: string; words: 
   );
 }
 
-function EntryCard({ entry, exercise, onToggle, onMenu, panel, ref }: ExerciseCardProps) {
+function EntryCard({ entry, exercise, onToggle, onMenu, onTick, panel, ref }: ExerciseCardProps) {
   const { t } = useTranslation();
   const system = useUnitSystem();
   const { item, sets } = entry;
@@ -45,7 +47,7 @@ function EntryCard({ entry, exercise, onToggle, onMenu, panel, ref }: ExerciseCa
     item.targetSets
       ? t('logger.card.setsOf', { done: counted.length, count: item.targetSets })
       : t('history.sets', { count: counted.length }),
-    item.skipped
+    item.skipped && counted.length === 0
       ? t('history.workout.skipped')
       : formatTargets(exercise, { ...item, targetSets: null }, system),
   ];
@@ -72,19 +74,13 @@ function EntryCard({ entry, exercise, onToggle, onMenu, panel, ref }: ExerciseCa
               </Text>
               <Text variant="detail">{facts.filter(Boolean).join(' · ')}</Text>
             </Stack>
-            {settled && (
-              <Icon
-                name={item.skipped ? 'skip' : 'checkCircle'}
-                size={24}
-                tone={item.skipped ? 'muted' : 'mint'}
-              />
-            )}
           </Touchable>
           <IconButton
             icon="more"
             label={t('logger.card.options', { name: exercise.name })}
             onPress={() => onMenu(entry.key)}
           />
+          <TickCircle entry={entry} name={exercise.name} onPress={() => onTick(entry)} />
         </Row>
         {isOpen && (
           <Stack gap="sm" style={styles.body}>
@@ -106,11 +102,14 @@ function EntryCard({ entry, exercise, onToggle, onMenu, panel, ref }: ExerciseCa
           </Stack>
         )}
         {!isOpen && sets.length > 0 && (
-          <Row wrap gap="xs" style={styles.chips}>
-            {sets.map(set => (
-              <SetChip key={set.id} exercise={exercise} set={set} />
-            ))}
-          </Row>
+          // The title does the same for a screen reader or a keyboard.
+          <Pressable accessible={false} tabIndex={-1} onPress={() => onToggle(entry, true)}>
+            <Row wrap gap="xs" style={styles.chips}>
+              {sets.map(set => (
+                <SetChip key={set.id} exercise={exercise} set={set} />
+              ))}
+            </Row>
+          </Pressable>
         )}
       </Card>
     </View>
@@ -126,7 +125,7 @@ export const ExerciseCard = memo(
 
 const styles = StyleSheet.create({
   card: { borderRadius: radius.hero },
-  header: { paddingRight: space.xs },
+  header: { paddingRight: space.sm },
   title: {
     flex: 1,
     flexDirection: 'row',

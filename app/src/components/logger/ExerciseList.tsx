@@ -4,34 +4,32 @@ import {
   entryToWorkOn,
   type Exercise,
   isSettled,
-  latestEntry,
   unplannedItem,
   type WorkoutEntry,
   type WorkoutExercise,
   type WorkoutLog,
 } from '@coachfit/core';
-import { type ReactNode, useCallback, useDeferredValue, useMemo, useState } from 'react';
+import { Fragment, type ReactNode, useDeferredValue, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 import { useAppSelector } from '../../store/hooks';
-import { selectStopwatch } from '../../store/logger/timers';
 import type { EnteredSet } from '../../store/logger/workouts';
 import { selectExercise, selectWorkoutSets } from '../../store/training/selectors';
 import { space } from '../../theme';
-
 import { Button, Card, columnStyle, EmptyState, Text } from '../ui';
 import { AddExerciseButton } from './AddExerciseButton';
 import { ExerciseCard } from './ExerciseCard';
 import { ExerciseMenu } from './ExerciseMenu';
+import { GroupHeading } from './GroupHeading';
 import { NextSetPanel } from './NextSetPanel';
 import { TapShield } from './TapShield';
+import { focusOn, useCardFocus } from './useCardFocus';
 import { useKeepInView } from './useKeepInView';
 import { useLogSet } from './useLogSet';
 
 interface ExerciseListProps {
   workout: WorkoutLog;
-
   onChange: (changes: Partial<WorkoutLog>) => Promise<unknown>;
   /** Only while the workout is live. */
   onFinish?: () => void;
@@ -41,44 +39,31 @@ interface ExerciseListProps {
   footer?: ReactNode;
 }
 
-/** Which card is open: one that the patient holds open (or none), or whichever is due from here. */
-type Focus = { held: string | null } | { from: string | undefined };
-
-const focusOn = (entry: WorkoutEntry): Focus =>
-  isSettled(entry) ? { held: entry.key } : { from: entry.key };
-
 export function ExerciseList({ workout, onChange, onFinish, footer, children }: ExerciseListProps) {
   const { t } = useTranslation();
-
   const sets = useAppSelector(state => selectWorkoutSets(state, workout.id));
   const entries = useMemo(() => entriesOf(workout.exercises, sets), [workout.exercises, sets]);
   const exercises = useAppSelector(
     state => entries.map(({ item }) => selectExercise(state, item.exerciseId)),
     shallowEqual,
   );
-  const timedKey = useAppSelector(state => selectStopwatch(state)?.entryKey);
-  const [focus, setFocus] = useState<Focus>({ from: timedKey ?? latestEntry(entries)?.key });
-  // The count remounts the menu, which is what opens it.
-  const [menu, setMenu] = useState({ key: '', count: 0 });
-
+  const changeItems = (items: WorkoutExercise[]) => onChange({ exercises: items });
+  const { focus, setFocus, menu, toggle, openMenu, tick } = useCardFocus(
+    workout,
+    entries,
+    changeItems,
+  );
   const { log, shield } = useLogSet(workout, entries);
 
-  // Deferred, so that an exercise's last set is shown done before the next card is built.
-  const openKey = useDeferredValue(
-    'held' in focus ? focus.held : entryToWorkOn(entries, focus.from)?.key,
-  );
+  const dueKey = 'held' in focus ? focus.held : entryToWorkOn(entries, focus.from)?.key;
+  const due = entries.find(entry => entry.key === dueKey);
+  // An exercise's last set is shown done before the next card is built. Until then its panel stays
+  // as it was.
+  const lagging = useDeferredValue(due);
+  const open = lagging?.key === due?.key ? due : lagging;
+  const openKey = open?.key;
   const isAllDone = !openKey && sets.length > 0 && entries.every(isSettled);
   const { scroller, content, target, scrollProps } = useKeepInView(openKey ?? undefined);
-
-  const toggle = useCallback(
-    (entry: WorkoutEntry, open: boolean) => setFocus(open ? focusOn(entry) : { held: null }),
-    [],
-  );
-  const openMenu = useCallback(
-    (key: string) => setMenu(({ count }) => ({ key, count: count + 1 })),
-    [],
-  );
-  const changeItems = (items: WorkoutExercise[]) => onChange({ exercises: items });
 
   function logIn(entry: WorkoutEntry, set: EnteredSet) {
     if (!shallowEqual(focus, focusOn(entry))) setFocus(focusOn(entry));
@@ -86,11 +71,17 @@ export function ExerciseList({ workout, onChange, onFinish, footer, children }: 
   }
 
   async function add({ id }: Exercise) {
-    const items = entries.map(entry => entry.item);
-    if (!items.some(item => item.exerciseId === id)) {
-      await changeItems([...items, unplannedItem(id)]);
-    }
-    setFocus({ held: entryKey(id) });
+    const listed = entries.find(entry => entry.item.exerciseId === id);
+    if (!listed) await changeItems([...entries.map(entry => entry.item), unplannedItem(id)]);
+    setFocus({ held: listed?.key ?? entryKey(id) });
+  }
+
+  /** The coach's order is kept, so a muscle group that comes round again gets a new heading. */
+  function groupStartingAt(at: number): WorkoutEntry[] {
+    const differs = (other: number) => exercises[other]?.muscleGroup !== exercises[at]?.muscleGroup;
+    if (at > 0 && !differs(at - 1)) return [];
+    const end = entries.findIndex((_, other) => other > at && differs(other));
+    return entries.slice(at, end === -1 ? undefined : end);
   }
 
   const menuAt = entries.findIndex(entry => entry.key === menu.key);
@@ -110,26 +101,36 @@ export function ExerciseList({ workout, onChange, onFinish, footer, children }: 
           {entries.map((entry, at) => {
             const exercise = exercises[at];
             const isOpen = entry.key === openKey;
+            const group = groupStartingAt(at);
             return (
               exercise && (
-                <ExerciseCard
-                  key={entry.key}
-                  ref={isOpen ? target : undefined}
-                  entry={entry}
-                  exercise={exercise}
-                  onToggle={toggle}
-                  onMenu={openMenu}
-                  panel={
-                    isOpen && (
-                      <NextSetPanel
-                        workout={workout}
-                        entry={entry}
-                        exercise={exercise}
-                        onLog={logIn}
-                      />
-                    )
-                  }
-                />
+                <Fragment key={entry.key}>
+                  {group.length > 0 && (
+                    <GroupHeading
+                      muscleGroup={exercise.muscleGroup}
+                      done={group.filter(isSettled).length}
+                      count={group.length}
+                    />
+                  )}
+                  <ExerciseCard
+                    ref={isOpen ? target : undefined}
+                    entry={entry}
+                    exercise={exercise}
+                    onToggle={toggle}
+                    onMenu={openMenu}
+                    onTick={tick}
+                    panel={
+                      open?.key === entry.key && (
+                        <NextSetPanel
+                          workout={workout}
+                          entry={open}
+                          exercise={exercise}
+                          onLog={logIn}
+                        />
+                      )
+                    }
+                  />
+                </Fragment>
               )
             );
           })}
@@ -150,10 +151,11 @@ export function ExerciseList({ workout, onChange, onFinish, footer, children }: 
       {menuEntry && menuExercise && (
         <ExerciseMenu
           key={menu.count}
+          opening={menu.opening}
+          workout={workout}
           entries={entries}
           entry={menuEntry}
           exercise={menuExercise}
-          isLive={Boolean(onFinish)}
           onChange={changeItems}
           onFocus={key => setFocus({ from: key })}
         />

@@ -5,6 +5,7 @@ import {
   swapFor,
   type WorkoutEntry,
   type WorkoutExercise,
+  type WorkoutLog,
 } from '@coachfit/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -17,12 +18,14 @@ import { ExercisePickerSheet } from '../exercises/ExercisePickerSheet';
 import { MenuSheet, showError, showToast } from '../ui';
 import { NoteSheet } from './NoteSheet';
 import { RestLengthSheet } from './RestLengthSheet';
+import { TickSheet } from './TickSheet';
 
 interface ExerciseMenuProps {
+  opening: 'menu' | 'tick';
+  workout: WorkoutLog;
   entries: readonly WorkoutEntry[];
   entry: WorkoutEntry;
   exercise: Exercise;
-  isLive: boolean;
   onChange: (items: WorkoutExercise[]) => Promise<unknown>;
   /** Asks for the card with this key to be opened. */
   onFocus: (key: string) => void;
@@ -30,17 +33,18 @@ interface ExerciseMenuProps {
 
 /** An exercise's options, and the sheets that they lead to. It opens when it is mounted. */
 export function ExerciseMenu({
+  opening,
+  workout,
   entries,
   entry,
   exercise,
-  isLive,
   onChange,
   onFocus,
 }: ExerciseMenuProps) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
-  const [sheet, setSheet] = useState<'menu' | 'swap' | 'note' | 'rest' | null>('menu');
+  const [sheet, setSheet] = useState<typeof opening | 'swap' | 'note' | 'rest' | null>(opening);
   const { item, sets } = entry;
   const restLength = useAppSelector(state => selectRestLength(state, item));
   const items = entries.map(other => other.item);
@@ -50,6 +54,8 @@ export function ExerciseMenu({
   const replaceWith = (replacements: WorkoutExercise[]) =>
     onChange(items.flatMap(other => (other === item ? replacements : other)));
   const moveTo = (place: number) => onChange(moveItem(items, at, place)).catch(showError);
+
+  const toggleSkipped = () => replaceWith([{ ...item, skipped: !item.skipped }]).catch(showError);
 
   function swap(chosen: Exercise) {
     if (items.some(other => other.exerciseId === chosen.id)) {
@@ -75,7 +81,7 @@ export function ExerciseMenu({
             label: t(item.note ? 'logger.note.edit' : 'logger.note.add'),
             onPress: () => setSheet('note'),
           },
-          isLive && {
+          workout.status === 'draft' && {
             icon: 'timer',
             label: t('logger.rest.length'),
             detail: restLength ? formatClock(restLength) : t('logger.rest.none'),
@@ -106,9 +112,17 @@ export function ExerciseMenu({
             : {
                 icon: 'skip',
                 label: t(item.skipped ? 'logger.card.unskip' : 'logger.card.skip'),
-                onPress: () => replaceWith([{ ...item, skipped: !item.skipped }]).catch(showError),
+                onPress: toggleSkipped,
               },
         ]}
+      />
+      <TickSheet
+        visible={sheet === 'tick'}
+        workout={workout}
+        entry={entry}
+        exercise={exercise}
+        onSkip={toggleSkipped}
+        onClose={close}
       />
       <ExercisePickerSheet
         visible={sheet === 'swap'}

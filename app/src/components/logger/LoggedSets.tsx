@@ -2,6 +2,7 @@ import type { Exercise, SetLog } from '@coachfit/core';
 import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import Animated, { css, useReducedMotion } from 'react-native-reanimated';
 import { useAppSelector, useUnitSystem } from '../../store/hooks';
 import { selectIsBest } from '../../store/training/totals';
 import { palette, radius, space, tint, tones } from '../../theme';
@@ -14,6 +15,23 @@ interface SetProps {
   exercise: Exercise;
   set: SetLog;
 }
+
+const JUST_LOGGED_MS = 2000;
+
+const POP = {
+  animationName: css.keyframes({
+    from: { transform: [{ scale: 0.3 }] },
+    '55%': { transform: [{ scale: 1.3 }] },
+  }),
+  animationDuration: 360,
+  animationTimingFunction: 'ease-out',
+} as const;
+
+const GLOW = {
+  animationName: css.keyframes({ '15%': { opacity: 1 } }),
+  animationDuration: 1600,
+  animationTimingFunction: 'ease-out',
+} as const;
 
 function useSetLook({ exercise, set }: SetProps) {
   const system = useUnitSystem();
@@ -34,7 +52,7 @@ export function SetChip(props: SetProps) {
   const label = props.set.isWarmup ? t('history.warmUpOf', { result }) : result;
   return (
     <View accessible role="img" aria-label={isBest ? t('history.bestOf', { result }) : label}>
-      <Chip tone={tone} icon={isBest ? 'star' : undefined} label={label} />
+      <Chip tone={tone} icon={isBest ? 'trophy' : undefined} label={label} />
     </View>
   );
 }
@@ -48,6 +66,8 @@ export const SetRow = memo(function EditableSet({
   const [isEditing, setIsEditing] = useState(false);
   const { isBest, tone, result, pace } = useSetLook(props);
   const { set } = props;
+  const [isFresh] = useState(() => Date.now() - Date.parse(set.loggedAt ?? '') < JUST_LOGGED_MS);
+  const moves = !useReducedMotion() && isFresh;
   const name = set.isWarmup ? t('history.warmUp') : t('logger.set.number', { number });
   const label = [t('logger.set.row', { name, result }), pace].filter(Boolean).join(', ');
   return (
@@ -58,9 +78,10 @@ export const SetRow = memo(function EditableSet({
         onPress={() => setIsEditing(true)}
         style={[styles.row, isBest && styles.best]}
       >
-        <View style={[styles.disc, { backgroundColor: tones[tone] }]}>
+        {moves && isBest && <Animated.View style={[StyleSheet.absoluteFill, styles.glow, GLOW]} />}
+        <Animated.View style={[styles.disc, { backgroundColor: tones[tone] }, moves && POP]}>
           <Icon name={set.isWarmup ? 'flame' : 'check'} size={14} tone="onBright" />
-        </View>
+        </Animated.View>
         <Text variant="detail" tone="soft">
           {name}
         </Text>
@@ -90,6 +111,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.control,
   },
   best: { backgroundColor: tint(palette.gold, 0.08) },
+  glow: { opacity: 0, borderRadius: radius.control, backgroundColor: tint(palette.gold, 0.3) },
   disc: {
     width: 24,
     height: 24,

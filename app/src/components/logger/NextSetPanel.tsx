@@ -12,22 +12,23 @@ import {
 } from '@coachfit/core';
 import { memo, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { translateMessage } from '../../locales';
 import { useAppSelector, useUnitSystem } from '../../store/hooks';
 import { secondsOn, selectStopwatch } from '../../store/logger/timers';
 import type { EnteredSet } from '../../store/logger/workouts';
 import { selectHistoryReady } from '../../store/records/selectors';
 import { selectExerciseHistory } from '../../store/training/exerciseHistory';
-import { space } from '../../theme';
+import { palette, space } from '../../theme';
 import { errorMessage } from '../../utils/errorMessage';
 import { formatBestKind } from '../../utils/formatTraining';
-import { Button, Card, Chip, Icon, Notice, Row, Text, Touchable } from '../ui';
+import { Button, Card, Icon, Notice, Row, Text, Touchable } from '../ui';
 import { confirmSurprise } from './confirmSurprise';
 import { LastTimeSets } from './LastTimeSets';
 import { SetFootnote } from './SetFootnote';
 import { SetInputs } from './SetInputs';
 import { StopwatchControl } from './StopwatchControl';
+import { useUnloggedValues } from './useUnloggedValues';
 
 interface NextSetPanelProps {
   workout: WorkoutLog;
@@ -36,14 +37,6 @@ interface NextSetPanelProps {
   /** Rejects when the set could not be stored. */
   onLog: (entry: WorkoutEntry, set: EnteredSet) => Promise<void>;
 }
-
-/** What the patient has changed from the prefill, and why it could not be logged. */
-interface Entered {
-  changes: Partial<EnteredSet>;
-  problem?: string;
-}
-
-const UNTOUCHED: Entered = { changes: {} };
 
 interface PanelTopProps {
   isExtra: boolean;
@@ -64,11 +57,12 @@ const PanelTop = memo(function Top({ isExtra, isWarmup, onChange }: PanelTopProp
         onPress={() => onChange({ isWarmup: !isWarmup })}
         style={styles.warmUp}
       >
-        <Chip
-          tone={isWarmup ? 'mint' : 'soft'}
-          icon={isWarmup ? 'check' : 'flame'}
-          label={t('history.warmUp')}
-        />
+        <View style={[styles.box, isWarmup && styles.ticked]}>
+          {isWarmup && <Icon name="check" size={12} tone="onBright" />}
+        </View>
+        <Text variant="label" tone={isWarmup ? 'plain' : 'muted'}>
+          {t('history.warmUp')}
+        </Text>
       </Touchable>
     </Row>
   );
@@ -80,36 +74,36 @@ export function NextSetPanel({ workout, entry, exercise, onLog }: NextSetPanelPr
   const history = useAppSelector(state => selectExerciseHistory(state, exercise.id));
   const isHistoryReady = useAppSelector(selectHistoryReady);
   const stopwatch = useAppSelector(selectStopwatch);
-  const [{ changes, problem }, setEntered] = useState(UNTOUCHED);
+  const { values: changes, change: enter, clear } = useUnloggedValues(workout.id, entry.key);
+  const [problem, setProblemShown] = useState<string>();
 
   const isLive = workout.status === 'draft';
   const own =
     stopwatch?.workoutId === workout.id && stopwatch.entryKey === entry.key ? stopwatch : null;
   const running = own?.stoppedAt === null ? own : null;
   const timed = () => own && { seconds: Math.max(1, secondsOn(own, Date.now())) };
-  const lastTime = lastTimeSets(history.sets, workout);
+  const lastTime = lastTimeSets(history.sets, workout, entry.item.listing);
   const set = { ...prefillFor(exercise, entry, lastTime), ...timed(), isWarmup: false, ...changes };
   const number = workingSets(entry.sets).length + 1;
   const mayHint = isLive && isHistoryReady && !set.isWarmup && !running;
   const withinReach = mayHint ? bestsWithinReach(exercise, entry, history.state, set) : [];
 
   const change = useCallback(
-    (more: Partial<EnteredSet>) =>
-      setEntered(current => ({ changes: { ...current.changes, ...more } })),
-    [],
+    (more: Partial<EnteredSet>) => {
+      setProblemShown(undefined);
+      enter(more);
+    },
+    [enter],
   );
-  const complain = (message: string) => setEntered(current => ({ ...current, problem: message }));
 
   async function log() {
     const done = running ? { ...set, ...timed() } : set;
     const missing = setProblem(exercise, done);
-    if (missing) return complain(translateMessage(missing));
+    if (missing) return setProblemShown(translateMessage(missing));
     const isDoubtful = isSurprising(exercise, entry, history.state, done);
     if (isDoubtful && !(await confirmSurprise(exercise, done, system))) return;
-    await onLog(entry, done).then(
-      () => setEntered(UNTOUCHED),
-      error => complain(errorMessage(error)),
-    );
+    setProblemShown(undefined);
+    await onLog(entry, done).then(clear, error => setProblemShown(errorMessage(error)));
   }
 
   return (
@@ -160,5 +154,15 @@ export function NextSetPanel({ workout, entry, exercise, onLog }: NextSetPanelPr
 const styles = StyleSheet.create({
   panel: { paddingTop: 0 },
   top: { marginBottom: -space.sm },
-  warmUp: { justifyContent: 'center' },
+  warmUp: { flexDirection: 'row', alignItems: 'center', gap: space.sm - 2 },
+  box: {
+    width: 18,
+    height: 18,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: 5,
+    borderWidth: 1.5,
+    borderColor: palette.outline,
+  },
+  ticked: { borderColor: palette.mint, backgroundColor: palette.mint },
 });

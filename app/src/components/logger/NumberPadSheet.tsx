@@ -90,6 +90,7 @@ function NumberPad({ input, name, value, onConfirm, onClose }: NumberPadProps) {
         inputMode="none"
         label={name}
         unit={isClock ? t('logger.input.clock') : unitName}
+        hint={isClock ? t('logger.input.clockHelp') : undefined}
         value={text}
         error={error}
         onChange={change}

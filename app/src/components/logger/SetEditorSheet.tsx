@@ -1,8 +1,11 @@
 import { doubtAbout, type Exercise, judgeAlike, type SetLog, setProblem } from '@coachfit/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'react-redux';
 import { translateMessage } from '../../locales';
+import type { RootState } from '../../store/createStore';
 import { useAppSelector, useUnitSystem } from '../../store/hooks';
+import { setWrites } from '../../store/logger/workouts';
 import { selectExerciseHistory } from '../../store/training/exerciseHistory';
 import { selectExercise } from '../../store/training/selectors';
 import { useSave } from '../sync/useSave';
@@ -19,6 +22,7 @@ interface SetEditorProps {
 function SetEditor({ set, exercise, onClose }: SetEditorProps & { exercise: Exercise }) {
   const { t } = useTranslation();
   const save = useSave();
+  const store = useStore<RootState>();
   const system = useUnitSystem();
   const bests = useAppSelector(state => selectExerciseHistory(state, exercise.id).state);
   const [edited, setEdited] = useState(set);
@@ -27,7 +31,9 @@ function SetEditor({ set, exercise, onClose }: SetEditorProps & { exercise: Exer
   useSheetGuard(!judgeAlike(set, edited));
 
   async function write(data: SetLog | null, undoMessage: string) {
-    if (await save([{ type: 'setLog', id: set.id, data }], { undoMessage })) onClose();
+    const deletion = { type: 'setLog', id: set.id, data: null } as const;
+    const writes = data ? setWrites(store.getState(), data) : [deletion];
+    if (await save(writes, { undoMessage })) onClose();
   }
 
   async function submit() {

@@ -12,7 +12,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { haptics } from '../../services/haptics';
 import { useUnitSystem } from '../../store/hooks';
-import { palette, radius, space } from '../../theme';
+import { palette, radius, space, textStyles } from '../../theme';
 import { formatClock, formatNumber, withUnit } from '../../utils/format';
 import { IconButton, Row, Text, Touchable } from '../ui';
 import { NumberPadSheet } from './NumberPadSheet';
@@ -54,13 +54,17 @@ const InputWell = memo(function Well({ exercise, input, value, onChange }: Input
         onPress={() => setIsPadOpen(true)}
         style={styles.value}
       >
-        <Text variant="eyebrow" style={styles.name}>
-          {name}
-        </Text>
-        <Text variant="figure" tone={value === null ? 'muted' : 'plain'}>
-          {value === null ? t('logger.input.blank') : text}
-          {unit && <Text variant="label" tone="muted" style={styles.unit}>{` ${unitName}`}</Text>}
-        </Text>
+        <Text variant="eyebrow">{name}</Text>
+        {value === null ? (
+          <Text variant="value" tone="muted" style={styles.blank}>
+            {spoken}
+          </Text>
+        ) : (
+          <Text variant="figure">
+            {text}
+            {unit && <Text variant="label" tone="muted" style={styles.unit}>{` ${unitName}`}</Text>}
+          </Text>
+        )}
       </Touchable>
       <IconButton
         icon="minus"
@@ -97,16 +101,8 @@ export function SetInputs({ values, without, ...props }: SetInputsProps & { with
 
 const styles = StyleSheet.create({
   well: { padding: space.xs, borderRadius: radius.button, backgroundColor: palette.page },
-  value: {
-    flex: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    alignContent: 'center',
-    columnGap: space.xs,
-    paddingLeft: space.sm,
-  },
-  name: { minWidth: 68 },
+  value: { flex: 1, justifyContent: 'center', paddingLeft: space.sm },
+  blank: { lineHeight: textStyles.figure.lineHeight },
   // A nested line height would replace the figure's own on a phone and clip it.
   unit: { letterSpacing: 0, lineHeight: undefined },
 });

@@ -20,7 +20,8 @@ const BURST = {
 function Spark({ index, reach }: { index: number; reach: number }) {
   const distance = reach * (0.55 + 0.15 * (index % 4));
   const x = Math.cos(index * GOLDEN_ANGLE) * distance * 1.4;
-  const y = Math.sin(index * GOLDEN_ANGLE) * distance;
+  // Mostly upward, clear of the words beneath.
+  const y = Math.sin(index * GOLDEN_ANGLE) * distance * 0.6 - reach * 0.3;
   const at = (translateX: number, translateY: number, turn: number) => [
     { translateX },
     { translateY },

@@ -6,7 +6,9 @@ import { confirm } from '../ui';
 export const confirmSurprise = (exercise: Exercise, set: SetValues, system: UnitSystem) =>
   confirm({
     title: i18n.t('logger.set.doubt'),
-    message: i18n.t('logger.set.doubtHelp', { result: formatSet(exercise, set, system) }),
+    message: i18n.t(set.distanceM ? 'logger.set.doubtPace' : 'logger.set.doubtHelp', {
+      result: formatSet(exercise, set, system),
+    }),
     confirmLabel: i18n.t('logger.set.doubtYes'),
     cancelLabel: i18n.t('logger.set.doubtNo'),
   });

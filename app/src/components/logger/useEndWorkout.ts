@@ -6,6 +6,7 @@ import { useAppNavigation } from '../../navigation/navigate';
 import { haptics } from '../../services/haptics';
 import type { RootState } from '../../store/createStore';
 import { selectStopwatch } from '../../store/logger/timers';
+import { selectUnlogged } from '../../store/logger/unlogged';
 import { deletingWrites, finishingWrites } from '../../store/logger/workouts';
 import { selectWorkoutSets } from '../../store/training/selectors';
 import { useSave } from '../sync/useSave';
@@ -36,17 +37,26 @@ export function useEndWorkout(draft: WorkoutLog) {
   const finish = useCallback(async () => {
     const sets = selectWorkoutSets(store.getState(), draft.id);
     if (sets.length === 0) return discard();
-    const count = plannedSetsToGo(entriesOf(draft.exercises, sets));
+    const entries = entriesOf(draft.exercises, sets);
+    const count = plannedSetsToGo(entries);
+    const hasUnlogged = entries.some(
+      ({ key, item }) => !item.skipped && selectUnlogged(store.getState(), draft.id, key),
+    );
     const isTiming = selectStopwatch(store.getState()) !== null;
+    const message = [
+      isTiming && i18n.t('logger.finish.stopwatch'),
+      hasUnlogged && !isTiming && i18n.t('logger.finish.unlogged'),
+      count > 0 && i18n.t('logger.finish.earlyHelp', { count }),
+    ]
+      .filter(Boolean)
+      .join(' ');
     const question = {
       title: i18n.t('logger.finish.early'),
-      message: isTiming
-        ? i18n.t('logger.finish.stopwatch')
-        : i18n.t('logger.finish.earlyHelp', { count }),
+      message,
       confirmLabel: i18n.t('logger.finish.long'),
       cancelLabel: i18n.t('logger.finish.keepGoing'),
     };
-    if (isFinishing.current || ((count > 0 || isTiming) && !(await confirm(question)))) return;
+    if (isFinishing.current || (message !== '' && !(await confirm(question)))) return;
     isFinishing.current = true;
     if (await save(finishingWrites(store.getState(), draft))) haptics.success();
     isFinishing.current = false;

@@ -10,7 +10,7 @@ import {
   selectStopwatch,
   startRest,
 } from '../../store/logger/timers';
-import { type EnteredSet, logSet } from '../../store/logger/workouts';
+import { type EnteredSet, logSets } from '../../store/logger/workouts';
 import { showError } from '../ui';
 import type { TapShieldHandle } from './TapShield';
 
@@ -45,7 +45,7 @@ export function useLogSet(workout: WorkoutLog, entries: readonly WorkoutEntry[])
     shield.current?.setRaised(true);
 
     try {
-      await dispatch(logSet(workout, entry.item.exerciseId, set));
+      await dispatch(logSets(workout, entry.item, [set]));
     } finally {
       timer.current = setTimeout(() => {
         isBusy.current = false;

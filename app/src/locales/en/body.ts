@@ -65,7 +65,6 @@ export const body = {
     delete: 'Delete reading',
     deleted: 'Reading deleted',
     deleteTitle: 'Delete this reading?',
-    deleteFromDevice: 'It will not be brought back from {{source}}, and this cannot be undone.',
     deleteForClient: 'It will be removed from your client’s history too.',
   },
 
@@ -95,9 +94,10 @@ export const body = {
     kcal: 'Eaten',
     kcalTarget: 'Kcal target',
     kcalEaten: '{{eaten}} kcal',
+    kcalPartly: '{{eaten}} kcal, partly logged',
     kcalOfTarget: '{{eaten}} of {{target}} kcal',
     showKcal: 'Show daily kcal',
-    noKcal: 'No food was logged in this period.',
+    noKcal: 'No full day of food was logged in this period.',
     noReading: 'No reading',
     summary_one: '{{metric}} chart. One reading, {{last}}, on {{to}}.',
     summary_other:

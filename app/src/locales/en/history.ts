@@ -12,7 +12,7 @@ export const history = {
   pace: '{{time}} /{{unit}}',
   distanceIn: '{{distance}} in {{time}}',
   loadTimesReps: '{{load}} × {{reps}}',
-  repsWithHelp: '{{reps}}, {{load}} help',
+  repsWithHelp: '{{reps}}, {{load}} assist',
   gain: '+{{amount}}',
   faster: '{{time}}/{{unit}} faster',
   justAhead: 'just ahead',
@@ -34,9 +34,9 @@ export const history = {
 
   week: { title: 'This week', last: 'Last week {{value}}', ahead: '↑ from {{value}}' },
   volume: {
-    title: 'Volume · 4 wk',
-    change: 'vs the 4 weeks before',
-    total: 'lifted in all',
+    title: 'Volume',
+    change: 'Last 4 weeks, against the 4 before',
+    total: 'Lifted in the last 4 weeks',
     none: 'Log a lift to see it grow',
   },
   views: { label: 'Show history as', list: 'List', calendar: 'Calendar' },
@@ -85,7 +85,7 @@ export const history = {
   },
   empty: {
     workouts: 'No workouts yet',
-    workoutsHelp: 'Finish a workout from Plans and it will be kept here.',
+    workoutsHelp: 'Each workout you finish is kept here.',
     month: 'No workouts in this month',
     bests: 'No personal bests yet',
     bestsHelp: 'Your first set of each exercise is your starting point. Beat it, and we celebrate.',

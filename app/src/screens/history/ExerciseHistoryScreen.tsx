@@ -58,7 +58,7 @@ function ExerciseRecord({ exercise }: { exercise: Exercise }) {
         </Stack>
       }
       renderItem={({ item: [, sets] }) => (
-        <ExerciseSessionCard {...trained} sets={sets} today={today} />
+        <ExerciseSessionCard exercise={exercise} sets={sets} today={today} />
       )}
     />
   );

@@ -1,4 +1,4 @@
-import { groupBy, type WorkoutLog } from '@coachfit/core';
+import { entriesOf, type WorkoutLog } from '@coachfit/core';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'react-redux';
 import { PastExerciseCard } from '../../components/history/PastExerciseCard';
@@ -18,18 +18,11 @@ import { useToday } from '../../utils/useClock';
 
 function WorkoutDetails({ workout }: { workout: WorkoutLog }) {
   const sets = useAppSelector(state => selectWorkoutSets(state, workout.id));
-  const setsByExercise = groupBy(sets, set => set.exerciseId);
-  const listedIds = workout.exercises.map(item => item.exerciseId);
   return (
     <>
       <WorkoutOverview workout={workout} />
-      {[...new Set([...listedIds, ...setsByExercise.keys()])].map(id => (
-        <PastExerciseCard
-          key={id}
-          exerciseId={id}
-          planned={workout.exercises.find(item => item.exerciseId === id)}
-          sets={setsByExercise.get(id) ?? []}
-        />
+      {entriesOf(workout.exercises, sets).map(entry => (
+        <PastExerciseCard key={entry.key} entry={entry} />
       ))}
     </>
   );

@@ -13,6 +13,7 @@ import { weakMapMemoize } from '@reduxjs/toolkit';
 import type { RootState } from '../createStore';
 import { createRecordIndex } from '../records/selectors';
 import { selectPatient } from '../session/selectors';
+import { selectLeavingReadings } from './leavingReadings';
 
 /** Everything but `readings` runs oldest first, one entry a day. */
 export interface MetricHistory {
@@ -26,7 +27,8 @@ export type MetricHistories = Record<MetricKey, MetricHistory>;
 const selectReadings = createRecordIndex('measurement', reading => reading.metricKey);
 
 const historyOf = weakMapMemoize(
-  (readings: readonly Measurement[], timeZone: string): MetricHistory => {
+  (held: readonly Measurement[], leaving: readonly string[], timeZone: string): MetricHistory => {
+    const readings = leaving.length > 0 ? held.filter(({ id }) => !leaving.includes(id)) : held;
     const days = readingDays(readings, timeZone);
     const points = days.map(dayValueOf);
     return { readings, days, points, trend: trendOf(points) };
@@ -35,7 +37,11 @@ const historyOf = weakMapMemoize(
 
 /** It stays the same object until one of that metric's readings changes. */
 export const selectMetricHistory = (state: RootState, key: MetricKey): MetricHistory =>
-  historyOf(selectReadings(state, key), selectPatient(state)?.timeZone ?? 'UTC');
+  historyOf(
+    selectReadings(state, key),
+    selectLeavingReadings(state),
+    selectPatient(state)?.timeZone ?? 'UTC',
+  );
 
 /** Select it with `shallowEqual`. */
 export const selectMetricHistories = (state: RootState) =>

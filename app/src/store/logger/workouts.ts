@@ -8,6 +8,8 @@ import {
   type SetLog,
   type SetValues,
   snapshotOf,
+  sumBy,
+  type WorkoutExercise,
   type WorkoutLog,
   workoutLogSchema,
 } from '@coachfit/core';
@@ -88,27 +90,50 @@ export const startWorkout =
     return draft.id;
   };
 
-/** Adds a set. A past workout is saved with its first one, so an abandoned one leaves no trace. */
-export const logSet =
-  (workout: WorkoutLog, exerciseId: string, values: EnteredSet): AppThunk<Promise<void>> =>
-  async (dispatch, getState) => {
+/**
+ * Adds sets to an entry, and resolves to the writes that undo that. A past workout is saved with
+ * its first set, so an abandoned one leaves no trace.
+ */
+export const logSets =
+  (
+    workout: WorkoutLog,
+    { exerciseId, listing }: Pick<WorkoutExercise, 'exerciseId' | 'listing'>,
+    done: readonly EnteredSet[],
+  ): AppThunk<Promise<RecordWrite[]>> =>
+  (dispatch, getState) => {
     const sets = selectWorkoutSets(getState(), workout.id);
     const isDraft = workout.status === 'draft';
     const loggedAt = isDraft ? new Date().toISOString() : workout.startedAt;
-    const setIndex = (sets.filter(set => set.exerciseId === exerciseId).pop()?.setIndex ?? -1) + 1;
-    const data = { ...values, workoutLogId: workout.id, exerciseId, setIndex, loggedAt };
-    const writes: RecordWrite[] = [{ type: 'setLog', id: newId(), data }];
+    const first = (sets.filter(set => set.exerciseId === exerciseId).pop()?.setIndex ?? -1) + 1;
+    const place = { workoutLogId: workout.id, exerciseId, listing, loggedAt };
+    const writes = done.map((values, at): RecordWrite => ({
+      type: 'setLog',
+      id: newId(),
+      data: { ...values, ...place, setIndex: first + at },
+    }));
 
     if (!selectRecord(getState(), 'workoutLog', workout.id)) writes.push(workoutWrite(workout));
     if (isDraft && sets.length === 0) {
       // Opened one day and begun on another, it belongs to the day of its first set.
-      const begunAt = instantAfter(loggedAt, -(values.seconds ?? 0));
+      const begunAt = instantAfter(loggedAt, -sumBy(done, set => set.seconds ?? 0));
       if (activeTime(workout.startedAt, [], Date.parse(begunAt)).isLeftOpen) {
         writes.push(workoutWrite({ ...workout, startedAt: begunAt, date: localDay(begunAt) }));
       }
     }
-    await dispatch(saveRecords(writes));
+    return dispatch(saveRecords(writes));
   };
+
+/** Saves a changed set. If another device has deleted its workout, that is made anew for it. */
+export function setWrites(state: RootState, set: SetLog): RecordWrite[] {
+  const write: RecordWrite = { type: 'setLog', id: set.id, data: set };
+  if (selectRecord(state, 'workoutLog', set.workoutLogId)) return [write];
+  const startedAt = set.loggedAt ?? new Date().toISOString();
+  const data = { startedAt, endedAt: startedAt, date: localDay(startedAt) };
+  return [
+    { type: 'workoutLog', id: set.workoutLogId, data: { ...data, status: 'completed' } },
+    write,
+  ];
+}
 
 /** Saves a change to a workout. When it moves to another time, its sets go with it. */
 export const changeWorkout =

@@ -15,7 +15,7 @@ import type { RootState } from '../createStore';
 import { createRecordIndex, selectRecords } from '../records/selectors';
 import { selectExercise, workoutDay } from './selectors';
 
-export type PastSet = PlacedSet & { date: string };
+export type PastSet = SetLog & PlacedSet & { date: string };
 
 export interface ExerciseHistory extends BestsReplay {
   /** Oldest first, warm-ups and drafts included. */

@@ -6,7 +6,7 @@ const exercise = name => catalogueExercise(`ex-${name}`);
 test.each([
   ['bench-press', { loadKg: 100, reps: 5 }, '100 kg × 5', '220.5 lb × 5'],
   ['lunge', { loadKg: 0, reps: 1 }, '1 rep', '1 rep'],
-  ['assisted-dip', { loadKg: 20, reps: 8 }, '8 reps, 20 kg help', '8 reps, 44.1 lb help'],
+  ['assisted-dip', { loadKg: 20, reps: 8 }, '8 reps, 20 kg assist', '8 reps, 44.1 lb assist'],
   ['plank', { seconds: 90 }, '1:30', '1:30'],
   ['running', { distanceM: 5000, seconds: 1710 }, '5 km in 28:30', '3.11 mi in 28:30'],
   ['swimming', { distanceM: 25 }, '25 m', '27 yd'],

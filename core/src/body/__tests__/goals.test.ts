@@ -43,6 +43,7 @@ describe('progress', () => {
   it('stays achieved through later drift, and is undone by correcting a typo', () => {
     expect(standing(LOSE, { values: { 12: 89, 15: 92 } })).toMatchObject({
       status: 'achieved',
+      progress: 100,
       achievedOn: june(12),
     });
     expect(standing(LOSE, { values: { 12: 98, 15: 92 } }).status).toBe('active');

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { activeTime } from '../activeTime';
-import { entriesOf, entryToWorkOn, plannedSetsToGo, swapFor } from '../entries';
+import { entriesOf, entryToWorkOn, plannedSetsToGo, snapshotOf, swapFor } from '../entries';
 import { BENCH, itemOf, lift, PLANK, setsOf, WALK } from './workout';
 
 test('an exercise listed twice fills its first entry first, and unlisted sets come last', () => {
@@ -14,24 +14,39 @@ test('an exercise listed twice fills its first entry first, and unlisted sets co
   expect(seconds).toEqual([[60, 300], [], [200], [30]]);
 });
 
+test('a set stays with the entry it was logged in, however the entries are moved', () => {
+  const [before, bench, after] = snapshotOf([WALK, BENCH, WALK].map(done => itemOf(done)));
+  const sets = setsOf(WALK, [{ seconds: 200, listing: after.listing }]);
+  const counts = items => entriesOf(items, sets).map(entry => entry.sets.length);
+  expect(counts([before, bench, after])).toEqual([0, 0, 1]);
+  expect(counts([after, before, bench])).toEqual([1, 0, 0]);
+  expect(counts([before, bench])).toEqual([1, 0]);
+});
+
 test('every set is in exactly one entry, and keys never clash', () => {
   const exercise = fc.constantFrom(BENCH, PLANK, WALK);
+  const listing = fc.option(fc.nat(2));
   const targets = fc.record({
+    listing,
     targetSets: fc.option(fc.integer({ min: 1, max: 3 })),
     skipped: fc.boolean(),
   });
   const plan = fc.array(fc.tuple(exercise, targets));
   fc.assert(
-    fc.property(plan, fc.array(fc.record({ isWarmup: fc.boolean() })), (listed, values) => {
-      const sets = [BENCH, WALK].flatMap(done => setsOf(done, values));
-      const entries = entriesOf(
-        listed.map(item => itemOf(...item)),
-        sets,
-      );
-      const ids = list => list.map(set => set.id).sort();
-      expect(ids(entries.flatMap(entry => entry.sets))).toEqual(ids(sets));
-      expect(new Set(entries.map(entry => entry.key)).size).toBe(entries.length);
-    }),
+    fc.property(
+      plan,
+      fc.array(fc.record({ isWarmup: fc.boolean(), listing })),
+      (listed, values) => {
+        const sets = [BENCH, WALK].flatMap(done => setsOf(done, values));
+        const entries = entriesOf(
+          listed.map(item => itemOf(...item)),
+          sets,
+        );
+        const ids = list => list.map(set => set.id).sort();
+        expect(ids(entries.flatMap(entry => entry.sets))).toEqual(ids(sets));
+        expect(new Set(entries.map(entry => entry.key)).size).toBe(entries.length);
+      },
+    ),
     { seed: 3 },
   );
 });

@@ -1,7 +1,13 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { replayBests } from '../../training';
-import { bestsWithinReach, isSurprising, lastTimeSets, prefillFor } from '../nextSet';
+import { NO_BESTS, replayBests } from '../../training';
+import {
+  bestsWithinReach,
+  isSurprising,
+  lastTimeSets,
+  prefillFor,
+  setsAsPlanned,
+} from '../nextSet';
 import { BENCH, itemOf, lift, setsOf, WALK } from './workout';
 
 const PLAN = { targetSets: 3, targetReps: 8, targetLoadKg: 60 };
@@ -96,4 +102,17 @@ test('a doubtful set is questioned once, and never when the coach prescribed it'
   expect(isSurprising(BENCH, entry({}, [lift(20, 191)]), bests, lift(20, 191))).toBe(false);
   expect(isSurprising(BENCH, entry({}), bests, lift(60, 8))).toBe(true);
   expect(isSurprising(BENCH, entry(PLAN), bests, lift(60, 8))).toBe(false);
+});
+
+test('a walk typed in seconds instead of minutes is a surprise, and a bike ride is not', () => {
+  const surprises = (distanceM, seconds) =>
+    isSurprising(WALK, entry({}, [], WALK), NO_BESTS, { distanceM, seconds });
+  expect(surprises(1609, 20)).toBe(true);
+  expect(surprises(20_000, 1800)).toBe(false);
+});
+
+test('the sets to go can be logged as planned only when the plan gives every value', () => {
+  expect(setsAsPlanned(BENCH, entry(PLAN, [lift(50, 8)]))).toEqual([lift(60, 8), lift(60, 8)]);
+  expect(setsAsPlanned(BENCH, entry({ ...PLAN, targetLoadKg: null }))).toEqual([]);
+  expect(setsAsPlanned(WALK, entry({ targetSets: 1 }, [], WALK))).toEqual([]);
 });

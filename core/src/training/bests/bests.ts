@@ -4,6 +4,7 @@ import {
   isHeavier,
   liftIn,
   liftsLoad,
+  paceOf,
   runIn,
   type ExerciseRules,
   type PlacedSet,
@@ -126,13 +127,18 @@ export type StandingBest = HeldBest & { kind: BestKind };
 export const standingBests = ({ held }: Pick<BestsState, 'held'>): StandingBest[] =>
   BEST_KINDS.flatMap(kind => (held[kind] ? [{ kind, ...held[kind] }] : []));
 
+/** Under a minute a kilometre, a time was most likely meant as minutes and typed as seconds. */
+const QUICKEST_LIKELY_PACE = 60;
+
 /** Why to ask "Is that right?" before saving a set, or null. */
 export function doubtAbout(
   exercise: ExerciseRules,
   state: BestsState,
   set: SetValues,
-): 'reps' | 'load' | null {
+): 'reps' | 'load' | 'pace' | null {
   if ((set.reps ?? 0) > 100) return 'reps';
+  const { distanceM, seconds } = set;
+  if (distanceM && seconds && paceOf(distanceM, seconds) < QUICKEST_LIKELY_PACE) return 'pace';
   const bestKg = state.held.max_load?.value;
   if (!bestKg || !liftsLoad(exercise)) return null;
   const doubtfulKg = Math.max(bestKg * 1.5, bestKg + 20);

@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { haptics } from '../../../services/haptics';
-import { logSet, selectDraft } from '../../../store/logger/workouts';
+import { logSets, selectDraft } from '../../../store/logger/workouts';
 import { renderInApp } from '../../../test-utils/renderInApp';
 import { BestBanner } from '../BestBanner';
 
@@ -15,7 +15,11 @@ test('bests are celebrated and spoken one at a time, in order', async () => {
     records: [{ type: 'workoutLog', id: 'workout', data }],
   });
   const pushUps = reps =>
-    act(() => store.dispatch(logSet(selectDraft(store.getState()), 'ex-push-up', { reps })));
+    act(() =>
+      store.dispatch(
+        logSets(selectDraft(store.getState()), { exerciseId: 'ex-push-up' }, [{ reps }]),
+      ),
+    );
   const pass = ms => act(() => jest.advanceTimersByTimeAsync(ms));
 
   await pushUps(10);

@@ -47,7 +47,9 @@ function EntryRow({
   const history = useAppSelector(state => selectExerciseHistory(state, item.exerciseId));
   if (!exercise) return null;
   const targets = formatTargets(exercise, item, system);
-  const lastTime = lastTimeSets(history.sets, workout).map(set => formatSet(exercise, set, system));
+  const lastTime = lastTimeSets(history.sets, workout, item.listing).map(set =>
+    formatSet(exercise, set, system),
+  );
   const done = workingSets(sets).length;
   return (
     <Stack gap="xs" style={styles.entry}>

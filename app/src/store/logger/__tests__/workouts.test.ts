@@ -3,7 +3,7 @@ import { localDay } from '../../../utils/useClock';
 import { saveRecords } from '../../records/saveRecords';
 import { selectWorkouts, selectWorkoutSets } from '../../training/selectors';
 import { selectWorkoutsDue } from '../plans';
-import { deletingWrites, finishingWrites, logSet, selectDraft, startWorkout } from '../workouts';
+import { deletingWrites, finishingWrites, logSets, selectDraft, startWorkout } from '../workouts';
 
 const NOW = '2026-03-02T10:00:00.000Z';
 const ITEM = {
@@ -38,7 +38,8 @@ async function started() {
   const store = await createTestStore({ records: PLAN });
   await store.dispatch(startWorkout({ planDayId: 'day' }));
   const draft = () => selectDraft(store.getState());
-  const squat = () => store.dispatch(logSet(draft(), 'ex-squat', { loadKg: 60, reps: 5 }));
+  const squat = () =>
+    store.dispatch(logSets(draft(), { exerciseId: 'ex-squat' }, [{ loadKg: 60, reps: 5 }]));
   return { store, draft, squat };
 }
 
