@@ -57,7 +57,10 @@ describe('the status of an item', () => {
       itemStatus(subject, new Set(isCompleted ? [subject.id] : []), NOW + days * DAY_MS);
     fc.assert(
       fc.property(anyItem, fc.array(moment), moment, (subject, earlier, last) => {
-        const worn = earlier.reduce((it, when) => ({ ...it, status: judge(it, when) }), subject);
+        const worn = earlier.reduce(
+          (each, when) => ({ ...each, status: judge(each, when) }),
+          subject,
+        );
         expect(judge(worn, last)).toBe(judge(subject, last));
       }),
       SEEDED,
