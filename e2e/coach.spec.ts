@@ -39,7 +39,6 @@ test('a coach invites a patient, corrects the address and ends the enrolment', a
   await button(page, 'Send invitation').click();
   await expect(text(page, 'Invited, not set up yet')).toBeVisible();
   await expectAccessible(page);
-  const stranger = await program.signIn('sma@example.com');
 
   await openClient(page, 'Sam Rivers');
   await expectAccessible(page);
@@ -54,9 +53,12 @@ test('a coach invites a patient, corrects the address and ends the enrolment', a
   mailer.send = send;
   await button(page, 'Done').click();
   await expect(text(page, 'sam@example.com')).toBeVisible();
-  expect((await stranger.get('/me')).status).toBe(401);
 
   const sam = await program.signIn('sam@example.com');
+  await button(page, 'Back').click();
+  await button(page, 'Profile').click();
+  await expect(button(page, /^Send the invitation again/)).toBeVisible();
+  await expect(button(page, /^Correct the e-mail/)).toBeHidden();
   expect(await storedKeys(page)).toContain(sam.id);
   await button(page, /^End enrolment/).click();
   await button(page, 'End enrolment').click();

@@ -7,6 +7,8 @@ export const RECENT_BESTS_DAYS = 14;
 export const RECENT_PAIN_DAYS = 28;
 
 export const clientSchema = patientSchema.extend({
+  /** Until they have, their coach may correct their e-mail. */
+  hasSignedIn: z.boolean(),
   /** False until they have signed in and been through Onboarding. */
   onboarded: z.boolean(),
   /** The latest thing that they logged themselves. A wearable's readings do not count. */

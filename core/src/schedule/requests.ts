@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { reminderMinField } from '../accounts';
-import { DAY_MS, MINUTE_MS, textField } from '../common';
+import { DAY_MS, MINUTE_MS, optional, textField } from '../common';
 import { scheduledItemSchema } from './records';
 
 /** The body that creates or moves an item. A new one with no lead time takes the patient's own. */
@@ -33,6 +33,6 @@ export function startProblem(startsAt: string, nowMs: number): string | null {
 /** The body of `PUT /push-token`. */
 export const pushTokenSchema = z.object({
   token: textField(1, 512, 'A push token has 1 to 512 characters.'),
-  platform: z.enum(['ios', 'android', 'web'], 'The platform is ios, android or web.'),
+  platform: optional(textField(1, 40, 'A platform has 1 to 40 characters.')),
 });
 export type PushToken = z.output<typeof pushTokenSchema>;

@@ -125,7 +125,11 @@ export const ROUTE_SAMPLES = {
   }),
   'GET /patients/:id/plan-drafts': () => ({}),
   'DELETE /patients/:id/plan-drafts/:planId': () => ({ params: { planId: 'draft' } }),
-  'PUT /patients/:id/email': ({ patient }) => ({ body: { email: `new.${patient.email}` } }),
+  async 'PUT /patients/:id/email'({ program, patient }) {
+    const account = program.context.db.updateTable('users').where('id', '=', patient.id);
+    await account.set({ hasSignedIn: false }).execute();
+    return { body: { email: `new.${patient.email}` } };
+  },
   'DELETE /patients/:id/enrolment': () => ({}),
   'GET /clients': () => ({ others: HARMLESS }),
   'POST /clients': ({ patient }) => ({
@@ -209,6 +213,7 @@ export const ROUTE_SAMPLES = {
     others: HARMLESS,
   }),
   'DELETE /devices/:source/link': () => ({ params: { source: 'fitbit' }, others: HARMLESS }),
+  'DELETE /devices/:source': () => ({ params: { source: 'fitbit' }, others: HARMLESS }),
   'GET /devices/:source/callback': () => ({
     params: { source: 'fitbit' },
     query: { state: 'state', code: 'code' },

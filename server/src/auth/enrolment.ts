@@ -3,7 +3,7 @@ import type { Leaving } from '../area';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
 import { afterCommit, inTransaction } from '../db/transactions';
-import { Refusal } from '../errors';
+import { errorCode, Refusal } from '../errors';
 import { createMember, type Member } from './members';
 import { clearSignInLimits } from './signInCodes';
 
@@ -20,6 +20,20 @@ export interface Invited {
   mail: InvitedReply['mail'];
 }
 
+export class EmailTaken extends Refusal {
+  constructor(message: string) {
+    super(409, message);
+  }
+}
+
+const UNIQUE_VIOLATIONS = ['23505', 'SQLITE_CONSTRAINT_UNIQUE'];
+
+/** Only the database can tell which of two requests for one address came first. */
+function refuseTakenEmail(error: unknown): never {
+  if (!UNIQUE_VIOLATIONS.includes(errorCode(error))) throw error;
+  throw new EmailTaken('That e-mail already belongs to another account.');
+}
+
 async function enrol(context: Context, tx: Db, { email, displayName, coach }: Invitation) {
   const role = coach ? 'patient' : 'coach';
   const coachId = coach?.id ?? null;
@@ -34,12 +48,12 @@ async function enrol(context: Context, tx: Db, { email, displayName, coach }: In
     const member = await createMember(context, { role, email, displayName, coachId }, tx);
     return { member, isNew: true };
   }
-  if (known.deletedAt) throw new Refusal(409, 'The account with that e-mail is being deleted.');
+  if (known.deletedAt) throw new EmailTaken('The account with that e-mail is being deleted.');
   if (known.role !== role) {
-    throw new Refusal(409, `That e-mail already belongs to a ${known.role}.`);
+    throw new EmailTaken(`That e-mail already belongs to a ${known.role}.`);
   }
   if (known.coachId && known.coachId !== coachId) {
-    throw new Refusal(409, 'That e-mail belongs to a patient of another coach.');
+    throw new EmailTaken('That e-mail belongs to a patient of another coach.');
   }
   await clearSignInLimits(tx, known.id);
   // Once they have been through Onboarding, the name is theirs to choose.
@@ -74,7 +88,9 @@ function mailInvitation(context: Context, member: Member, coach: Member | null) 
 
 /** Creates the account. Inviting again lifts a sign-in lock and reopens an ended enrolment. */
 export async function inviteMember(context: Context, invitation: Invitation): Promise<Invited> {
-  const { member, isNew } = await inTransaction(context.db, tx => enrol(context, tx, invitation));
+  const { member, isNew } = await inTransaction(context.db, tx =>
+    enrol(context, tx, invitation),
+  ).catch(refuseTakenEmail);
   return { member, isNew, mail: await mailInvitation(context, member, invitation.coach) };
 }
 
@@ -85,19 +101,38 @@ async function signOutEverywhere({ bus }: Context, tx: Db, userId: string): Prom
   afterCommit(tx, () => bus.disconnect(userId));
 }
 
-/** Whoever reads the old address may be a stranger, so their access ends with it. */
-export async function changeEmail(context: Context, member: Member, email: string): Promise<void> {
+/**
+ * Whoever reads the old address may be a stranger, so their access ends with it. Once the member
+ * has signed in only the operator may do this, or a coach could take the account for themselves.
+ */
+export async function changeEmail(
+  context: Context,
+  { member, email, by }: { member: Member; email: string; by: 'coach' | 'operator' },
+): Promise<void> {
   await inTransaction(context.db, async tx => {
-    await tx.updateTable('users').set({ email }).where('id', '=', member.id).execute();
+    const changed = await tx
+      .updateTable('users')
+      .set({ email })
+      .where('id', '=', member.id)
+      .$if(by === 'coach', query => query.where('hasSignedIn', '=', false))
+      .returning('id')
+      .executeTakeFirst();
+    if (!changed) {
+      throw new Refusal(
+        409,
+        'They have already signed in, so only whoever runs your program can change their e-mail.',
+      );
+    }
     await signOutEverywhere(context, tx, member.id);
-  });
-  // An account that is in use must not change hands without a word to its owner.
-  if (!member.onboarded) return;
-  await tryToMail(context, member.email, 'Your CoachFit e-mail address has changed', [
-    'Your coach has moved your CoachFit account to another e-mail address, and you have been signed out.',
+  }).catch(refuseTakenEmail);
+}
+
+/** An account that is in use must not change hands without a word to its old address. */
+export const mailEmailChanged = (context: Context, oldEmail: string) =>
+  tryToMail(context, oldEmail, 'Your CoachFit e-mail address has changed', [
+    'Your CoachFit account has been moved to another e-mail address, and you have been signed out.',
     'If you did not expect this, tell whoever runs your program.',
   ]);
-}
 
 /** Takes a member out of the program at once: their sessions end and their sockets close. */
 export function removeMember(context: Context, leaving: Leaving, db = context.db): Promise<void> {

@@ -25,6 +25,7 @@ export const createMember = (context: Context, member: NewMember, db = context.d
       id: randomUUID(),
       unitSystem: 'metric',
       timeZone: 'UTC',
+      hasSignedIn: member.onboarded ?? false,
       onboarded: false,
       reminderMin: DEFAULT_REMINDER_MINUTES,
       notifyWorkouts: true,

@@ -13,6 +13,7 @@ export const authMigration: Migration = {
       .addColumn('birthYear', 'integer')
       .addColumn('heightCm', 'double precision')
       .addColumn('timeZone', 'text', required)
+      .addColumn('hasSignedIn', 'boolean', required)
       .addColumn('onboarded', 'boolean', required)
       .addColumn('reminderMin', 'integer', required)
       .addColumn('notifyWorkouts', 'boolean', required)

@@ -107,5 +107,14 @@ export async function redeemSignInCode(
     return triesLeft > 0 ? WRONG_CODE : NO_TRIES_LEFT;
   });
   if (problem) throw new Refusal(400, problem);
-  return member;
+
+  const owner = await context.db
+    .updateTable('users')
+    .set({ hasSignedIn: true })
+    // The address may have been corrected while the code was being checked.
+    .where(eb => eb.and({ id: member.id, email }))
+    .returningAll()
+    .executeTakeFirst();
+  if (!owner) throw new Refusal(400, NO_LIVE_CODE);
+  return owner;
 }

@@ -2,6 +2,8 @@ import type { User } from '@coachfit/core';
 import type { Generated, JSONColumnType } from 'kysely';
 
 export interface UsersTable extends Omit<User, 'coachName'> {
+  /** From then on the account is somebody's own, and a coach cannot change its address. */
+  hasSignedIn: boolean;
   /** Set when the enrolment was ended. The records stay, and a new invitation reopens them. */
   endedAt: string | null;
   deletedAt: string | null;

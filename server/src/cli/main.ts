@@ -2,6 +2,7 @@
 import { Command } from 'commander';
 import { errorCode } from '../errors';
 import { backupCommand, restoreCommand } from './backup';
+import { changeEmailCommand } from './changeEmail';
 import { deleteAccountCommand } from './deleteAccount';
 import { demoCommand } from './demo';
 import { handOverCommand } from './handOver';
@@ -13,6 +14,7 @@ const coachfit = new Command('coachfit')
   .addCommand(demoCommand)
   .addCommand(serveCommand)
   .addCommand(inviteCommand)
+  .addCommand(changeEmailCommand)
   .addCommand(handOverCommand)
   .addCommand(deleteAccountCommand)
   .addCommand(backupCommand)

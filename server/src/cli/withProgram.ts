@@ -21,6 +21,14 @@ export function readArguments<Parsed>(schema: z.ZodType<Parsed>, given: object):
   return result.data;
 }
 
+/** Also finds somebody whose enrolment has ended, who can do nothing for themselves. */
+export const requireAccount = (db: Db, email: string) =>
+  db
+    .selectFrom('users')
+    .selectAll()
+    .where('email', '=', email)
+    .executeTakeFirstOrThrow(() => new Error(`No member has the e-mail ${email}.`));
+
 export async function requireCoach(db: Db, email: string) {
   const coach = await findMemberByEmail(db, email);
   if (coach?.role === 'coach') return coach;

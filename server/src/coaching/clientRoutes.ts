@@ -4,9 +4,14 @@ import {
   invitationSchema,
   invitedReplySchema,
 } from '@coachfit/core';
-import { changeEmail, inviteMember, removeMember, type Invitation } from '../auth/enrolment';
+import {
+  changeEmail,
+  EmailTaken,
+  inviteMember,
+  removeMember,
+  type Invitation,
+} from '../auth/enrolment';
 import type { Context } from '../context';
-import { Refusal } from '../errors';
 import { patientParams } from '../http/access';
 import type { Api } from '../http/api';
 import { readClients } from './clientList';
@@ -15,16 +20,13 @@ import { readClients } from './clientList';
 const EMAIL_TAKEN =
   'That e-mail cannot be used. If it is spelt right, ask whoever runs your program.';
 
-export function clientRoutes(api: Api, context: Context): void {
-  const accountWith = (email: string) =>
-    context.db
-      .selectFrom('users')
-      .select(['id', 'coachId'])
-      .where('email', '=', email)
-      .executeTakeFirst();
+function hideWhose(error: unknown): never {
+  throw error instanceof EmailTaken ? new EmailTaken(EMAIL_TAKEN) : error;
+}
 
+export function clientRoutes(api: Api, context: Context): void {
   async function invite(invitation: Invitation) {
-    const { member, mail } = await inviteMember(context, invitation);
+    const { member, mail } = await inviteMember(context, invitation).catch(hideWhose);
     return { patient: member, mail };
   }
 
@@ -42,8 +44,12 @@ export function clientRoutes(api: Api, context: Context): void {
     },
     async ({ member: coach, body }) => {
       // A patient left without a coach is not there for the taking either.
-      const known = await accountWith(body.email);
-      if (known && known.coachId !== coach.id) throw new Refusal(409, EMAIL_TAKEN);
+      const known = await context.db
+        .selectFrom('users')
+        .select('coachId')
+        .where('email', '=', body.email)
+        .executeTakeFirst();
+      if (known && known.coachId !== coach.id) throw new EmailTaken(EMAIL_TAKEN);
       return invite({ ...body, coach });
     },
   );
@@ -59,9 +65,9 @@ export function clientRoutes(api: Api, context: Context): void {
       },
     },
     async ({ member: coach, patient, body: { email } }) => {
-      const known = await accountWith(email);
-      if (known && known.id !== patient.id) throw new Refusal(409, EMAIL_TAKEN);
-      if (!known) await changeEmail(context, patient, email);
+      if (email !== patient.email) {
+        await changeEmail(context, { member: patient, email, by: 'coach' }).catch(hideWhose);
+      }
       return invite({ email, displayName: patient.displayName, coach });
     },
   );

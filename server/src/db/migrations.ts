@@ -1,5 +1,4 @@
 import type { Migration } from 'kysely';
-import { accountMigration } from '../account/migration';
 import { authMigration } from '../auth/migration';
 import { bodyMigration } from '../body/migration';
 import { coachingMigration } from '../coaching/migration';
@@ -28,6 +27,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   '010-media': mediaMigration,
   '011-community': communityMigration,
   '012-devices': devicesMigration,
-  '013-account': accountMigration,
-  '014-transfer': transferMigration,
+  '013-transfer': transferMigration,
 };

@@ -1,4 +1,3 @@
-import type { AccountTables } from '../account/tables';
 import type { AuthTables } from '../auth/tables';
 import type { BodyTables } from '../body/tables';
 import type { CoachingTables } from '../coaching/tables';
@@ -27,5 +26,4 @@ export interface Tables
     MediaTables,
     CommunityTables,
     DevicesTables,
-    AccountTables,
     TransferTables {}

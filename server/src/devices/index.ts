@@ -1,4 +1,5 @@
 import { DEVICE_SOURCES, PROVIDER_SOURCES } from '@coachfit/core';
+import formBody from '@fastify/formbody';
 import type { Area } from '../area';
 import type { Context } from '../context';
 import type { Api } from '../http/api';
@@ -25,8 +26,10 @@ export const devices: Area = {
 
   async routes(api, context) {
     if (context.isDemo) await startDemoProviders(api, context);
+    // Withings posts forms, and axios in Node calls a POST with no body a form too.
+    await api.register(formBody);
     linkRoutes(api, context);
-    await api.register(scope => webhookRoutes(scope.withTypeProvider(), context));
+    webhookRoutes(api, context);
   },
 
   jobs: [

@@ -55,14 +55,16 @@ export function linkRoutes(api: Api, context: Context): void {
     },
   );
 
-  api.delete(
-    '/devices/:source/link',
-    { config: PATIENT, schema: { params: sourceParams } },
-    async ({ member, params: { source } }, reply) => {
-      await unlink(context, { patientId: member.id, source });
-      return reply.code(204).send();
-    },
-  );
+  for (const url of ['/devices/:source/link', '/devices/:source']) {
+    api.delete(
+      url,
+      { config: PATIENT, schema: { params: sourceParams } },
+      async ({ member, params: { source } }, reply) => {
+        await unlink(context, { patientId: member.id, source });
+        return reply.code(204).send();
+      },
+    );
+  }
 
   // It changes nothing, since nobody is signed in to the browser that opens it.
   api.get(

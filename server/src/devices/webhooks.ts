@@ -1,5 +1,4 @@
 import type { ProviderSource } from '@coachfit/core';
-import formBody from '@fastify/formbody';
 import { sql } from 'kysely';
 import { z } from 'zod';
 import type { Context } from '../context';
@@ -36,10 +35,9 @@ async function promptSync(context: Context, source: ProviderSource, body: unknow
   }
 }
 
-export async function webhookRoutes(api: Api, context: Context): Promise<void> {
+export function webhookRoutes(api: Api, context: Context): void {
   const { keys } = context;
   const { FITBIT_WEBHOOK_SECRET: secret } = context.settingsOf(deviceSettings);
-  await api.register(formBody);
 
   api.post('/devices/fitbit/webhook', { config: PUBLIC }, async ({ headers, body }, reply) => {
     // Comparing signatures takes the same time however much of the secret is right.

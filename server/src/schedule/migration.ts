@@ -23,7 +23,7 @@ export const scheduleMigration: Migration = {
         column.notNull().references('sessions.id').onDelete('cascade'),
       )
       .addColumn('userId', 'text', ownedByUser)
-      .addColumn('platform', 'text', oneOf('platform', ['ios', 'android', 'web']))
+      .addColumn('platform', 'text')
       .addColumn('updatedAt', 'text', required)
       .execute();
     await addIndex(schema, 'pushTokens', 'BySession', ['sessionId']);

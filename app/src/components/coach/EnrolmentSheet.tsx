@@ -53,12 +53,11 @@ function InviteForm({ onInvited }: EnrolmentFormProps) {
   );
 }
 
-function EmailForm({ onInvited }: EnrolmentFormProps) {
-  const { t } = useTranslation();
+function useEmailForm({ onInvited }: EnrolmentFormProps) {
   const dispatch = useAppDispatch();
   const patient = usePatient();
   const [changeEmail] = useChangeClientEmailMutation();
-  const form = useForm({
+  return useForm({
     initialValues: { email: patient.email },
     schema: emailChangeSchema,
     async onSubmit({ email }) {
@@ -67,6 +66,11 @@ function EmailForm({ onInvited }: EnrolmentFormProps) {
       onInvited(reply);
     },
   });
+}
+
+function EmailForm(props: EnrolmentFormProps) {
+  const { t } = useTranslation();
+  const form = useEmailForm(props);
   return (
     <>
       <Text tone="soft">{t('coach.enrolment.correctHelp')}</Text>
@@ -82,7 +86,18 @@ function EmailForm({ onInvited }: EnrolmentFormProps) {
   );
 }
 
-const FORMS = { invite: InviteForm, correct: EmailForm };
+function InviteAgainForm(props: EnrolmentFormProps) {
+  const { t } = useTranslation();
+  const form = useEmailForm(props);
+  return (
+    <>
+      <Text tone="soft">{t('coach.enrolment.againHelp', form.values)}</Text>
+      <SubmitButton form={form} title={t('coach.enrolment.send')} />
+    </>
+  );
+}
+
+const FORMS = { invite: InviteForm, correct: EmailForm, again: InviteAgainForm };
 
 function FormAndOutcome({ purpose, onClose }: { purpose: keyof typeof FORMS; onClose(): void }) {
   const { t } = useTranslation();
@@ -109,7 +124,7 @@ function FormAndOutcome({ purpose, onClose }: { purpose: keyof typeof FORMS; onC
   );
 }
 
-/** Invites a new patient, or the open client again at a corrected address. */
+/** Invites a new patient, or the open client again, at a corrected address or the same one. */
 export function EnrolmentSheet({
   purpose,
   ...sheet

@@ -58,7 +58,11 @@ export const coach = {
     correct: 'Correct the e-mail',
     correctDetail: 'Or send the invitation again',
     correctHelp:
-      'A new address signs out everyone who used the old one. Leave it as it is to send the invitation again.',
+      'You can correct the address until they first sign in. Leave it as it is to send the invitation again.',
+    again: 'Send the invitation again',
+    againDetail: 'Also unlocks an account after too many wrong codes',
+    againHelp:
+      'It goes to {{email}}. They have signed in with that address, so only whoever runs your program can change it.',
     end: 'End enrolment',
     endDetail: 'Their access ends at once',
     endTitle: 'End the enrolment of {{name}}?',

@@ -4,7 +4,7 @@ import { EnrolmentSheet } from '../../components/coach/EnrolmentSheet';
 import { Screen } from '../../components/Screen';
 import { TransferSection } from '../../components/transfer/TransferSection';
 import { confirm, ListCard, ListRow, SectionHeading, showError } from '../../components/ui';
-import { useEndEnrolmentMutation } from '../../store/coach/clientsApi';
+import { useClientsQuery, useEndEnrolmentMutation } from '../../store/coach/clientsApi';
 import { usePatient, useUnitSystem } from '../../store/hooks';
 import { formatDay, formatHeight } from '../../utils/format';
 import { localDay } from '../../utils/useClock';
@@ -13,7 +13,10 @@ export function ClientProfileScreen() {
   const { t } = useTranslation();
   const { id, displayName: name, email, birthYear, heightCm, timeZone, createdAt } = usePatient();
   const system = useUnitSystem();
-  const [correcting, setCorrecting] = useState(false);
+  const client = useClientsQuery().data?.clients.find(one => one.id === id);
+  const isAwaited = client?.hasSignedIn === false;
+  const purpose = isAwaited ? 'correct' : 'again';
+  const [inviting, setInviting] = useState(false);
   const [endEnrolment, ending] = useEndEnrolmentMutation();
   const notGiven = t('coach.profile.notGiven');
 
@@ -36,7 +39,10 @@ export function ClientProfileScreen() {
           title={t('coach.profile.height')}
           value={heightCm ? formatHeight(heightCm, system) : notGiven}
         />
-        <ListRow title={t('coach.profile.timeZone')} value={timeZone.replace(/_/g, ' ')} />
+        <ListRow
+          title={t('coach.profile.timeZone')}
+          value={isAwaited ? notGiven : timeZone.replace(/_/g, ' ')}
+        />
         <ListRow title={t('coach.profile.since')} value={formatDay(localDay(createdAt), 'dated')} />
       </ListCard>
       <TransferSection />
@@ -44,9 +50,9 @@ export function ClientProfileScreen() {
       <ListCard>
         <ListRow
           icon="mail"
-          title={t('coach.enrolment.correct')}
-          detail={t('coach.enrolment.correctDetail')}
-          onPress={() => setCorrecting(true)}
+          title={t(`coach.enrolment.${purpose}`)}
+          detail={t(`coach.enrolment.${purpose}Detail`)}
+          onPress={() => setInviting(true)}
         />
         <ListRow
           icon="signOut"
@@ -57,7 +63,7 @@ export function ClientProfileScreen() {
           onPress={askToEnd}
         />
       </ListCard>
-      <EnrolmentSheet purpose="correct" visible={correcting} onClose={() => setCorrecting(false)} />
+      <EnrolmentSheet purpose={purpose} visible={inviting} onClose={() => setInviting(false)} />
     </Screen>
   );
 }

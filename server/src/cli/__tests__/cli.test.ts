@@ -66,6 +66,19 @@ test('patients are handed over, and then their old coach can be deleted', async 
   expect((await leaving.get('/me')).status).toBe(401);
 });
 
+test('the operator moves an account in use to a free address, and the old one is told', async () => {
+  const program = await startProgram();
+  onTestFinished(() => program.stop());
+  const [patient, other] = [await program.addPatient(), await program.addPatient()];
+  const moveTo = email => coachfit(['change-email', patient.email, email], program.env).finished;
+
+  expect((await moveTo(other.email)).output).toContain('already belongs to another account');
+  expect(await moveTo('Moved@Example.com')).toMatchObject({ code: 0 });
+  expect((await patient.get('/me')).status).toBe(401);
+  expect(program.mails(patient.email)[0].subject).toContain('has changed');
+  expect((await program.signIn('moved@example.com')).id).toBe(patient.id);
+});
+
 test.each([
   [['serve'], { MAIL_DIR: '' }, 'set SMTP_URL or MAIL_DIR'],
   [['serve'], { PORT: 'eighty' }, 'PORT must be a whole number'],

@@ -94,7 +94,7 @@ test('an invitation is mailed, makes one account however often it is sent, and s
 
 test("no one else's account can be taken over, and the refusal does not say whose it is", async () => {
   const [coach, other] = [await program.addCoach(), await program.addCoach()];
-  const mine = await program.addPatient(coach);
+  const mine = (await invite(coach, 'mine@example.com')).body.patient;
   const [theirs, ended] = [await program.addPatient(other), await program.addPatient(other)];
   const coachless = await program.addPatient(other, { coachId: null });
   await other.delete(`/patients/${ended.id}/enrolment`);
@@ -120,24 +120,48 @@ test("no one else's account can be taken over, and the refusal does not say whos
 
 test('correcting an address shuts out whoever had the old one, unused code included', async () => {
   const coach = await program.addCoach();
-  const stranger = await program.addPatient(coach);
-  const address = `/patients/${stranger.id}/email`;
-  const socket = await stranger.connect();
+  const [typo, email] = ['rihgt@example.com', 'right@example.com'];
+  const { id } = (await invite(coach, typo)).body.patient;
+  await program.stranger.post('/auth/code', { email: typo });
+  const code = program.latestCode(typo);
 
-  expect((await coach.put(address, { email: stranger.email })).body.mail).toBe('sent');
-  expect((await stranger.get('/me')).status).toBe(200);
-
-  await program.stranger.post('/auth/code', { email: stranger.email });
-  const code = program.latestCode(stranger.email);
-  const email = 'right@example.com';
-  expect((await coach.put(address, { email })).body).toMatchObject({ patient: { email } });
-
-  await socket.closed;
-  expect((await stranger.get('/me')).status).toBe(401);
-  expect((await program.stranger.post('/auth/refresh', stranger.tokens)).status).toBe(401);
+  const { body } = await coach.put(`/patients/${id}/email`, { email });
+  expect(body).toMatchObject({ patient: { email }, mail: 'sent' });
   expect((await program.stranger.post('/auth/verify', { email, code })).status).toBe(400);
-  expect((await program.stranger.post('/auth/code', { email: stranger.email })).status).toBe(404);
-  expect((await program.signIn(email)).id).toBe(stranger.id);
+  expect((await program.stranger.post('/auth/code', { email: typo })).status).toBe(404);
+  expect((await program.signIn(email)).id).toBe(id);
+});
+
+test('after its first sign-in a coach can invite an address again, but never change it', async () => {
+  const coach = await program.addCoach();
+  const email = 'owner@example.com';
+  const address = `/patients/${(await invite(coach, email)).body.patient.id}/email`;
+  const takeOver = async () => (await coach.put(address, { email: 'my.own@example.com' })).status;
+  const patient = await program.signIn(email);
+
+  expect(await takeOver()).toBe(409);
+  expect((await coach.put(address, { email })).body.mail).toBe('sent');
+  expect((await patient.get('/me')).body.email).toBe(email);
+
+  await coach.delete(`/patients/${patient.id}/enrolment`);
+  await invite(coach, email);
+  expect(await takeOver()).toBe(409);
+  expect(await clientsOf(coach)).toMatchObject([{ email, hasSignedIn: true, onboarded: false }]);
+});
+
+test('of coaches who ask for one address at the same moment, one gets it', async () => {
+  const coaches = await Promise.all([1, 2, 3, 4].map(() => program.addCoach()));
+  for (const round of [1, 2, 3, 4, 5]) {
+    const email = `wanted${round}@example.com`;
+    const [first, ...others] = coaches;
+    const { id } = (await invite(first, `typo${round}@example.com`)).body.patient;
+    const replies = await Promise.all([
+      ...others.map(coach => invite(coach, email)),
+      first.put(`/patients/${id}/email`, { email }),
+    ]);
+    const refusal = { status: 409, body: { message: expect.stringContaining('cannot be used') } };
+    expect(replies.filter(({ status }) => status !== 200)).toMatchObject(others.map(() => refusal));
+  }
 });
 
 test('ending an enrolment ends access both ways, and a new invitation brings the records back', async () => {

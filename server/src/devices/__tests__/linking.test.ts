@@ -1,4 +1,5 @@
 import { PROVIDER_SOURCES } from '@coachfit/core';
+import axios from 'axios';
 import { afterEach, beforeEach, describe, expect, test } from 'vitest';
 import { findMember } from '../../auth/members';
 import { inTransaction } from '../../db/transactions';
@@ -37,6 +38,18 @@ describe.each(PROVIDER_SOURCES)('%s', source => {
     for (const secret of [...account().accessTokens, ...account().refreshTokens, account().id]) {
       expect(kept).not.toContain(secret);
     }
+  });
+
+  test.each(['/link', ''])('a bare axios links, and unlinks at /devices/{source}%s', async end => {
+    const client = axios.create({
+      baseURL: `${world.program.url}/devices`,
+      headers: { authorization: `Bearer ${patient.tokens.accessToken}` },
+      proxy: false,
+    });
+    expect((await client.post(`/${source}/link`)).data.authorizeUrl).toContain('state=');
+    await world.link(patient, source);
+    await client.delete(`/${source}${end}`);
+    expect(await statusOf(patient, source)).toBe('revoked');
   });
 
   test('a consent address that is passed on links nobody', async () => {

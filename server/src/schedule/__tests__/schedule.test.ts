@@ -159,7 +159,7 @@ it('keeps one push token for each signed-in device', async () => {
   const register = (member, token) => member.put('/push-token', { token, platform: 'ios' });
 
   expect((await register(patient, 'old')).status).toBe(204);
-  await register(patient, 'new');
+  await patient.put('/push-token', { token: 'new' });
   expect(await stored()).toEqual([{ token: 'new', userId: patient.id }]);
   expect((await register(patient, '')).status).toBe(400);
 
