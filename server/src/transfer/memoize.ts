@@ -1,9 +1,9 @@
-/** Files repeat the same dates and names on many rows, so each is worked out once. */
-export function memoize<Result>(compute: (text: string) => Result): (text: string) => Result {
-  const results = new Map<string, { result: Result }>();
-  return text => {
-    const known = results.get(text) ?? { result: compute(text) };
-    results.set(text, known);
+/** Files repeat the same dates, numbers and names on many rows, so each is worked out once. */
+export function memoize<Result, Text extends string = string>(compute: (text: Text) => Result) {
+  const results = new Map<Text, { result: Result }>();
+  return (text: Text): Result => {
+    let known = results.get(text);
+    if (!known) results.set(text, (known = { result: compute(text) }));
     return known.result;
   };
 }

@@ -102,6 +102,39 @@ it('skips each bad row with its number and reason, and keeps the rest', async ()
   ]);
 });
 
+it.each([
+  ['a header about sets', csv('date,excercise_name,set_num,weight,rep', '2024-01-15,Row,1,60,5')],
+  ['many rows to a date', csv('Date,Übung,Weight (kg)', ...Array(4).fill('2024-01-15,Rudern,60'))],
+])('asks about the columns, and takes no load for a body weight, given %s', async (_, file) => {
+  expect((await questionsFor(file, { weightUnit: 'kg' })).needs).toEqual(['columns']);
+});
+
+it.each([
+  ['joined words', 'Date,WeightKg,BodyFatPct'],
+  ['the whole line in quotes', '"Date,""Weight (kg)"",""Body fat (%)"""'],
+])('reads a header with %s', async (_, header) => {
+  expect(await readingsIn(csv(header, '2024-01-15,80,22.5'))).toEqual([
+    ['2024-01-15', 'weight_kg', 80],
+    ['2024-01-15', 'body_fat_pct', 22.5],
+  ]);
+});
+
+it('keeps the columns of a file with no header when a separator ends each row', async () => {
+  const row = '15.01.2024 07:30,80.4,22.5,55.0,38.0,90.0,100.0,ok';
+  expect(await readingsIn(csv(`${row},`), { weightUnit: 'kg' })).toEqual(
+    await readingsIn(csv(row), { weightUnit: 'kg' }),
+  );
+});
+
+it('takes names and marks that differ only in how they were typed as one', async () => {
+  const day = '2024-01-15';
+  const file = strongFile([day, 'T-Bar Row', 60, 5], [day, 'ｔ–bar row.', 20, 5, 'W.']);
+  expect((await setsIn(file, { weightUnit: 'kg' })).map(set => [set[1], set.at(-1)])).toEqual([
+    ['T-Bar Row', null],
+    ['T-Bar Row', 'warm-up'],
+  ]);
+});
+
 it('skips sets with no reps, part reps, too great a load or an unknown mark', async () => {
   const day = '2024-01-15';
   const file = strongFile(

@@ -16,7 +16,7 @@ import { writeRecords } from '../../sync/writer';
 import { postponeReplays, replayPostponed } from '../../training/postponedReplays';
 import { readFile, type ReadFile } from '../reading/readFile';
 import { matchExercises, type Matched } from './matching';
-import type { Addition, Planner } from './plan';
+import type { Addition, Batch, Planner } from './plan';
 import { planReadings } from './planReadings';
 import { planWorkouts } from './planWorkouts';
 
@@ -46,7 +46,9 @@ async function planFile(planner: Planner, file: ReadFile, choices: ImportOptions
   return { batches, matches, inFile: sumBy(matches, ({ sets }) => sets) };
 }
 
-function describeAdditions(counted: Addition[], matches: Matched[]) {
+function describeAdditions(batches: Batch[], matches: Matched[]) {
+  const ends = batches.filter((_, at) => at === 0 || at >= batches.length - LATEST_SHOWN);
+  const counted = ends.flatMap(batch => batch.additions().filter(isCounted));
   const [first, last] = [counted[0], counted.at(-1)];
   const latest = counted.slice(-LATEST_SHOWN);
   return {
@@ -99,12 +101,10 @@ export async function importFile(
   const { db } = context;
   const now = context.now();
   const file = await readFile(bytes, options, { ...patient, now: now.getTime() });
-  const { batches, matches, inFile } = await planFile(
-    { db, patient, now },
-    file,
-    options.exercises,
-  );
-  const counted = batches.flatMap(batch => batch.filter(isCounted));
+  const plan = await planFile({ db, patient, now }, file, options.exercises);
+  const { matches, inFile } = plan;
+  const batches = plan.batches.filter(({ count }) => count > 0);
+  const added = sumBy(batches, ({ count }) => count);
   const { kind, app, columns, skipped } = file;
   const id = options.preview ? null : randomUUID();
 
@@ -120,25 +120,25 @@ export async function importFile(
         fileName: options.fileName ?? null,
         createdAt: now.toISOString(),
         added: 0,
-        total: counted.length,
-        matches: JSON.stringify(counted.length > 0 ? names : []),
+        total: added,
+        matches: JSON.stringify(added > 0 ? names : []),
       })
       .execute();
-    for (const batch of batches.filter(additions => additions.length > 0)) {
-      await saveBatch(context, patient.id, id, batch);
+    for (const batch of batches) {
+      await saveBatch(context, patient.id, id, batch.additions());
       await nextTurn();
     }
     await replayPostponed(context, patient.id);
   }
   return {
     id,
-    added: counted.length,
-    duplicates: inFile - counted.length,
+    added,
+    duplicates: inFile - added,
     skipped,
     kind,
     app,
     columns,
     exercises: matches,
-    ...describeAdditions(counted, matches),
+    ...describeAdditions(batches, matches),
   };
 }

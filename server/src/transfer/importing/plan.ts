@@ -7,6 +7,13 @@ import type { ImportedRecord } from '../tables';
 /** One record to write, with what the import must remember of it. */
 export type Addition = RecordWrite & Pick<ImportedRecord, 'type' | 'day' | 'fingerprint'>;
 
+/** Records are made only as their batch is saved, so that a long file's are never all in memory. */
+export interface Batch {
+  /** How many sets or readings it adds. */
+  count: number;
+  additions(): Addition[];
+}
+
 export interface Planner {
   db: Db;
   patient: Member;
@@ -76,10 +83,11 @@ export function createDuplicateFinder({ db, patient }: Planner, type: ImportedRe
   const taken = new Set<string>();
   const take = (id: string) => !taken.has(id) && taken.add(id);
 
-  return async <Row extends Comparable & { fingerprint: string }, Stored extends Comparable>(
+  return async <Row extends Comparable, Stored extends Comparable>(
     rows: Row[],
     days: DayRange,
     stored: (Stored & { id: string })[],
+    fingerprintOf: (row: Row) => string,
     isSame: (row: Row, record: Stored) => boolean,
   ): Promise<Map<Row, string>> => {
     const duplicates = new Map<Row, string>();
@@ -92,9 +100,10 @@ export function createDuplicateFinder({ db, patient }: Planner, type: ImportedRe
       .where('day', '>=', days.from)
       .where('day', '<=', days.to)
       .execute();
+    if (imported.length === 0 && stored.length === 0) return duplicates;
     const byFingerprint = groupBy(imported, record => record.fingerprint);
     for (const row of rows) {
-      const earlier = byFingerprint.get(row.fingerprint)?.find(({ recordId }) => take(recordId));
+      const earlier = byFingerprint.get(fingerprintOf(row))?.find(({ recordId }) => take(recordId));
       if (earlier) duplicates.set(row, earlier.recordId);
     }
 

@@ -2,17 +2,36 @@ import { randomUUID } from 'node:crypto';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { METRIC_KEYS, roundTo } from '@coachfit/core';
 import type { FileReading } from '../reading/readings';
-import { createDuplicateFinder, createTimer, inBatches, type Addition, type Planner } from './plan';
+import {
+  createDuplicateFinder,
+  createTimer,
+  inBatches,
+  type Addition,
+  type Batch,
+  type Planner,
+} from './plan';
 
 // The same reading, exported in another unit or to one decimal, differs by no more than this.
 const ROUNDING = 0.0501;
+
+function toAddition(row: { reading: FileReading; fingerprint: string; takenAt: string }): Addition {
+  const { moment, metricKey, value, source, note } = row.reading;
+  const data = { takenAt: row.takenAt, date: moment.day, metricKey, value, source, note };
+  return {
+    type: 'measurement',
+    id: randomUUID(),
+    day: moment.day,
+    fingerprint: row.fingerprint,
+    data,
+  };
+}
 
 /** The readings that are new, in batches, oldest first. */
 export async function planReadings(planner: Planner, readings: FileReading[]) {
   const findDuplicates = createDuplicateFinder(planner, 'measurement');
   const timeOf = createTimer(planner);
   const seen = new Set<string>();
-  const batches: Addition[][] = [];
+  const batches: Batch[] = [];
 
   for (const { items, days } of inBatches(
     readings,
@@ -24,7 +43,7 @@ export async function planReadings(planner: Planner, readings: FileReading[]) {
       const fingerprint = [moment.written, metricKey, roundTo(value, 2), source].join('|');
       const isRepeat = seen.has(fingerprint);
       seen.add(fingerprint);
-      return isRepeat ? [] : [{ ...reading, subject: metricKey, fingerprint }];
+      return isRepeat ? [] : [{ moment, subject: metricKey, reading, fingerprint }];
     });
     const stored = await planner.db
       .selectFrom('measurements')
@@ -42,19 +61,15 @@ export async function planReadings(planner: Planner, readings: FileReading[]) {
         ...record,
         moment: { day: record.date ?? '', instant: record.takenAt },
       })),
-      (row, record) => Math.abs(row.value - record.value) < ROUNDING,
+      row => row.fingerprint,
+      (row, record) => Math.abs(row.reading.value - record.value) < ROUNDING,
     );
 
     const fresh = rows.filter(row => !duplicates.has(row));
-    batches.push(
-      fresh.map(({ moment, metricKey, value, source, note, fingerprint }) => ({
-        type: 'measurement',
-        id: randomUUID(),
-        day: moment.day,
-        fingerprint,
-        data: { takenAt: timeOf(moment), date: moment.day, metricKey, value, source, note },
-      })),
-    );
+    const timed = fresh.map(({ reading, fingerprint }) => {
+      return { reading, fingerprint, takenAt: timeOf(reading.moment) };
+    });
+    batches.push({ count: timed.length, additions: () => timed.map(toAddition) });
     await nextTurn();
   }
   return batches;

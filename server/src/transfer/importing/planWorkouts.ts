@@ -1,12 +1,10 @@
-import { randomUUID } from 'node:crypto';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import {
   groupBy,
   isSameDistance,
   isSameLoad,
-  roundTo,
   shiftDay,
-  type RecordInput,
+  sumBy,
   type SetValues,
 } from '@coachfit/core';
 import type { FileSet, FileWorkout } from '../reading/sets';
@@ -16,25 +14,17 @@ import {
   createDuplicateFinder,
   createTimer,
   inBatches,
-  type Addition,
+  type Batch,
   type DayRange,
   type Planner,
 } from './plan';
-
-const MAX_LISTED_EXERCISES = 100;
+import { fingerprintOf, recordsOf, type WorkoutPlan } from './workoutRecords';
 
 const haveSameValues = (a: SetValues, b: SetValues) =>
   a.reps === b.reps &&
   isSameLoad(a.loadKg ?? 0, b.loadKg ?? 0) &&
   isSameDistance(a.distanceM ?? 0, b.distanceM ?? 0) &&
   Math.abs((a.seconds ?? 0) - (b.seconds ?? 0)) < 1;
-
-const fingerprintOf = ({ start }: FileWorkout, set: FileSet) =>
-  [
-    start.written,
-    set.exercise.name.toLowerCase(),
-    ...[set.reps, set.loadKg, set.seconds, set.distanceM].map(value => roundTo(value ?? 0, 1)),
-  ].join('|');
 
 async function readStoredSets({ db, patient }: Planner, { from, to }: DayRange) {
   const workouts = await db
@@ -48,33 +38,21 @@ async function readStoredSets({ db, patient }: Planner, { from, to }: DayRange) 
   return workouts.flatMap(workout => {
     const moment = { day: workout.date ?? '', instant: workout.startedAt };
     const own = sets.get(workout.id) ?? [];
-    return own.map(set => ({ ...set, workout, moment, subject: set.exerciseId }));
+    return own.map(set => ({ id: set.id, set, workout, moment, subject: set.exerciseId }));
   });
 }
+type StoredSet = Awaited<ReturnType<typeof readStoredSets>>[number];
 
-interface SetRow {
-  set: FileSet;
-  workout: FileWorkout;
-  matched: Matched;
-  fingerprint: string;
+function joining({ id }: StoredSet['workout'], stored: StoredSet[]): WorkoutPlan['joins'] {
+  const sets = stored.filter(({ workout }) => workout.id === id).map(({ set }) => set);
+  sets.sort((a, b) => a.setIndex - b.setIndex);
+  return { id, nextIndexes: new Map(sets.map(set => [set.exerciseId, set.setIndex + 1])) };
 }
 
-function toWorkoutLog(workout: FileWorkout, rows: SetRow[], startedAt: string) {
-  const byExercise = [...groupBy(rows, row => row.matched.exercise.id)];
-  const endEpoch = workout.seconds === null ? null : Date.parse(startedAt) + workout.seconds * 1000;
-  return {
-    startedAt,
-    endedAt: endEpoch === null ? null : new Date(Math.round(endEpoch)).toISOString(),
-    status: 'completed',
-    date: workout.start.day,
-    title: workout.title,
-    note: workout.note,
-    exercises: byExercise.slice(0, MAX_LISTED_EXERCISES).map(([exerciseId, [first]]) => ({
-      exerciseId,
-      note: first && workout.exerciseNotes.get(first.set.exercise),
-    })),
-  } satisfies RecordInput<'workoutLog'>;
-}
+const batchOf = (plans: WorkoutPlan[]): Batch => ({
+  count: sumBy(plans, ({ sets }) => sets.length),
+  additions: () => plans.flatMap(recordsOf),
+});
 
 /** The workouts, sets and custom exercises that are new, in batches, oldest first. */
 export async function planWorkouts(planner: Planner, workouts: FileWorkout[], matches: Matched[]) {
@@ -83,7 +61,7 @@ export async function planWorkouts(planner: Planner, workouts: FileWorkout[], ma
   const toCreate = new Set(matches.filter(({ match }) => !match));
   const findDuplicates = createDuplicateFinder(planner, 'setLog');
   const timeOf = createTimer(planner);
-  const batches: Addition[][] = [];
+  const batches: Batch[] = [];
 
   for (const { items, days } of inBatches(
     workouts,
@@ -94,67 +72,45 @@ export async function planWorkouts(planner: Planner, workouts: FileWorkout[], ma
       workout.sets.flatMap(set => {
         const matched = matchOf.get(set);
         if (!matched) return [];
-        const place = { moment: workout.start, subject: matched.exercise.id };
-        return { set, workout, matched, fingerprint: fingerprintOf(workout, set), ...place };
+        return { set, workout, matched, moment: workout.start, subject: matched.exercise.id };
       }),
     );
     const stored = await readStoredSets(planner, days);
-    const storedById = new Map(stored.map(set => [set.id, set]));
-    const duplicates = await findDuplicates(rows, days, stored, (row, set) =>
-      haveSameValues(row.set, set),
+    const storedById = new Map(stored.map(each => [each.id, each]));
+    const duplicates = await findDuplicates(
+      rows,
+      days,
+      stored,
+      row => fingerprintOf(row.workout, row.set),
+      (row, { set }) => haveSameValues(row.set, set),
     );
 
-    const additions: Addition[] = [];
+    const plans: WorkoutPlan[] = [];
     for (const [workout, ofWorkout] of groupBy(rows, row => row.workout)) {
       const fresh = ofWorkout.filter(row => !duplicates.has(row));
       if (fresh.length === 0) continue;
-      const { day } = workout.start;
       const startedAt = timeOf(workout.start);
       // New sets join the workout that the rest of them are already in.
       const sibling =
         ofWorkout.map(row => storedById.get(duplicates.get(row) ?? '')).find(Boolean) ??
         stored.find(
-          set => set.workout.startedAt === startedAt && set.workout.title === workout.title,
+          each => each.workout.startedAt === startedAt && each.workout.title === workout.title,
         );
-      const workoutLogId = sibling?.workoutLogId ?? randomUUID();
-      if (!sibling) {
-        const data = toWorkoutLog(workout, fresh, startedAt);
-        additions.push({ type: 'workoutLog', id: workoutLogId, day, fingerprint: null, data });
-      }
-
-      const nextIndex = new Map<string, number>();
-      for (const set of sibling ? stored.filter(s => s.workoutLogId === workoutLogId) : []) {
-        nextIndex.set(
-          set.exerciseId,
-          Math.max(nextIndex.get(set.exerciseId) ?? 0, set.setIndex + 1),
-        );
-      }
-      for (const { set, matched, fingerprint } of fresh) {
-        const { id: exerciseId, ...exercise } = matched.exercise;
-        if (toCreate.delete(matched)) {
-          const createdBy = exercise.createdBy ?? planner.patient.id;
-          const data = { ...exercise, createdBy, archived: false };
-          additions.push({ type: 'exercise', id: exerciseId, day, fingerprint: null, data });
-        }
-        const setIndex = nextIndex.get(exerciseId) ?? 0;
-        nextIndex.set(exerciseId, setIndex + 1);
-        const { reps, loadKg, seconds, distanceM, isWarmup } = set;
-        const loggedAt = sibling?.workout.startedAt ?? startedAt;
-        const data = {
-          workoutLogId,
-          exerciseId,
-          setIndex,
-          reps,
-          loadKg,
-          seconds,
-          distanceM,
-          isWarmup,
-          loggedAt,
-        };
-        additions.push({ type: 'setLog', id: randomUUID(), day, fingerprint, data });
-      }
+      plans.push({
+        workout,
+        startedAt: sibling?.workout.startedAt ?? startedAt,
+        sets: fresh.map(({ set, subject }) => ({ set, exerciseId: subject })),
+        newExercises: fresh
+          .filter(({ matched }) => toCreate.delete(matched))
+          .map(({ matched: { exercise } }) => ({
+            ...exercise,
+            createdBy: exercise.createdBy ?? planner.patient.id,
+            archived: false,
+          })),
+        joins: sibling ? joining(sibling.workout, stored) : null,
+      });
     }
-    batches.push(additions);
+    batches.push(batchOf(plans));
     await nextTurn();
   }
   return batches;

@@ -1,6 +1,7 @@
 import {
   columnsProblem,
   importKindOf,
+  parseNumber,
   type ImportColumn,
   type ImportKind,
   type ImportOptions,
@@ -31,6 +32,7 @@ export interface FileLayout {
 
 const SAMPLED_ROWS = 200;
 const SAMPLES_SHOWN = 3;
+const MOST_WEIGH_INS_A_DAY = 3;
 
 function describeColumns(table: Table, roles: Roles): Column[] {
   const sampled = table.rows.slice(0, SAMPLED_ROWS);
@@ -47,10 +49,28 @@ function describeColumns(table: Table, roles: Roles): Column[] {
   });
 }
 
+/** Many weights to each date, beside a column that we do not know, may well be loads. */
+function listsSets(rows: Table['rows'], roles: Roles): boolean {
+  if (!roles.includes('weight') || !roles.includes(null)) return false;
+  const [date, time] = [roles.indexOf('date'), roles.indexOf('time')];
+  const moments = rows.slice(0, SAMPLED_ROWS).map(({ cells }) => `${cells[date]} ${cells[time]}`);
+  return moments.length > new Set(moments).size * MOST_WEIGH_INS_A_DAY;
+}
+
 function recogniseTable({ header, rows }: Table) {
-  if (header.some(Boolean)) return recogniseHeader(header);
+  if (header.some(Boolean)) {
+    const found = recogniseHeader(header);
+    const isSpreadsheet = found?.layout.app === null && found.layout.kind === 'measurements';
+    return isSpreadsheet && listsSets(rows, found.roles) ? null : found;
+  }
+  // Each of these layouts ends in numbers and then a comment, whatever stray separators follow.
+  const sampled = rows.slice(0, SAMPLED_ROWS);
+  const holdsNumbers = (at: number) =>
+    sampled.filter(({ cells }) => parseNumber(cells[at] ?? '') !== null).length * 2 >
+    sampled.length;
+  const width = header.map((_, at) => holdsNumbers(at)).lastIndexOf(true) + 2;
   for (const { app, firstCell, orders, answers } of HEADERLESS_LAYOUTS) {
-    const implied = orders.map(order => order.split(',')).find(o => o.length === header.length);
+    const implied = orders.map(order => order.split(',')).find(o => o.length === width);
     const found = implied && firstCell.test(rows[0]?.cells[0] ?? '') && recogniseHeader(implied);
     if (found) return { roles: found.roles, layout: { ...found.layout, app, answers } };
   }

@@ -6,7 +6,7 @@ export interface Heading {
   unit: string | null;
 }
 
-const DATE_PATTERN_HINT = /\([dmy]+[-/.][dmy]+[-/.][dmy]+\)/;
+const DATE_PATTERN_HINT = /\([dmy]+[-/.][dmy]+[-/.][dmy]+\)/i;
 
 export const wordsOf = (text: string): string[] =>
   text
@@ -14,9 +14,11 @@ export const wordsOf = (text: string): string[] =>
     .toLowerCase()
     .match(/[\p{L}\p{N}]+|%/gu) ?? [];
 
-/** `Weight (kg)`, `weight_kg` and `WEIGHT in KG` are all weight in kg. */
+/** `Weight (kg)`, `weight_kg`, `WeightKg` and `WEIGHT in KG` are all weight in kg. */
 export function readHeading(header: string): Heading {
-  const words = wordsOf(header.toLowerCase().replace(DATE_PATTERN_HINT, ''));
+  const words = wordsOf(
+    header.replace(DATE_PATTERN_HINT, '').replace(/(?<=[a-z]{2})[A-Z]/g, ' $&'),
+  );
   const last = words.at(-1) ?? '';
   if (!isUnit(last)) return { name: words.join(' '), unit: null };
   const name = words.slice(0, -1).join(' ').replace(/ in$/, '');

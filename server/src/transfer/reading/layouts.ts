@@ -4,7 +4,7 @@ import type { ColumnRole, ImportKind, ImportOptions } from '@coachfit/core';
 type Vocabulary = Partial<Record<ColumnRole, string[]>>;
 
 const SHARED: Vocabulary = {
-  date: ['date', 'datetime', 'date time', 'date and time', 'timestamp', 'start time'],
+  date: ['date', 'datetime', 'date time', 'date and time', 'timestamp', 'time stamp', 'start time'],
   weightUnit: ['weight unit', 'weight units'],
   note: ['note', 'notes', 'comment', 'comments', 'remarks', 'exercise notes'],
 };
@@ -14,7 +14,7 @@ export const VOCABULARY: Record<ImportKind, Vocabulary> = {
     ...SHARED,
     exercise: ['exercise', 'exercise name', 'exercise title', 'lift', 'movement'],
     weight: ['weight', 'load', 'kg', 'kgs', 'lb', 'lbs'],
-    reps: ['reps', 'repetitions'],
+    reps: ['reps', 'rep', 'repetitions'],
     seconds: ['seconds', 'minutes', 'duration'],
     distance: ['distance', 'km', 'mi', 'miles'],
     distanceUnit: ['distance unit'],
@@ -37,7 +37,7 @@ export const VOCABULARY: Record<ImportKind, Vocabulary> = {
     arm: ['arm', 'arms', 'biceps', 'bicep', 'upper arm'],
     thigh: ['thigh', 'thighs'],
     restingHr: ['resting heart rate', 'resting hr', 'resting pulse', 'rhr'],
-    steps: ['steps', 'step count'],
+    steps: ['steps', 'step count', 'total steps'],
     metric: ['measurement', 'metric'],
     value: ['value'],
     unit: ['unit', 'units'],

@@ -33,7 +33,10 @@ function rolesIn(layout: Pick<Layout, 'kind' | 'roles'>, names: string[]): Roles
 
 /** Loads must never be taken for body weights, whatever else a header holds. */
 const isAboutSets = (names: string[]) =>
-  names.some(name => ['exercise', 'reps', 'setType'].includes(roleOfName('workouts', name) ?? ''));
+  names.some(
+    name =>
+      roleOfName('workouts', name) === 'exercise' || /\b(reps?|sets?|rpe|repetitions)\b/.test(name),
+  );
 
 /** The layout that reads a file with this header, if there is one. */
 export function recogniseHeader(header: string[]): { layout: Layout; roles: Roles } | null {

@@ -9,6 +9,7 @@ import {
   type SetValues,
 } from '@coachfit/core';
 import type { z } from 'zod';
+import { memoize } from '../memoize';
 import type { Moment } from './dates';
 import { cellProblem, RowProblem } from './problems';
 import type { Sheet } from './sheet';
@@ -47,17 +48,24 @@ const NOT_A_SET = /^(rest timer|note)$/i;
 
 export const namesAssistance = (name: string): boolean => /\bassist(ed|ance)?\b/i.test(name);
 
+/** Equal for texts that differ only in how they were typed: case, width, spaces, dashes or a stop. */
+const plainSpelling = (text: string) =>
+  text
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/\p{Pd}/gu, '-')
+    .replace(/\.$/, '');
+
 function checked(field: z.ZodType<number>, value: number | null, cell: string): number | null {
   const result = value === null ? null : field.safeParse(value);
   if (result?.error) throw cellProblem(cell, `is out of range. ${firstProblem(result.error)}`);
   return value;
 }
 
-function readValues(sheet: Sheet, row: Row, name: string): Omit<FileSet, 'exercise'> {
-  const mark = sheet.cell(row, 'setType');
+function readSet(sheet: Sheet, row: Row, mark: string, exercise: FileExercise): FileSet {
   const isWarmup = WARM_UP.test(mark);
   if (!isWarmup && !WORKING_SET.test(mark)) {
-    throw cellProblem(mark, 'is not a kind of set we know.');
+    throw cellProblem(sheet.cell(row, 'setType'), 'is not a kind of set we know.');
   }
 
   const load = sheet.value(row, 'weight', 'mass', sheet.unit(row, 'weight', 'weightUnit'));
@@ -65,15 +73,16 @@ function readValues(sheet: Sheet, row: Row, name: string): Omit<FileSet, 'exerci
   const distance = sheet.value(row, 'distance', 'distance', distanceUnit);
   const seconds = sheet.value(row, 'seconds', 'time', sheet.unit(row, 'seconds'));
   // Some apps write assistance as a negative load.
-  const loadKg = load !== null && namesAssistance(name) ? Math.abs(load) : load;
-  const values = {
+  const loadKg = load !== null && load < 0 && namesAssistance(exercise.name) ? -load : load;
+  const set = {
+    exercise,
     isWarmup,
     loadKg: checked(loadField, loadKg, sheet.cell(row, 'weight')),
     reps: checked(repsField, sheet.value(row, 'reps', 'count', null), sheet.cell(row, 'reps')),
     seconds: checked(secondsField, seconds, sheet.cell(row, 'seconds')),
     distanceM: checked(distanceField, distance, sheet.cell(row, 'distance')),
   };
-  if (values.reps ?? values.seconds ?? values.distanceM) return values;
+  if (set.reps ?? set.seconds ?? set.distanceM) return set;
   throw new RowProblem('This set has no reps, time or distance.');
 }
 
@@ -114,22 +123,23 @@ function readExercise(sheet: Sheet, row: Row): FileExercise {
 export async function readWorkouts(sheet: Sheet) {
   const workouts = new Map<string, FileWorkout>();
   const exercises = new Map<string, FileExercise>();
+  const keyOf = memoize(plainSpelling);
 
   await sheet.eachRow(row => {
-    const isSet = !NOT_A_SET.test(sheet.cell(row, 'setType'));
+    const mark = keyOf(sheet.cell(row, 'setType'));
+    const isSet = !NOT_A_SET.test(mark);
     const note = sheet.text(row, 'note', NOTE_LENGTH);
     if (!isSet && !note) return;
     const start = sheet.moment(row);
     const named = readExercise(sheet, row);
-    const values = isSet ? readValues(sheet, row, named.name) : null;
-    const count = readSetCount(sheet, row);
-
-    const exerciseKey = JSON.stringify([named.name.toLowerCase(), named.stated]);
+    const exerciseKey = keyOf(named.name) + (named.stated ? JSON.stringify(named.stated) : '');
     const exercise = exercises.get(exerciseKey) ?? named;
     exercises.set(exerciseKey, exercise);
+    const set = isSet ? readSet(sheet, row, mark, exercise) : null;
+    const count = readSetCount(sheet, row);
 
     const title = sheet.text(row, 'workoutName', NAME_LENGTH);
-    const workoutKey = `${start.instant ?? start.day} ${title ?? ''}`;
+    const workoutKey = `${start.instant ?? start.day} ${keyOf(title ?? '')}`;
     const workout: FileWorkout = workouts.get(workoutKey) ?? {
       start,
       title,
@@ -149,10 +159,10 @@ export async function readWorkouts(sheet: Sheet) {
     if (note && joined && !earlier?.includes(note) && [...joined].length <= NOTE_LENGTH) {
       workout.exerciseNotes.set(exercise, joined);
     }
-    for (let done = 0; values && done < count; done += 1) {
-      const set = { ...values, exercise };
-      workout.sets.push(set);
-      exercise.sets.push(set);
+    for (let done = 0; set && done < count; done += 1) {
+      const own = done === 0 ? set : { ...set };
+      workout.sets.push(own);
+      exercise.sets.push(own);
     }
   });
 

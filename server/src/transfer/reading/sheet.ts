@@ -41,7 +41,10 @@ export class Sheet {
   private readonly byRole: Map<ColumnRole | null, Column[]>;
   private readonly style: NumberStyle;
   private readonly latestDay: string;
-  private momentOf: (cells: string) => Moment;
+  private momentOf: (date: string) => (time: string) => Moment;
+  private readonly amountOf = memoize((dimension: Dimension) =>
+    memoize(cell => readAmount(cell, dimension, this.style)),
+  );
 
   constructor(
     private readonly table: Table,
@@ -80,13 +83,14 @@ export class Sheet {
   }
 
   cell(row: Row, role: ColumnRole): string {
-    return row.cells[this.column(row, role)?.index ?? -1] ?? '';
+    const column = this.column(row, role);
+    return (column && row.cells[column.index]) ?? '';
   }
 
   /** A cell as text that can be stored, cut to `length` characters. */
   text(row: Row, role: ColumnRole, length: number): string | null {
     const cell = this.cell(row, role);
-    if (/^-*$/.test(cell)) return null;
+    if (cell === '' || /^-+$/.test(cell)) return null;
     const clean = cell
       .slice(0, length * 2)
       .replace(/[^\P{Cc}\n\t]/gu, '')
@@ -98,7 +102,7 @@ export class Sheet {
   moment(row: Row, role: 'date' | 'endTime' = 'date'): Moment {
     const date = this.cell(row, role);
     if (!date) throw new RowProblem('This row has no date.');
-    const moment = this.momentOf(`${date}\0${role === 'date' ? this.cell(row, 'time') : ''}`);
+    const moment = this.momentOf(date)(role === 'date' ? this.cell(row, 'time') : '');
     if (moment.day > this.latestDay) throw cellProblem(date, 'is in the future.');
     return moment;
   }
@@ -112,7 +116,7 @@ export class Sheet {
 
   /** A cell's number as written. Null where it is empty, or a 0 that stands for empty. */
   amount(row: Row, role: ColumnRole, dimension: Dimension): Amount | null {
-    const amount = readAmount(this.cell(row, role), dimension, this.style);
+    const amount = this.amountOf(dimension)(this.cell(row, role));
     return amount?.value === 0 && !this.layout.writesRealZeros ? null : amount;
   }
 
@@ -142,10 +146,7 @@ export class Sheet {
 
   private dateReader(order: 'dmy' | 'mdy') {
     const read = createDateReader(order, this.reader.timeZone);
-    return memoize(cells => {
-      const [date = '', time] = cells.split('\0');
-      return read(date, time);
-    });
+    return memoize(date => memoize(time => read(date, time)));
   }
 
   /** Learns the decimal mark and the order of day and month from the whole file. */
@@ -153,9 +154,9 @@ export class Sheet {
     const numeric = this.layout.columns.filter(({ role }) => NUMERIC_ROLES.test(role ?? ''));
     const marks = new Set<NumberStyle['decimalMark']>();
     const orders = new Map<ReturnType<typeof orderShownBy>, string>();
-    const orderOf = memoize(orderShownBy);
+    const [markOf, orderOf] = [memoize(decimalMarkShownBy), memoize(orderShownBy)];
     await eachInTurns(this.table.rows, row => {
-      for (const { index } of numeric) marks.add(decimalMarkShownBy(row.cells[index] ?? ''));
+      for (const { index } of numeric) marks.add(markOf(row.cells[index] ?? ''));
       const date = this.cell(row, 'date');
       if (!orders.has(orderOf(date))) orders.set(orderOf(date), date);
     });

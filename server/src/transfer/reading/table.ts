@@ -43,11 +43,20 @@ function decode(bytes: Uint8Array): string {
   }
 }
 
+/** A spreadsheet that expects another separator takes a line as one cell, and saves it in quotes. */
+function unwrapped(cells: string[], delimiter: string): string[] {
+  const [line = ''] = cells;
+  if (cells.length > 1 || !line.includes(`${delimiter}"`)) return cells;
+  return Papa.parse<string[]>(line, { delimiter, newline: '\r' }).data[0] ?? cells;
+}
+
 /** Finds the separator and the header, below any title, from the file's first rows. */
 function findStart(text: string) {
   const readings = DELIMITERS.map(delimiter => {
     const config = { delimiter, newline: '\n', preview: OPENING_ROWS } as const;
-    const rows = Papa.parse<string[]>(text.slice(0, PIECE_LENGTH), config).data;
+    const rows = Papa.parse<string[]>(text.slice(0, PIECE_LENGTH), config).data.map(row =>
+      unwrapped(row, delimiter),
+    );
     const wide = rows.filter(row => row.filter(isFilled).length > 1 && row.length <= MAX_COLUMNS);
     const [usual = []] = [...groupBy(wide, row => row.length).values()].sort(
       (a, b) => b.length - a.length,
@@ -102,10 +111,16 @@ export async function readTable(bytes: Uint8Array): Promise<Table> {
 
   const table: Table = { delimiter, header: first.map(() => ''), units: [], rows: [], skipped: [] };
   let number = 0;
+  let above: string[] = [];
   await parseRows(text, delimiter, (raw, hasBadQuote) => {
     number += 1;
     if (number <= at) return true;
-    const cells = raw.map(cell => cell.trim());
+    const cells = (hasBadQuote ? raw : unwrapped(raw, delimiter)).map((cell, index) => {
+      // Most cells repeat the one above. Sharing its text keeps a long file small in memory.
+      const trimmed = cell.trim();
+      return (trimmed === above[index] && above[index]) || trimmed;
+    });
+    above = cells;
     if (hasHeader && number === at + 1) {
       table.header = cells;
       return true;
