@@ -19,6 +19,8 @@ const REWORDINGS: [RegExp, string][] = [
   [/^(Babyfood|Baby Toddler( food)?),?/, 'Baby food,'],
   [/^Fast foods/i, 'Fast food'],
   [/^Candies/, 'Candy'],
+  [/, (MARS SNACKFOOD US|KELLOGG(?=, KELLOGG))(?=,)/i, ''],
+  [/^Fruit salad, (fresh or raw, )?excluding citrus fruits/, 'Fruit salad'],
   [/^Ice creams/, 'Ice cream'],
   [/Macaroni or noodles with cheese/, 'Macaroni and cheese'],
   [/^Egg omelet or scrambled egg/, 'Scrambled egg or omelet'],

@@ -13,7 +13,7 @@ const stemSet = (words: string) => new Set(stemsOf(words));
 
 /** First words that only file a food: what follows "Fish," or "Cheese," is its real name. */
 const HEADINGS =
-  /^(Fish|Cheese|Nuts|Seeds|Beef(?=, steak)|Coffee|Soft drink|Melons?|Squash(, (summer|winter))?|Lettuce|Herbs|Cereals?|Fast food|Restaurant|Potato(?=, (french|hash|home))|Cookie(?=, brownie)|Pork(?=, (bacon|ham))), (?!with)/;
+  /^(Fish|Cheese|Nuts|Seeds|Beef(?=, steak)|Coffee|Soft drink|Melons?|Squash(, (summer|winter))?|Lettuce|Herbs|Cereals?|Candy|Fast food|Restaurant|Potato(?=, (french|hash|home))|Cookie(?=, brownie)|Pork(?=, (bacon|ham))), (?!with)/;
 const PLAIN_WORDS = stemSet(
   'plain regular fresh whole cooked tap brewed unflavored 100% hot leaf ready eat original table ripe',
 );
@@ -54,7 +54,7 @@ const IMPLIED_WORDS: [name: RegExp, words: Set<string>][] = (
     ],
     [/^Mixed salad greens/, 'mixed greens'],
     [/^Nutritional powder mix, whey based$/, 'nutritional powder mix based'],
-
+    [/^Egg roll, meatless$/, 'meatless'],
     [/^Chicken curry$/, 'chicken'],
     [/^Pizza.*, from restaurant or fast food$/, 'from restaurant fast food'],
     [/^Lasagna with meat$/, 'meat'],
@@ -100,7 +100,7 @@ function weightOf(stem: string, isTitle: boolean, food: SourceFood): number {
   if (isTitle) return TITLE_WEIGHT;
   if (PLAIN_WORDS.has(stem)) return PLAIN_WEIGHT;
   if (UNUSUAL_WORDS.has(stem)) return 2 * DETAIL_WEIGHT;
-  return /^no(fat|skin|salt|sauce)/.test(stem) ? 0 : DETAIL_WEIGHT;
+  return /^no(fat|skin|salt|sauce|dressing)/.test(stem) ? 0 : DETAIL_WEIGHT;
 }
 
 /** Each word of a shown name, with what it costs when it was not asked for. */

@@ -2,7 +2,8 @@ import type { Food, OwnFood } from './food';
 import { searchOwnFoods } from './ownSearch';
 import { familyOf, type Match } from './table/ranking';
 import { foodInRow, rowOfFood } from './table/rows';
-import { matchesAsTyped, matchesButOne, matchesRespelt } from './tableSearch';
+import { matchesAsTyped, matchesButOne, matchesOfKnownWords, matchesRespelt } from './tableSearch';
+import { secondMeaningOf } from './wordings';
 import { plainWords, searchWords } from './words';
 
 /** Longer than any food's name, so that pasted prose is turned away without being searched. */
@@ -14,10 +15,18 @@ export function queryWords(query: string): string[] {
   return words.length > MAX_NAME_WORDS ? [] : words;
 }
 
+function withSecondMeaning(matches: Match[], words: string[]): Match[] {
+  const meaning = secondMeaningOf(words);
+  const [second] = meaning ? matchesAsTyped(meaning, false, 1) : [];
+  if (!second) return matches;
+  const others = matches.filter(({ family }) => family !== second.family);
+  return [...others.slice(0, 1), second, ...others.slice(1)];
+}
+
 function tableMatches(words: string[], unfinished: boolean, limit: number): Match[] {
-  for (const find of [matchesAsTyped, matchesRespelt, matchesButOne]) {
+  for (const find of [matchesAsTyped, matchesRespelt, matchesButOne, matchesOfKnownWords]) {
     const matches = find(words, unfinished, limit);
-    if (matches.length > 0) return matches;
+    if (matches.length > 0) return withSecondMeaning(matches, words);
   }
   return [];
 }

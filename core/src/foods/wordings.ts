@@ -1,4 +1,5 @@
-import { OTHER_NAMES } from './otherNames';
+import { NEAREST_FOODS, OTHER_NAMES, SECOND_MEANINGS } from './otherNames';
+import { firstAtOrAfter } from './table/packing';
 import { isTableWord, startsTableWord } from './table/vocabulary';
 import { plainWords, respellings, searchWords, stemOf } from './words';
 
@@ -19,23 +20,39 @@ const SHORTEST_GUESSED_NAME = 4;
 const LONGEST_NAME_WORDS = 3;
 
 const keyOf = (words: readonly string[]) => words.map(stemOf).join(' ');
-const TABLE_WORDS = new Map(
-  Object.entries(OTHER_NAMES).map(([name, words]) => [
-    keyOf(searchWords(name)),
-    searchWords(words),
-  ]),
-);
-const NAME_KEYS = [...TABLE_WORDS.keys()];
-const NAMES_AS_WRITTEN = Object.keys(OTHER_NAMES).map(name => keyOf(plainWords(name)));
+const byKey = (names: Record<string, string>) =>
+  new Map(
+    Object.entries(names).map(([name, words]) => [keyOf(searchWords(name)), searchWords(words)]),
+  );
+const LISTED_NAMES = { ...OTHER_NAMES, ...NEAREST_FOODS };
+const TABLE_WORDS = byKey(LISTED_NAMES);
+const SECOND_WORDS = byKey(SECOND_MEANINGS);
+const NAME_KEYS = [...TABLE_WORDS.keys()].sort();
+const NEAREST_KEYS = [...byKey(NEAREST_FOODS).keys()];
+const NAMES_AS_WRITTEN = Object.keys(LISTED_NAMES)
+  .map(name => keyOf(plainWords(name)))
+  .join(' | ');
+
+const holds = (text: string, words: string) => ` ${text} `.includes(` ${words} `);
 
 /** Whether a listed name has `fragment` in it, word for word. */
 export const isInOtherName = (fragment: string): boolean =>
-  NAMES_AS_WRITTEN.some(name => ` ${name} `.includes(` ${keyOf(plainWords(fragment))} `));
+  holds(NAMES_AS_WRITTEN, keyOf(plainWords(fragment)));
+
+/** Whether these words name a food for which the table has only something similar. */
+export function namesMissingFood(words: readonly string[]): boolean {
+  const typed = keyOf(words);
+  return NEAREST_KEYS.some(key => holds(typed, key));
+}
+
+export const secondMeaningOf = (words: readonly string[]): string[] | undefined =>
+  words.length === 1 ? SECOND_WORDS.get(keyOf(words)) : undefined;
 
 function guessedName(typed: readonly string[], unfinished: boolean): string | undefined {
   const text = typed.join(' ');
   if (text.length < SHORTEST_GUESSED_NAME) return undefined;
-  const started = unfinished ? NAME_KEYS.find(key => key.startsWith(text)) : undefined;
+  const next = unfinished ? NAME_KEYS[firstAtOrAfter(NAME_KEYS, text)] : undefined;
+  const started = next?.startsWith(text) ? next : undefined;
   if (typed.length > 1) return started;
   if (isTableWord(text)) return undefined;
   if (started || startsTableWord(text)) return started?.includes(' ') ? undefined : started;

@@ -57,3 +57,12 @@ export function respellings(word: string): string[] {
   }
   return spellings;
 }
+
+/** What a word shares with its spellings by ear: "brocolli" and "broccoli" are both `brkl`. */
+export const soundOf = (word: string): string =>
+  word
+    .replace(/ph/g, 'f')
+    .replace(/c(?=[eiy])|z/g, 's')
+    .replace(/[cq]/g, 'k')
+    .replace(/(.)\1+/g, '$1')
+    .replace(/\B[aeiouyh]/g, '');

@@ -2,17 +2,16 @@ import type { Food, OwnFood } from '../food';
 import { searchOwnFoods } from '../ownSearch';
 import { queryWords } from '../search';
 import { foodInRow } from '../table/rows';
-import { matchesAsTyped, matchesRespelt } from '../tableSearch';
-import { isInOtherName } from '../wordings';
+import { EVERYDAY_COST, matchesAsTyped, matchesRespelt } from '../tableSearch';
+import { isInOtherName, namesMissingFood } from '../wordings';
 import { plainWords, stemOf, stemsOf } from '../words';
 
 export interface Choice {
   food: Food;
-  /** False when the spelling was corrected, or the name says much more than was typed. */
+  /** False for a corrected spelling, a similar food, or a name that says much more than was typed. */
   isClear: boolean;
 }
 
-const CLEAR_COST = 38;
 const OWN_CANDIDATES = 10;
 
 /** "Rice" means the patient's "Mum's rice" but not their "Rice pudding", nor a logged "Fried rice". */
@@ -31,7 +30,9 @@ export function chooseFood(text: string, ownFoods: readonly OwnFood[]): Choice |
   if (meant) return { food: meant, isClear: true };
 
   const [match] = matchesAsTyped(words, false, 1);
-  if (match && match.cost <= CLEAR_COST) return { food: foodInRow(match.row), isClear: true };
+  if (match && match.cost <= EVERYDAY_COST) {
+    return { food: foodInRow(match.row), isClear: !namesMissingFood(words) };
+  }
   if (own[0]) return { food: own[0], isClear: false };
   const guess = match ?? matchesAsTyped(words, true, 1)[0] ?? matchesRespelt(words, false, 1)[0];
   if (guess) return { food: foodInRow(guess.row), isClear: false };

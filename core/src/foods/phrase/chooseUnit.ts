@@ -9,26 +9,33 @@ export interface Measured extends FoodAmount {
   isAssumed: boolean;
 }
 
-/** What stands in, openly, for a vessel that the table has no weight for. */
-const STAND_INS = new Map<string, [times: number, unit: string]>([
-  ['glass', [1, 'cup']],
-  ['mug', [1, 'cup']],
-  ['bowl', [1, 'cup']],
-  ['can', [12, 'fl oz']],
-  ['bottle', [500, 'ml']],
-  ['spoon', [1, 'tbsp']],
-  ['handful', [1, 'oz']],
-  ['slice', [1, 'piece']],
-  ['piece', [1, 'slice']],
-  ['square', [1, 'piece']],
-  ['strip', [1, 'slice']],
+/** What stands in, openly, for a measure that the table has no weight for. */
+const STAND_INS: [measures: RegExp, times: number, unit: string][] = [
+  [/^(glass|mug|bowl)$/, 1, 'cup'],
+  [/^(can|plate)$/, 1.5, 'cup'],
+  [/^scoop$/, 0.5, 'cup'],
+  [/^(spoon|dollop|knob)$/, 1, 'tbsp'],
+  [/^splash$/, 2, 'tbsp'],
+  [/^(drizzle|dash|sprinkle|squeeze)$/, 1, 'tsp'],
+  [/^pinch$/, 0.5, 'g'],
+  [/^handful$/, 1, 'oz'],
+  [/^(slice|square)$/, 1, 'piece'],
+  [/^(piece|strip)$/, 1, 'slice'],
+];
+const DRINK_VESSELS = new Map([
+  ['can', { amount: 12, unit: 'fl oz' }],
+  ['bottle', { amount: 500, unit: 'ml' }],
+  ['splash', { amount: 30, unit: 'ml' }],
 ]);
+/** Measures that mean one of whatever the food usually comes as. */
+const USUAL_HELPINGS = /^(serving|bar|fillet|container|package)$/;
 const WHOLE_ITEM = /^(medium|whole|fruit|berry|nut|item|regular)\b(?! (slice|piece))/;
 const MOST_SERVINGS_COUNTED = 6;
 
 const labelStems = (label: string) => plainWords(label).map(stemOf);
 const sizesIn = (label: string): string[] => label.match(/(extra )?[a-z]+/g) ?? [];
 const isBulk = (label: string) => /^(g|oz|lb|ml|fl oz|cup|tbsp|tsp|pint)\b/.test(label);
+const isDrink = (food: Food) => food.portions.some(({ label }) => label === 'fl oz');
 
 /** The first portion, so the usual one if it fits, whose label has these words. */
 function portionCalled(food: Food, size: string | null, unit: string | null) {
@@ -55,7 +62,7 @@ function gramsPerMl(food: Food): number | null {
 
 function inUnit(food: Food, amount: number, size: string | null, unit: string): FoodAmount | null {
   const units = unitsOfFood(food);
-  if (unit === 'oz' && units.includes('fl oz')) return { amount, unit: 'fl oz' };
+  if (unit === 'oz' && isDrink(food)) return { amount, unit: 'fl oz' };
   if (!size && units.includes(unit)) return { amount, unit };
   const portion = portionCalled(food, size, unit);
   if (portion) return { amount, unit: portion.label };
@@ -74,7 +81,7 @@ function countedUnit(food: Food): string | undefined {
   const { unit } = food.usual;
   const isPart = /^(slice|section|wedge)$/.test(unit) && food.usual.amount !== 1;
   if (!isBulk(unit) && !isPart) return unit;
-  if (food.portions.some(({ label }) => label === 'fl oz')) return undefined;
+  if (isDrink(food)) return undefined;
   const items = food.portions.map(({ label }) => label).filter(isItem);
   return items.find(label => WHOLE_ITEM.test(label)) ?? items[0] ?? (isPart ? unit : undefined);
 }
@@ -85,18 +92,23 @@ const usualTimes = ({ usual }: Food, count: number): Measured => ({
   isAssumed: true,
 });
 
+function standInFor(food: Food, count: number, unit: string): FoodAmount | null {
+  if (USUAL_HELPINGS.test(unit)) return usualTimes(food, count);
+  const vessel = isDrink(food) && DRINK_VESSELS.get(unit);
+  if (vessel) return inUnit(food, count * vessel.amount, null, vessel.unit);
+  const [, times = 1, standIn] = STAND_INS.find(([measures]) => measures.test(unit)) ?? [];
+  const near = standIn ? inUnit(food, count * times, null, standIn) : null;
+  const item = unit === 'piece' && countedUnit(food);
+  return near ?? (item ? { amount: count, unit: item } : null);
+}
+
 /** The amount of a food that a quantity stands for, or null if the food has no such measure. */
 export function chooseUnit(food: Food, { amount, size, unit }: Quantity): Measured | null {
   const count = amount ?? 1;
   if (unit !== null) {
     const exact = inUnit(food, count, size, unit);
     if (exact) return { ...exact, isAssumed: false };
-    if (unit === 'serving') return usualTimes(food, count);
-    const [times, standIn] = STAND_INS.get(unit) ?? [1, unit];
-    // A cup of tuna says nothing about a can of it.
-    const fits = times === 1 || unitsOfFood(food).includes(standIn);
-    const near =
-      inUnit(food, count, null, unit) ?? (fits ? inUnit(food, count * times, null, standIn) : null);
+    const near = inUnit(food, count, null, unit) ?? standInFor(food, count, unit);
     return near && { ...near, isAssumed: true };
   }
   const sized = size === null ? undefined : portionCalled(food, size, null);
@@ -104,6 +116,10 @@ export function chooseUnit(food: Food, { amount, size, unit }: Quantity): Measur
   if (amount === null) return usualTimes(food, 1);
   const counted = countedUnit(food);
   if (counted) return { amount: count, unit: counted, isAssumed: size !== null };
+  // "2 sugars" counts spoons.
+  if (food.usual.unit === 'tsp' && count <= MOST_SERVINGS_COUNTED) {
+    return { amount: count, unit: 'tsp', isAssumed: true };
+  }
   // "150 rice" has lost its unit; it is not 150 servings.
   return count > MOST_SERVINGS_COUNTED ? null : usualTimes(food, count);
 }

@@ -30,8 +30,9 @@ const SPELLINGS: [unit: string, times: number, spellings: string][] = [
   ['cup', 1, 'cup, c, cupful'],
   ['tbsp', 1, 'tbsp, tbs, tbl, tablespoon, tablespoonful'],
   ['tsp', 1, 'tsp, teaspoon, teaspoonful'],
+  ['tsp', 2, 'dessertspoon, dessert spoon, dsp'],
   ['spoon', 1, 'spoon, spoonful'],
-  ['slice', 1, 'slice, rasher'],
+  ['slice', 1, 'slice, rasher, round'],
   ['piece', 1, 'piece, pc, pcs'],
   ['can', 1, 'can, tin'],
   ['serving', 1, 'serving, portion, helping'],
@@ -40,7 +41,8 @@ const SPELLINGS: [unit: string, times: number, spellings: string][] = [
 ];
 const ONE_SPELLING =
   'pint glass mug bowl plate bottle scoop bar stick fillet clove handful pat shot square wedge ' +
-  'strip link patty ear stalk spear leaf cube jar pinch dash splash bunch head loaf box';
+  'strip link patty ear stalk spear leaf cube jar pinch dash splash bunch head loaf box ' +
+  'dollop knob drizzle sprinkle squeeze';
 
 const keyOf = (text: string) => text.split(/[. ]/).map(stemOf).join(' ');
 

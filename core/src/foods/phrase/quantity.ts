@@ -12,7 +12,12 @@ export interface Quantity {
 /** Whether these words open a food's name, as those of "7 up" and "pound cake" do. */
 export type OpensName = (words: string) => boolean;
 
-const LEAD_INS = new Set('i had ate have about around roughly approx some also then x'.split(' '));
+const LEAD_INS = new Set(
+  'i just had ate drank have about around roughly approx some also then x'.split(' '),
+);
+/** Words that say when, or say no definite amount. The part still shows them as typed. */
+const ASIDES =
+  /\b(for (a |my )?(breakfast|brunch|lunch|dinner|supper|tea|dessert|pudding|snack)|this (morning|afternoon|evening)|today|tonight|a (few|little bit of|bit of|little|side of|touch of)|several|(heaped|heaping|level)(?= t))\b/gi;
 const WEIGHED_UNITS = new Set(['g', 'oz', 'lb', 'ml', 'fl oz']);
 
 function lookUpAt<Value>(
@@ -78,7 +83,7 @@ function withTrailingQuantity(leading: Quantity): Quantity {
 }
 
 export function quantityIn(text: string, opensName: OpensName): Quantity {
-  const tokens = tokensOf(text);
+  const tokens = tokensOf(text.replace(ASIDES, ' '));
   const start = tokens.findIndex(token => !LEAD_INS.has(token));
   const leading = leadingQuantity(tokens.slice(Math.max(0, start)), opensName);
   return /\d|half/.test(leading.foodWords) && !opensName(leading.foodWords)

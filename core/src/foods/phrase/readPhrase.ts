@@ -2,6 +2,8 @@ import { foodPortionSchema, type FoodPortion } from '../../nutrition/records';
 import { gramsOfFood, portionOfFood, type Food, type OwnFood } from '../food';
 import { chooseFood } from './chooseFood';
 import { chooseUnit } from './chooseUnit';
+import { inCompany } from './company';
+import type { Quantity } from './quantity';
 import { quantityOf, splitPhrase } from './splitPhrase';
 
 export type PhraseProblem =
@@ -47,10 +49,16 @@ export type PhrasePart = UnderstoodPart | UnreadPart;
 
 const MAX_PHRASE_LENGTH = 500;
 
-function readPart(text: string, ownFoods: readonly OwnFood[]): PhrasePart {
-  const quantity = quantityOf(text, ownFoods);
-  const { amount, unit, foodWords } = quantity;
+/** "A tin of tuna" is canned tuna, but a can of cola is just cola. */
+function foodOf({ foodWords, unit }: Quantity, ownFoods: readonly OwnFood[]) {
   const choice = chooseFood(foodWords, ownFoods);
+  const canned = unit === 'can' && choice?.food.tableName && chooseFood(`canned ${foodWords}`, []);
+  return canned && canned.isClear ? canned : choice;
+}
+
+function readPart(text: string, quantity: Quantity, ownFoods: readonly OwnFood[]): PhrasePart {
+  const { amount, unit, foodWords } = quantity;
+  const choice = foodOf(quantity, ownFoods);
   const unread = (problem: PhraseProblem): UnreadPart => ({
     text,
     foodWords,
@@ -82,7 +90,11 @@ export function readPhrase(phrase: string, ownFoods: readonly OwnFood[] = []): P
   if (phrase.length > MAX_PHRASE_LENGTH) {
     return [{ text: phrase, foodWords: '', problem: 'too_long', food: null, typedUnit: null }];
   }
-  return splitPhrase(phrase, ownFoods).map(text => readPart(text, ownFoods));
+  const texts = splitPhrase(phrase, ownFoods);
+  return texts
+    .map(text => quantityOf(text, ownFoods))
+    .map(inCompany)
+    .map((quantity, at) => readPart(texts[at] ?? '', quantity, ownFoods));
 }
 
 export function isPhrase(text: string, ownFoods: readonly OwnFood[]): boolean {

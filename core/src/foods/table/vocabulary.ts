@@ -1,4 +1,4 @@
-import { respellings, stemOf } from '../words';
+import { respellings, soundOf, stemOf } from '../words';
 import { WORD_RARITY, WORDS } from './index.generated';
 import { digitAt, firstAtOrAfter } from './packing';
 
@@ -8,6 +8,7 @@ export type Meanings = Map<number, number>;
 const COMPLETION_COST = 3;
 const RESPELLING_COST = 12;
 const SHORTEST_RESPELLED_PREFIX = 5;
+const SHORTEST_SPELT_BY_EAR = 7;
 
 const WORD_NUMBERS = new Map(WORDS.map((word, number) => [word, number]));
 
@@ -35,7 +36,18 @@ export function meaningsOf(word: string, unfinished: boolean): Meanings {
   return meanings;
 }
 
-/** Adds the words that are one slip away from `word`, or failing that start one slip away. */
+function addSoundAlikes(meanings: Meanings, stem: string) {
+  const sound = soundOf(stem);
+  const initial = stem.charAt(0);
+  for (let number = firstAtOrAfter(WORDS, initial); WORDS[number]?.[0] === initial; number++) {
+    const word = WORDS[number] ?? '';
+    if (Math.abs(word.length - stem.length) <= 2 && soundOf(word) === sound) {
+      addGuess(meanings, number, RESPELLING_COST);
+    }
+  }
+}
+
+/** Adds the words that sound like `word` or are one slip away, or failing that start one slip away. */
 export function addRespellings(meanings: Meanings, word: string, unfinished: boolean) {
   const stem = stemOf(word);
   const spellings = respellings(word);
@@ -47,6 +59,7 @@ export function addRespellings(meanings: Meanings, word: string, unfinished: boo
     const unlikely = (spelling[0] === word[0] ? 0 : 6) + (spelling.length < word.length ? 2 : 0);
     if (number !== undefined) addGuess(meanings, number, RESPELLING_COST + unlikely);
   }
+  if (word.length >= SHORTEST_SPELT_BY_EAR) addSoundAlikes(meanings, stem);
   if (meanings.size > 0 || !unfinished || word.length < SHORTEST_RESPELLED_PREFIX) return;
   for (const spelling of spellings) {
     addCompletions(meanings, spelling, RESPELLING_COST + COMPLETION_COST);
