@@ -5,6 +5,7 @@ import { Text } from '../ui';
 import { FoodRow } from './FoodRow';
 import { CustomFoodSheet } from './forms/CustomFoodSheet';
 import { EditEntrySheet } from './forms/EntrySheets';
+import { SavedMealSheet } from './forms/SavedMealForm';
 import { SavedMealRow } from './SavedMealRow';
 
 export const nutritionCorrections: Corrections = {
@@ -22,7 +23,10 @@ export const nutritionCorrections: Corrections = {
     Summary: ({ typed }) => <FoodRow name={typed.name} nutrients={typed} />,
     Editor: ({ typed, onClose }) => <CustomFoodSheet food={typed} onClose={onClose} />,
   },
-  savedMeal: { Summary: ({ typed }) => <SavedMealRow meal={typed} /> },
+  savedMeal: {
+    Summary: ({ typed }) => <SavedMealRow meal={typed} />,
+    Editor: ({ typed, onClose }) => <SavedMealSheet meal={typed} onClose={onClose} />,
+  },
   completeFoodDay: {
     Summary: ({ typed }) => <Text variant="strong">{formatDay(typed.date, 'long')}</Text>,
   },

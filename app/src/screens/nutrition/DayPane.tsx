@@ -67,7 +67,7 @@ export function DayPane() {
                 onPress={() => copy(earlier, date)}
               />
             )}
-            <CompleteDayCard day={day} />
+            <CompleteDayCard day={day} today={today} />
             <PrescribedTargets date={date} today={today} />
           </>
         )}

@@ -8,9 +8,14 @@ import { formatTotal } from '../../../utils/formatNutrition';
 import { Chip, Icon, Row, Stack, Text, Touchable } from '../../ui';
 import { dayLookOf } from './dayLooks';
 
-function Cell({ day, nutrient }: { day: FoodDay; nutrient: Nutrient }) {
+interface DayRowProps {
+  day: FoodDay;
+  today: string;
+}
+
+function Cell({ day, today, nutrient }: DayRowProps & { nutrient: Nutrient }) {
   const { t } = useTranslation();
-  const look = dayLookOf(day, nutrient);
+  const look = dayLookOf(day, nutrient, today);
   return (
     <Stack gap="none" style={nutrient === 'kcal' ? styles.wide : styles.narrow}>
       <Text variant="caption">{t(`nutrition.nutrients.${nutrient}`)}</Text>
@@ -23,11 +28,11 @@ function Cell({ day, nutrient }: { day: FoodDay; nutrient: Nutrient }) {
 }
 
 /** One day's kcal and macros against the target then in force. It opens that day's meals. */
-export function DayRow({ day, today }: { day: FoodDay; today: string }) {
+export function DayRow({ day, today }: DayRowProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const isLogged = day.status !== 'not_logged';
-  const look = dayLookOf(day, 'kcal');
+  const look = dayLookOf(day, 'kcal', today);
   return (
     <Touchable
       testID="food-day"
@@ -48,7 +53,7 @@ export function DayRow({ day, today }: { day: FoodDay; today: string }) {
       {isLogged && (
         <Row gap="xs" align="flex-start">
           {NUTRIENTS.map(nutrient => (
-            <Cell key={nutrient} day={day} nutrient={nutrient} />
+            <Cell key={nutrient} day={day} today={today} nutrient={nutrient} />
           ))}
         </Row>
       )}

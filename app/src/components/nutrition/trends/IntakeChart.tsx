@@ -11,10 +11,11 @@ import { DAY_LOOKS, dayLookOf } from './dayLooks';
 interface IntakeChartProps {
   from: string;
   to: string;
+  today: string;
   days: readonly FoodDay[];
 }
 
-export function IntakeChart({ from, to, days }: IntakeChartProps) {
+export function IntakeChart({ from, to, today, days }: IntakeChartProps) {
   const { t } = useTranslation();
   const [nutrient, setNutrient] = useState<Nutrient>('kcal');
 
@@ -24,7 +25,7 @@ export function IntakeChart({ from, to, days }: IntakeChartProps) {
       color: look.color,
       label: t(look.label),
       points: days
-        .filter(day => day.status !== 'not_logged' && dayLookOf(day, nutrient) === look)
+        .filter(day => day.status !== 'not_logged' && dayLookOf(day, nutrient, today) === look)
         .map(day => ({ date: day.date, value: day.totals[nutrient] })),
     }));
     const targets = days.map(day => ({ date: day.date, value: day.target?.[nutrient] ?? null }));
@@ -32,7 +33,7 @@ export function IntakeChart({ from, to, days }: IntakeChartProps) {
       ...bars.filter(({ points }) => points.length > 0),
       { kind: 'target', points: targets, color: palette.ink, label: t('nutrition.rings.target') },
     ];
-  }, [days, nutrient, t]);
+  }, [days, nutrient, today, t]);
 
   function readDay(date: string) {
     const day = days.find(each => each.date === date);
@@ -42,7 +43,7 @@ export function IntakeChart({ from, to, days }: IntakeChartProps) {
       t('nutrition.trends.target', { amount: formatNutrient(day.target[nutrient], nutrient) });
     return {
       value: withUnit(formatTotal(day, nutrient), nutrientUnit(nutrient)),
-      detail: [t(dayLookOf(day, nutrient).label), target].filter(Boolean).join(' · '),
+      detail: [t(dayLookOf(day, nutrient, today).label), target].filter(Boolean).join(' · '),
     };
   }
 

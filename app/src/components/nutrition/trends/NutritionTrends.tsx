@@ -50,8 +50,8 @@ export function NutritionTrends() {
         onNext={to < today ? goLater : undefined}
       />
       <WhenDaysLoaded from={from}>
-        <IntakeChart from={from} to={to} days={days} />
-        <Averages days={days} />
+        <IntakeChart from={from} to={to} today={today} days={days} />
+        <Averages days={days.filter(({ date }) => date < today)} />
         <SectionHeading title={t('nutrition.trends.days')} />
         <BelowTheFold>
           <ListCard>
