@@ -43,7 +43,7 @@ export const toShownPace = (secondsPerKm: number, system: UnitSystem): number =>
   (secondsPerKm * UNIT_SIZES[unitOf('distance', system)]) / UNIT_SIZES.km;
 
 /** `5:42 /km`. */
-export const formatPace = (secondsPerKm: number, system: UnitSystem): string =>
+const formatPace = (secondsPerKm: number, system: UnitSystem): string =>
   i18n.t('history.pace', {
     time: formatClock(toShownPace(secondsPerKm, system)),
     unit: unitLabel('distance', system),
@@ -67,6 +67,14 @@ export function formatSet(exercise: ExerciseRules, set: SetValues, system: UnitS
   return exercise.isAssisted
     ? i18n.t('history.repsWithHelp', { reps: formatReps(set.reps), load })
     : i18n.t('history.loadTimesReps', { load, reps: set.reps });
+}
+
+/** `3 sets · 60 kg × 8` when they are all alike, and otherwise each in turn. */
+export function formatSets(exercise: ExerciseRules, sets: SetValues[], system: UnitSystem): string {
+  const results = sets.map(set => formatSet(exercise, set, system));
+  return sets.length > 1 && new Set(results).size === 1
+    ? `${i18n.t('history.sets', { count: sets.length })} · ${results[0]}`
+    : results.join(', ');
 }
 
 export type Targets = Pick<

@@ -13,7 +13,7 @@ export interface DayValue extends DatedValue {
 }
 
 /** Why one of a day's readings counts and the others do not. */
-export type CountReason = 'manual' | 'latest' | 'larger';
+type CountReason = 'manual' | 'latest' | 'larger';
 
 export interface ReadingDay<Item extends Reading = Reading> {
   date: string;

@@ -1,9 +1,20 @@
-import { clamp, compareText, groupBy, mondayOf, roundTo, shiftDay } from '../common';
+import {
+  clamp,
+  compareText,
+  groupBy,
+  mondayOf,
+  roundTo,
+  shiftDay,
+  toStored,
+  UNIT_SIZES,
+  unitOf,
+  unitSystemField,
+} from '../common';
 import type { DatedValue } from './dayValues';
 import { goalQuantity, type Goal } from './goalRecord';
 
 /** What a goal is measured against. */
-export interface GoalHistory {
+interface GoalHistory {
   /** Its metric's day values, or its exercise's `max_load` each time that it rose, oldest first. */
   points: readonly DatedValue[];
   /** The day of each completed workout, in any order. */
@@ -21,8 +32,8 @@ export interface GoalStanding {
 
 type GoalTerms = Omit<Goal, 'id' | 'patientId'>;
 
-/** Less than this from a target in kg or cm is only unit conversion, and shows as the target. */
-const CONVERSION_NOISE = 0.05;
+/** In kg or cm. It is under a tenth of a pound, the smallest gap that a screen shows. */
+const UNSEEN_GAP = 0.045;
 
 /** Each workout's day with the count that it brought its week to. */
 function weeklyCounts(days: readonly string[]): DatedValue[] {
@@ -51,8 +62,16 @@ function course(goal: GoalTerms, history: GoalHistory, today: string) {
 function reaches(goal: GoalTerms, value: number): boolean {
   const distance = goal.targetValue - goal.startValue;
   const shortfall = (goal.targetValue - value) * Math.sign(distance);
-  const noise = goalQuantity(goal) ? Math.min(CONVERSION_NOISE, Math.abs(distance) / 2) : 0;
-  return shortfall <= 0 || roundTo(shortfall, 6) < noise;
+  if (shortfall <= 0) return true;
+  const quantity = goalQuantity(goal);
+  if (!quantity || shortfall >= Math.abs(distance) / 2) return false;
+  // 100 cm shows as 39.4 in, and whoever types that has reached it.
+  const isTargetAsShown = unitSystemField.options.some(system => {
+    const unit = unitOf(quantity, system);
+    const shown = roundTo(goal.targetValue / UNIT_SIZES[unit], 1);
+    return roundTo(toStored(shown, unit) - value, 6) === 0;
+  });
+  return isTargetAsShown || shortfall < UNSEEN_GAP;
 }
 
 /** Where a goal stands. Nothing is remembered, so correcting a typo undoes an achievement. */

@@ -23,7 +23,7 @@ export const METRIC_KEYS = [
 export const metricKeyField = z.enum(METRIC_KEYS, 'That is not a measurement we track.');
 export type MetricKey = z.infer<typeof metricKeyField>;
 
-export type MetricUnit = Unit | 'percent' | 'bpm' | 'steps';
+type MetricUnit = Unit | 'percent' | 'bpm' | 'steps';
 
 interface Metric {
   measures: 'mass' | 'length' | 'percent' | 'bpm' | 'steps';

@@ -9,7 +9,7 @@ const LEEWAY_PER_DAY = 0.002;
 const MOST_EXTRA_LEEWAY = 0.25;
 const SURPRISING_STEPS = { above: 40_000, timesUsual: 3 };
 
-export interface Surprise {
+interface Surprise {
   usual: number;
   /** The stored value, had the same number been meant in the other unit system, if that fits. */
   inOtherUnit: number | null;

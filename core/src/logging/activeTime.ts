@@ -4,9 +4,9 @@ import type { SetLog } from '../training';
 /** Longer than this with nothing logged, and the patient has left rather than rested. */
 const LONGEST_BREAK_MS = HOUR_MS;
 
-export type TimedSet = Pick<SetLog, 'loggedAt' | 'seconds'>;
+type TimedSet = Pick<SetLog, 'loggedAt' | 'seconds'>;
 
-export interface ActiveTime {
+interface ActiveTime {
   seconds: number;
   /** Nothing has been logged for so long that the clock has stopped at the last set. */
   isLeftOpen: boolean;

@@ -6,7 +6,7 @@ const RACKS = {
 };
 
 /** All in the patient's own unit. */
-export interface BarLoading {
+interface BarLoading {
   bar: number;
   /** Heaviest first. */
   eachSide: number[];

@@ -96,7 +96,7 @@ const readClock = (text: string): number | null =>
     ? text.split(':').reduce((total, part) => total * 60 + Number(part), 0)
     : null;
 
-export type InputReading = { value: number | null } | { problem: 'unreadable' | 'outOfRange' };
+type InputReading = { value: number | null } | { problem: 'unreadable' | 'outOfRange' };
 
 /** Reads what was typed on the pad. A value left as it was shown keeps its stored `original`. */
 export function readInput(

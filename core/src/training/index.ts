@@ -1,4 +1,5 @@
 export * from './bests/bests';
+export * from './bests/doubts';
 export * from './bests/state';
 export * from './bests/tables';
 export * from './catalogue/catalogue';

@@ -1,4 +1,4 @@
-import { averageBetween, changeSince, type MetricKey, shiftDay } from '@coachfit/core';
+import { changeSince, dailyAverage, type MetricKey, shiftDay } from '@coachfit/core';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -12,7 +12,7 @@ import {
   readingParts,
   sourceName,
 } from '../../utils/formatBody';
-import { Sparkline } from '../chart';
+import { type Period, periodStart, Sparkline } from '../chart';
 import { Card, Stack, Stat, Text } from '../ui';
 import { changeTone } from './metricLook';
 import { useMetric } from './useMetric';
@@ -26,12 +26,11 @@ interface Props {
 const SPARK_DAYS = 90;
 const NO_BREAK_SPACE = '\u00a0';
 
-function Change({ metricKey, days }: { metricKey: MetricKey; days: number }) {
+function Change({ metricKey, period }: { metricKey: MetricKey; period: Period }) {
   const { t } = useTranslation();
   const { points, trend, goal, system, today } = useMetric(metricKey);
   if (metricKey === 'steps') {
-    // Today's count is still growing, so it would drag the average down.
-    const average = averageBetween(points, shiftDay(today, -7), shiftDay(today, -1));
+    const average = dailyAverage(points, shiftDay(today, -7), today);
     if (average === null) return null;
     return (
       <Text variant="label" tone="soft">
@@ -43,7 +42,7 @@ function Change({ metricKey, days }: { metricKey: MetricKey; days: number }) {
   const isNoisy = metricKey === 'weight_kg' || metricKey === 'resting_hr';
   const series = isNoisy ? trend : points;
   // Someone who measures seldom still sees the change from their previous reading.
-  const recent = changeSince(series, shiftDay(today, -days)) ?? changeSince(series.slice(-2));
+  const recent = changeSince(series, periodStart(period, today)) ?? changeSince(series.slice(-2));
   if (!recent) return null;
   return (
     <Text variant="label" tone={changeTone(recent.change, goal)}>
@@ -88,7 +87,7 @@ export function MetricCard({ metricKey, look = 'plain' }: Props) {
           size={look === 'hero' ? 'large' : 'medium'}
           {...figure}
         />
-        <Change metricKey={metricKey} days={look === 'tile' ? 7 : 30} />
+        <Change metricKey={metricKey} period={look === 'tile' ? 'week' : 'month'} />
       </Stack>
       {spark.length > 1 && (
         <Sparkline

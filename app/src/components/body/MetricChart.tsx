@@ -1,4 +1,12 @@
-import { changeSince, type DatedValue, inMetricUnit, type MetricKey, sumBy } from '@coachfit/core';
+import {
+  changeSince,
+  dailyAverage,
+  type DatedValue,
+  inMetricUnit,
+  type MetricKey,
+  METRICS,
+  sumBy,
+} from '@coachfit/core';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { palette } from '../../theme';
@@ -84,7 +92,9 @@ export function MetricChart({ metricKey }: { metricKey: MetricKey }) {
 
   const inPeriod = points.filter(point => point.date >= from);
   const [first] = inPeriod;
-  const average = sumBy(inPeriod, point => point.value) / inPeriod.length;
+  const average =
+    (isSteps ? dailyAverage(points, from, today) : null) ??
+    sumBy(inPeriod, point => point.value) / inPeriod.length;
   const change = isSteps ? null : changeSince(trend, from)?.change;
   const summary =
     first && latest
@@ -109,21 +119,20 @@ export function MetricChart({ metricKey }: { metricKey: MetricKey }) {
           series={series}
           summary={summary}
           readDay={readDay}
+          scale={METRICS[metricKey].decimals === 0 ? 'count' : 'decimal'}
           height={showsKcal ? 240 : 200}
         />
         {first && (
           <>
             <Divider />
-            <Row align="flex-start">
+            <Row wrap align="flex-start" justify="space-between" gap="md">
               <Stat
-                grow
                 size="small"
                 label={t('body.stats.average')}
                 {...readingParts(metricKey, average, system)}
               />
               {typeof change === 'number' && (
                 <Stat
-                  grow
                   size="small"
                   label={t('body.stats.change')}
                   tone={changeTone(change, goal)}
@@ -131,10 +140,10 @@ export function MetricChart({ metricKey }: { metricKey: MetricKey }) {
                 />
               )}
               <Stat
-                grow
                 size="small"
-                label={t('body.stats.days')}
+                label={t('body.stats.recorded')}
                 value={formatNumber(inPeriod.length)}
+                unit={t('body.stats.days', { count: inPeriod.length })}
               />
             </Row>
           </>

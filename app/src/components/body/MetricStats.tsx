@@ -1,6 +1,6 @@
 import {
-  averageBetween,
   changeSince,
+  dailyAverage,
   type MetricKey,
   METRICS,
   shiftDay,
@@ -9,7 +9,8 @@ import {
 import { useTranslation } from 'react-i18next';
 import { formatDaysAgo } from '../../utils/format';
 import { formatReading, formatShortDay, readingParts } from '../../utils/formatBody';
-import { Card, Divider, Row, Stat } from '../ui';
+import { SideBySide } from '../SideBySide';
+import { Card, Divider, Stat } from '../ui';
 import { changeTone } from './metricLook';
 import { useMetric } from './useMetric';
 
@@ -20,8 +21,7 @@ function StepStats() {
     value:
       typeof value === 'number' ? readingParts('steps', value, system).value : t('body.stats.none'),
   });
-  const over = (days: number) =>
-    averageBetween(points, shiftDay(today, -days), shiftDay(today, -1));
+  const over = (days: number) => dailyAverage(points, shiftDay(today, -days), today);
   return (
     <Card wash="slate" gap="md">
       <Stat
@@ -31,10 +31,10 @@ function StepStats() {
         detail={latest && formatDaysAgo(latest.date, today)}
       />
       <Divider />
-      <Row align="flex-start">
+      <SideBySide>
         <Stat grow label={t('body.stats.weekAverage')} {...figure(over(7))} />
         <Stat grow label={t('body.stats.monthAverage')} {...figure(over(30))} />
-      </Row>
+      </SideBySide>
     </Card>
   );
 }
@@ -68,12 +68,14 @@ function TrendStats({ metricKey }: { metricKey: MetricKey }) {
         })}
       />
       <Divider />
-      <Row align="flex-start">
+      <SideBySide>
         <Stat
           grow
           label={t('body.stats.perWeek')}
-          {...change(rate, METRICS[metricKey].decimals + 1)}
-          detail={t(rate === null ? 'body.stats.perWeekPending' : 'body.stats.lastFourWeeks')}
+          {...change(rate?.change, METRICS[metricKey].decimals + 1)}
+          detail={
+            rate ? t('body.stats.lastWeeks', { weeks: rate.weeks }) : t('body.stats.perWeekPending')
+          }
         />
         <Stat
           grow
@@ -81,7 +83,7 @@ function TrendStats({ metricKey }: { metricKey: MetricKey }) {
           {...change(total?.change)}
           detail={total ? formatShortDay(total.since, today) : undefined}
         />
-      </Row>
+      </SideBySide>
     </Card>
   );
 }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { formatReading, formatShortDay, metricName, metricUnitLabel } from '../../utils/formatBody';
 import { NumberField, Row, Stack, Text } from '../ui';
+import { useIsCramped } from '../useIsCramped';
 import { useMetric } from './useMetric';
 
 type Props = Omit<ComponentProps<typeof NumberField>, 'label'> & { metricKey: MetricKey };
@@ -12,6 +13,7 @@ type Props = Omit<ComponentProps<typeof NumberField>, 'label'> & { metricKey: Me
 export function ReadingField({ metricKey, ...input }: Props) {
   const { t } = useTranslation();
   const { latest, system, today } = useMetric(metricKey);
+  const isCramped = useIsCramped();
   const tip = t(`body.tips.${metricKey}`);
   const last =
     latest &&
@@ -25,7 +27,9 @@ export function ReadingField({ metricKey, ...input }: Props) {
     whole: METRICS[metricKey].decimals === 0,
     ...input,
   };
-  if (input.large) return <NumberField hint={last ? `${last}\n${tip}` : tip} {...field} />;
+  if (input.large || isCramped) {
+    return <NumberField hint={last ? `${last}\n${tip}` : tip} {...field} />;
+  }
 
   return (
     <Row align="flex-start" gap="md">

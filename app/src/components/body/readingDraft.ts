@@ -21,7 +21,7 @@ import { toInputText } from '../../utils/format';
 import { formatReading, metricName } from '../../utils/formatBody';
 import { blankAsNull, optionalTypedNumber } from '../ui';
 
-export interface DraftSetting {
+interface DraftSetting {
   system: UnitSystem;
   today: string;
   timeZone: string;

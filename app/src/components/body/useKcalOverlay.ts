@@ -2,11 +2,9 @@ import { daysBetween, shiftDay } from '@coachfit/core';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFoodDays } from '../../store/nutrition/hooks';
-import { nutrientColors } from '../../theme';
+import { nutrientColors, palette } from '../../theme';
 import { formatNumber } from '../../utils/format';
 import type { ChartSeries } from '../chart';
-
-const LOOK = { axis: 'second', color: nutrientColors.kcal } as const;
 
 /** Daily kcal against the prescribed target, to draw under the weight. */
 export function useKcalOverlay(isShown: boolean, from: string, to: string) {
@@ -21,8 +19,20 @@ export function useKcalOverlay(isShown: boolean, from: string, to: string) {
       .map(({ date, totals }) => ({ date, value: totals.kcal }));
     const targets = days.map(({ date, target }) => ({ date, value: target?.kcal ?? null }));
     const series: ChartSeries[] = [
-      { kind: 'bars', points: eaten, label: t('body.chart.kcal'), ...LOOK },
-      { kind: 'target', points: targets, label: t('body.chart.kcalTarget'), ...LOOK },
+      {
+        kind: 'bars',
+        points: eaten,
+        label: t('body.chart.kcal'),
+        axis: 'second',
+        color: palette.slateDeep,
+      },
+      {
+        kind: 'target',
+        points: targets,
+        label: t('body.chart.kcalTarget'),
+        axis: 'second',
+        color: nutrientColors.kcal,
+      },
     ];
 
     function readDay(date: string) {

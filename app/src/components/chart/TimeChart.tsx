@@ -2,7 +2,7 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { palette } from '../../theme';
-import { formatDay, formatNumber } from '../../utils/format';
+import { formatClock, formatDay, formatNumber } from '../../utils/format';
 import { Row, Stack, Text } from '../ui';
 import { layOutChart, type Stop } from './chartLayout';
 import { planChart } from './chartPlan';
@@ -10,6 +10,7 @@ import { Legend } from './Legend';
 import { LABEL_GAP, MAX_LABEL_SCALE, Plot } from './Plot';
 import type { ChartSeries } from './types';
 import { useScrubbing } from './useScrubbing';
+import type { AxisScale } from './valueAxis';
 
 interface Props {
   from: string;
@@ -19,18 +20,18 @@ interface Props {
   /** What the chart shows, in a sentence, for screen readers. */
   summary: string;
   readDay: (date: string) => { value: string; detail?: string };
-  formatValue?: (value: number) => string;
-  formatSecondValue?: (value: number) => string;
+  /** Of the first axis. */
+  scale?: AxisScale;
   emptyText?: string;
   height?: number;
-  onSelect?: (date: string) => void;
 }
 
 const DIGIT_WIDTH = 6.8;
 const DAY_LABEL_WIDTH = 54;
 const DOT_SIZE = 12;
 
-const formatTick = (value: number) => formatNumber(value, 2);
+const formatTick = (value: number, scale?: AxisScale) =>
+  scale === 'seconds' ? formatClock(value) : formatNumber(value, 2);
 
 function Cursor({ stop, height }: { stop: Stop; height: number }) {
   return (
@@ -52,22 +53,20 @@ export function TimeChart({
   series,
   summary,
   readDay,
-  formatValue = formatTick,
-  formatSecondValue = formatTick,
+  scale,
   emptyText,
   height = 180,
-  onSelect,
 }: Props) {
   const { t } = useTranslation();
   const { fontScale } = useWindowDimensions();
   const [width, setWidth] = useState(0);
 
-  const plan = useMemo(() => planChart(series, from, to), [series, from, to]);
+  const plan = useMemo(() => planChart(series, from, to, scale), [series, from, to, scale]);
   const plot = useMemo(() => {
     const labelScale = Math.min(fontScale, MAX_LABEL_SCALE);
     const valueLabels = {
-      first: plan.axes.first?.ticks.map(tick => formatValue(tick)) ?? [],
-      second: plan.axes.second?.ticks.map(tick => formatSecondValue(tick)) ?? [],
+      first: plan.axes.first?.ticks.map(tick => formatTick(tick, scale)) ?? [],
+      second: plan.axes.second?.ticks.map(tick => formatTick(tick)) ?? [],
     };
     const gutter = (labels: string[]) =>
       Math.max(0, ...labels.map(label => label.length * DIGIT_WIDTH * labelScale + LABEL_GAP));
@@ -75,9 +74,9 @@ export function TimeChart({
     const right = Math.max(left + DAY_LABEL_WIDTH, width - gutter(valueLabels.second));
     const box = { left, right, height, dayLabelWidth: DAY_LABEL_WIDTH * labelScale };
     return { box, labelScale, valueLabels, layout: layOutChart(plan, box) };
-  }, [plan, width, height, fontScale, formatValue, formatSecondValue]);
+  }, [plan, width, height, fontScale, scale]);
 
-  const { stop, isPicked, gesture, sliderProps } = useScrubbing(plot.layout.stops, onSelect);
+  const { stop, isPicked, gesture, sliderProps } = useScrubbing(plot.layout.stops);
   const reading = stop && { ...readDay(stop.date), day: formatDay(stop.date, 'dated') };
   const access = reading && {
     ...sliderProps,

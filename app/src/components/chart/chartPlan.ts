@@ -1,4 +1,12 @@
-import { highest, leastSpan, lowest, tightAxis, zeroAxis, type ValueAxis } from './valueAxis';
+import {
+  type AxisScale,
+  highest,
+  leastSpan,
+  lowest,
+  tightAxis,
+  zeroAxis,
+  type ValueAxis,
+} from './valueAxis';
 import type { AxisName, ChartSeries, GoalSeries } from './types';
 
 /** What a chart shows of its series, whatever its size. */
@@ -32,7 +40,7 @@ function within<Series extends ChartSeries>(series: Series, from: string, to: st
 const valuesOf = (series: ChartSeries): number[] =>
   series.kind === 'goal' ? [series.value] : series.points.flatMap(point => point.value ?? []);
 
-function planAxis(series: ChartSeries[], name: AxisName): ValueAxis | null {
+function planAxis(series: ChartSeries[], name: AxisName, scale?: AxisScale): ValueAxis | null {
   const own = series.filter(each => axisNameOf(each) === name);
   const readings = own.filter(each => !isReference(each)).flatMap(valuesOf);
   if (readings.length === 0) return null;
@@ -47,12 +55,17 @@ function planAxis(series: ChartSeries[], name: AxisName): ValueAxis | null {
       each => each.kind !== 'goal' || (each.value >= low - reach && each.value <= high + reach),
     )
     .flatMap(valuesOf);
-  return tightAxis(lowest(shown), highest(shown));
+  return tightAxis(lowest(shown), highest(shown), scale);
 }
 
-export function planChart(all: readonly ChartSeries[], from: string, to: string): ChartPlan {
+export function planChart(
+  all: readonly ChartSeries[],
+  from: string,
+  to: string,
+  scale?: AxisScale,
+): ChartPlan {
   const visible = all.map(series => within(series, from, to));
-  const axes = { first: planAxis(visible, 'first'), second: planAxis(visible, 'second') };
+  const axes = { first: planAxis(visible, 'first', scale), second: planAxis(visible, 'second') };
   const plan: ChartPlan = { from, to, axes, series: [], distantGoals: [] };
 
   for (const series of visible) {

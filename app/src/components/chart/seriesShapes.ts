@@ -1,6 +1,6 @@
 import { dayFromNumber, dayNumber, daysBetween, groupBy, sumBy } from '@coachfit/core';
 import { palette } from '../../theme';
-import { areaPath, barPath, discsPath, levelPath, linePath, thinned } from './paths';
+import { barPath, discsPath, levelPath, linePath, thinned } from './paths';
 import type { BarSeries, ChartPoint, ChartSeries, LineSeries, Shape, TargetSeries } from './types';
 
 /** Where days and values fall on the canvas. */
@@ -18,6 +18,7 @@ export interface Frame {
 
 export const FAINT_OPACITY = 0.45;
 const DOT_ROOM = 3;
+const MARKER_ROOM = 14;
 const LEAST_BAR_ROOM = 3;
 const WIDEST_BAR = 26;
 const DASHED = { strokeWidth: 1.5, dash: [5, 5] } satisfies Partial<Shape>;
@@ -39,22 +40,18 @@ function unbrokenRuns({ points, maxGapDays = Infinity }: LineSeries): ChartPoint
 }
 
 function lineShapes(series: LineSeries, frame: Frame): Shape[] {
-  const { color, faint, fill, points } = series;
+  const { color, faint, points } = series;
   const runs = unbrokenRuns(series).map(run => thinned(run.map(point => spotOf(point, frame))));
   const lines = runs.filter(run => run.length > 1);
   const bridges = runs
     .slice(1)
     .map((run, index) => [...(runs[index] ?? []).slice(-1), ...run.slice(0, 1)]);
-  const roomForDots = series.dots && points.length * DOT_ROOM <= frame.right - frame.left;
-  const dotted = roomForDots ? runs : runs.filter(run => run.length === 1);
+  const isCrowded = series.dots && points.length * DOT_ROOM > frame.right - frame.left;
+  // A few days amid years would make a line too short to see.
+  const specks = runs.filter(run => (run.at(-1)?.x ?? 0) - (run[0]?.x ?? 0) < DOT_ROOM);
+  const dotted = series.dots && !isCrowded ? runs : specks.map(run => run.slice(-1));
 
   return [
-    {
-      path: fill ? lines.map(run => areaPath(run, frame.bottom)).join('') : '',
-      color,
-      opacity: 0.2,
-      fade: [frame.top, frame.bottom],
-    },
     {
       path: faint ? '' : bridges.map(linePath).join(''),
       color,
@@ -66,7 +63,7 @@ function lineShapes(series: LineSeries, frame: Frame): Shape[] {
       path: lines.map(linePath).join(''),
       color,
       opacity: faint ? FAINT_OPACITY : 1,
-      strokeWidth: faint ? 1.2 : 3,
+      strokeWidth: faint || isCrowded ? 1.2 : 3,
     },
     { path: discsPath(dotted.flat(), faint ? 2 : 4), color, opacity: faint ? 0.8 : 1 },
   ];
@@ -117,6 +114,10 @@ export function seriesShapes(series: ChartSeries, frame: Frame): Shape[] {
       return barShapes(series, frame);
     case 'markers': {
       const spots = series.points.map(point => spotOf(point, frame));
+      // Years of bests at full size would hide the line that they mark.
+      if (spots.length * MARKER_ROOM > frame.right - frame.left) {
+        return [{ path: discsPath(spots, 2), color: palette.gold }];
+      }
       return [
         { path: discsPath(spots, 6.5), color: palette.card },
         { path: discsPath(spots, 4.5), color: palette.gold },

@@ -19,8 +19,6 @@ export interface LineSeries extends SeriesBase {
   faint?: boolean;
   /** Marks each point, while there is room. */
   dots?: boolean;
-  /** Shades the area under the line. */
-  fill?: boolean;
   /** Points further apart are joined by dots, not by a line that would claim to know the way. */
   maxGapDays?: number;
 }
@@ -31,8 +29,8 @@ export interface BarSeries extends SeriesBase {
   color: string;
 }
 
-/** Gold rings, for personal bests. */
-export interface MarkerSeries extends SeriesBase {
+/** Gold dots, for personal bests. */
+interface MarkerSeries extends SeriesBase {
   kind: 'markers';
   points: readonly ChartPoint[];
 }

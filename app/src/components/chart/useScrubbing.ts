@@ -14,7 +14,7 @@ function latestIndex(stops: readonly Stop[]): number {
 }
 
 /** Which day is being read, by touch, screen reader or arrow key. At first it is the latest. */
-export function useScrubbing(stops: readonly Stop[], onSelect?: (date: string) => void) {
+export function useScrubbing(stops: readonly Stop[]) {
   const [picked, setPicked] = useState<{ index: number; date: string }>();
   const isPicked = picked !== undefined && stops[picked.index]?.date === picked.date;
   const index = isPicked ? picked.index : latestIndex(stops);
@@ -23,7 +23,6 @@ export function useScrubbing(stops: readonly Stop[], onSelect?: (date: string) =
     const stop = stops[next];
     if (!stop || (isPicked && next === index)) return;
     setPicked({ index: next, date: stop.date });
-    onSelect?.(stop.date);
   };
   // The gesture is built once: replacing it in the middle of a drag would cost a frame.
   const pickAt = useRef<(x: number) => void>(null);

@@ -2,13 +2,26 @@ import { type Exercise, MUSCLE_GROUPS, type MuscleGroup, searchExercises } from 
 import { useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useRecords } from '../../store/hooks';
+import { shallowEqual } from 'react-redux';
+import { useAppSelector, useRecords } from '../../store/hooks';
+import { selectRecentExerciseIds } from '../../store/logger/workouts';
 import { radius } from '../../theme';
 import { exerciseColor } from '../history/exerciseColor';
-import { Button, ChipGroup, EmptyState, ListRow, SearchField, Sheet, Text } from '../ui';
+import {
+  Button,
+  ChipGroup,
+  EmptyState,
+  ListRow,
+  SearchField,
+  SectionHeading,
+  Sheet,
+  Text,
+} from '../ui';
 import { type ExerciseData, ExerciseForm } from './ExerciseForm';
+import { measureOf } from './measures';
 
 const PAGE = 20;
+const MOST_RECENT = 8;
 
 interface PickerProps {
   /** The sheet closes by itself afterwards. */
@@ -37,6 +50,11 @@ function Picker({ onPick, onClose, own, onCreate, initialQuery = '' }: PickerPro
     [searched, group, own, patientsOwn],
   );
   const name = query.trim();
+  const recentIds = useAppSelector(selectRecentExerciseIds, shallowEqual);
+  const recent = searched.trim()
+    ? []
+    : recentIds.flatMap(id => matches.find(match => match.id === id) ?? []).slice(0, MOST_RECENT);
+  const others = matches.filter(match => !recent.includes(match));
 
   function pick(exercise: Exercise) {
     onClose();
@@ -55,6 +73,20 @@ function Picker({ onPick, onClose, own, onCreate, initialQuery = '' }: PickerPro
     );
   }
 
+  const drawRow = (exercise: Exercise) => (
+    <ListRow
+      key={exercise.id}
+      title={exercise.name}
+      detail={[
+        exercise.muscleGroup && t(`common.muscles.${exercise.muscleGroup}`),
+        t(`logger.picker.metrics.${measureOf(exercise)}`),
+      ]
+        .filter(Boolean)
+        .join(' · ')}
+      leading={<View style={[styles.stripe, { backgroundColor: exerciseColor(exercise) }]} />}
+      onPress={() => pick(exercise)}
+    />
+  );
   const createButton = onCreate && (
     <Button
       variant="secondary"
@@ -76,21 +108,15 @@ function Picker({ onPick, onClose, own, onCreate, initialQuery = '' }: PickerPro
         value={group}
         onChange={setGroup}
       />
+      {recent.length > 0 && (
+        <View>
+          <SectionHeading title={t('logger.picker.recent')} />
+          {recent.map(drawRow)}
+        </View>
+      )}
       <View>
-        {matches.slice(0, shownCount).map(exercise => (
-          <ListRow
-            key={exercise.id}
-            title={exercise.name}
-            detail={[
-              exercise.muscleGroup && t(`common.muscles.${exercise.muscleGroup}`),
-              t(`logger.picker.metrics.${exercise.metric}`),
-            ]
-              .filter(Boolean)
-              .join(' · ')}
-            leading={<View style={[styles.stripe, { backgroundColor: exerciseColor(exercise) }]} />}
-            onPress={() => pick(exercise)}
-          />
-        ))}
+        {recent.length > 0 && <SectionHeading title={t('logger.picker.others')} />}
+        {others.slice(0, shownCount).map(drawRow)}
       </View>
       {matches.length === 0 && (
         <EmptyState
@@ -100,7 +126,7 @@ function Picker({ onPick, onClose, own, onCreate, initialQuery = '' }: PickerPro
           message={t('logger.picker.noneHelp')}
         />
       )}
-      {matches.length > shownCount && (
+      {others.length > shownCount && (
         <Button
           variant="quiet"
           title={t('logger.picker.showMore')}
@@ -115,7 +141,7 @@ function Picker({ onPick, onClose, own, onCreate, initialQuery = '' }: PickerPro
   );
 }
 
-/** Searches the catalogue and custom exercises, the common ones first. */
+/** Searches the catalogue and custom exercises, the recent and the common ones first. */
 export function ExercisePickerSheet({
   visible,
   title,

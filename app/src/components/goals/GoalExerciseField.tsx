@@ -1,4 +1,4 @@
-import { type Exercise, searchExercises } from '@coachfit/core';
+import { liftsLoad, searchExercises } from '@coachfit/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppSelector, useRecords } from '../../store/hooks';
@@ -11,9 +11,6 @@ interface Props {
 }
 
 const SHOWN = 5;
-
-const hasHeaviestLoad = (exercise: Exercise) =>
-  exercise.metric === 'weight_reps' && !exercise.isAssisted;
 
 export function GoalExerciseField({ exerciseId, onChange }: Props) {
   const { t } = useTranslation();
@@ -34,7 +31,7 @@ export function GoalExerciseField({ exerciseId, onChange }: Props) {
     );
     return <ListRow icon="dumbbell" title={chosen.name} control={change} />;
   }
-  const found = searchExercises(query, own).filter(hasHeaviestLoad).slice(0, SHOWN);
+  const found = searchExercises(query, own).filter(liftsLoad).slice(0, SHOWN);
   return (
     <>
       <SearchField label={t('goals.form.exercise')} value={query} onChange={setQuery} />

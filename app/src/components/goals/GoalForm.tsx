@@ -16,7 +16,8 @@ import { saveRecords } from '../../store/records/saveRecords';
 import { unitLabel } from '../../utils/format';
 import { metricUnitLabel } from '../../utils/formatBody';
 import { newId } from '../../utils/ids';
-import { ChoiceField, DateField, NumberField, Row, SubmitButton, TextField, useForm } from '../ui';
+import { SideBySide } from '../SideBySide';
+import { ChoiceField, DateField, NumberField, SubmitButton, TextField, useForm } from '../ui';
 import { goalDraftSchema, goalValues } from './goalDraft';
 
 interface Props {
@@ -92,7 +93,7 @@ export function GoalForm({ subject, editing, onSaved }: Props) {
         />
       )}
       {isCustom && (
-        <Row align="flex-start" gap="md">
+        <SideBySide>
           <TextField
             grow
             label={t('goals.form.title')}
@@ -106,9 +107,9 @@ export function GoalForm({ subject, editing, onSaved }: Props) {
             hint={t('goals.form.unitHint')}
             {...form.field('unit')}
           />
-        </Row>
+        </SideBySide>
       )}
-      <Row align="flex-start" gap="md">
+      <SideBySide>
         {!isWeekly && (
           <NumberField
             grow
@@ -125,7 +126,7 @@ export function GoalForm({ subject, editing, onSaved }: Props) {
           {...number}
           {...form.field('targetValue')}
         />
-      </Row>
+      </SideBySide>
       {quantity && (
         <ChoiceField
           look="segmented"

@@ -23,7 +23,7 @@ import { toInputText } from '../../utils/format';
 import { formatGoalValue } from '../../utils/formatBody';
 import { blankAsNull, optionalTypedNumber, typedNumber } from '../ui';
 
-export interface GoalSetting {
+interface GoalSetting {
   subject: GoalSubject;
   /** The readings or best loads so far. */
   points: readonly DatedValue[];

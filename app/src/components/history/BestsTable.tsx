@@ -10,6 +10,7 @@ import { formatQuantity, formatRelativeDay } from '../../utils/format';
 import { formatDistance, formatSetTime } from '../../utils/formatTraining';
 import { useToday } from '../../utils/useClock';
 import { ListCard, Row, SectionHeading, Text } from '../ui';
+import { useIsCramped } from '../useIsCramped';
 
 const FIRST_ROWS = 8;
 
@@ -19,6 +20,7 @@ export function BestsTable({ exercise, history: { sets } }: TrainedExercise) {
   const system = useUnitSystem();
   const today = useToday();
   const [showsAll, setShowsAll] = useState(false);
+  const isCramped = useIsCramped();
   const isLift = liftsLoad(exercise);
   const rows = useMemo(() => {
     if (isLift) return bestLoadPerReps(sets);
@@ -42,14 +44,14 @@ export function BestsTable({ exercise, history: { sets } }: TrainedExercise) {
         {(showsAll ? rows : rows.slice(0, FIRST_ROWS)).map(set => {
           const [name, best] = cellsOf(set);
           return (
-            <Row key={set.id} accessible style={styles.row}>
+            <Row key={set.id} accessible wrap={isCramped} style={styles.row}>
               <Text tone="soft" grow>
                 {name}
               </Text>
               <Text variant="value" grow>
                 {best}
               </Text>
-              <Text variant="detail" align="right" grow>
+              <Text variant="detail" style={isCramped ? styles.dayBelow : styles.dayBeside}>
                 {formatRelativeDay(set.date, today, 'short')}
               </Text>
             </Row>
@@ -60,4 +62,8 @@ export function BestsTable({ exercise, history: { sets } }: TrainedExercise) {
   );
 }
 
-const styles = StyleSheet.create({ row: { paddingVertical: space.md } });
+const styles = StyleSheet.create({
+  row: { paddingVertical: space.md, rowGap: 0 },
+  dayBeside: { flex: 1, textAlign: 'right' },
+  dayBelow: { width: '100%' },
+});

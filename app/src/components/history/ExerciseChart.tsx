@@ -12,7 +12,7 @@ import { useTranslation } from 'react-i18next';
 import { useUnitSystem } from '../../store/hooks';
 import type { TrainedExercise } from '../../store/training/overview';
 import { palette } from '../../theme';
-import { formatClock, formatQuantity } from '../../utils/format';
+import { formatQuantity } from '../../utils/format';
 import { formatBestValue, formatSet, toShownPace } from '../../utils/formatTraining';
 import { useToday } from '../../utils/useClock';
 import { type ChartSeries, type Period, PeriodPicker, periodStart, TimeChart } from '../chart';
@@ -20,7 +20,7 @@ import { Card, Segmented } from '../ui';
 
 const PERIODS: Period[] = ['month', 'quarter', 'halfYear', 'year', 'all'];
 
-/** Each day's top set for one kind of best, over the day's volume, with the bests ringed. */
+/** Each day's top set for one kind of best, over the day's volume, with the bests marked. */
 export function ExerciseChart({ exercise, history }: TrainedExercise) {
   const { t } = useTranslation();
   const system = useUnitSystem();
@@ -97,7 +97,7 @@ export function ExerciseChart({ exercise, history }: TrainedExercise) {
           name: exercise.name,
         })}
         readDay={readDay}
-        formatValue={isTime ? formatClock : undefined}
+        scale={isTime ? 'seconds' : kind === 'max_reps' ? 'count' : 'decimal'}
         emptyText={t('history.exercise.nothingInPeriod')}
       />
       <PeriodPicker value={period} onChange={setPeriod} periods={PERIODS} />

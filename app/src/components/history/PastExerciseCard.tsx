@@ -1,4 +1,4 @@
-import type { WorkoutEntry } from '@coachfit/core';
+import { workingSets, type WorkoutEntry } from '@coachfit/core';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAppNavigation } from '../../navigation/navigate';
@@ -21,31 +21,34 @@ export function PastExerciseCard({ entry: { item: planned, sets } }: { entry: Wo
   const { beaten } = useAppSelector(state => selectExerciseHistory(state, exerciseId));
   if (!exercise) return null;
   const targets = formatTargets(exercise, planned, system);
-  const working = sets.filter(set => !set.isWarmup);
+  const working = workingSets(sets);
   const progress = { done: working.length, count: planned.targetSets ?? 0 };
 
   return (
     <Card stripe={exerciseColor(exercise)} label={exercise.name} gap="xs">
       <Touchable onPress={() => navigation.navigate('ExerciseHistory', { exerciseId })}>
         <Row>
-          <Stack gap="none" grow>
-            <Text variant="heading">{exercise.name}</Text>
-            {targets ? (
-              <Text variant="detail">{t('history.workout.planned', { targets })}</Text>
-            ) : null}
-          </Stack>
-          {sets.length === 0 && <Chip label={t('history.workout.skipped')} />}
-          {sets.length > 0 && progress.count > 0 && (
-            <Chip
-              tone={progress.done >= progress.count ? 'mint' : 'soft'}
-              label={t('history.workout.setsDone', progress)}
-            />
-          )}
+          <Row grow wrap justify="space-between" gap="xs">
+            <Stack gap="none" style={styles.name}>
+              <Text variant="heading">{exercise.name}</Text>
+              {targets ? (
+                <Text variant="detail">{t('history.workout.planned', { targets })}</Text>
+              ) : null}
+            </Stack>
+            {sets.length === 0 && <Chip label={t('history.workout.skipped')} />}
+            {sets.length > 0 && progress.count > 0 && (
+              <Chip
+                tone={progress.done >= progress.count ? 'mint' : 'soft'}
+                label={t('history.workout.setsDone', progress)}
+              />
+            )}
+          </Row>
           <Icon name="chevronRight" size={16} tone="muted" />
         </Row>
       </Touchable>
       {sets.map(set => {
         const bests = beaten.get(set.id);
+        const isPaceBest = bests?.some(best => best.kind === 'fastest');
         const aside = set.isWarmup ? t('history.warmUp') : formatSetPace(set, system);
         return (
           <Row key={set.id} accessible gap="md" style={[styles.set, bests && styles.bestSet]}>
@@ -59,12 +62,15 @@ export function PastExerciseCard({ entry: { item: planned, sets } }: { entry: Wo
               )}
             </View>
             <Stack gap="none" grow>
-              <Text variant="value" tone={set.isWarmup ? 'muted' : 'plain'}>
-                {formatSet(exercise, set, system)}
-              </Text>
+              <Row wrap justify="space-between" gap="xs">
+                <Text variant="value" tone={set.isWarmup ? 'muted' : 'plain'}>
+                  {formatSet(exercise, set, system)}
+                </Text>
+                {aside && !isPaceBest && <Text variant="detail">{aside}</Text>}
+              </Row>
               {bests && <BeatenLines exercise={exercise} bests={bests} />}
             </Stack>
-            {aside && <Text variant="detail">{aside}</Text>}
+
             {bests && (
               <Icon name="trophy" size={18} tone="gold" label={t('history.personalBest')} />
             )}
@@ -77,6 +83,7 @@ export function PastExerciseCard({ entry: { item: planned, sets } }: { entry: Wo
 }
 
 const styles = StyleSheet.create({
+  name: { flexShrink: 1 },
   set: { padding: space.sm, marginHorizontal: -space.xs, borderRadius: radius.control },
   bestSet: { backgroundColor: tint(palette.gold, 0.07) },
   number: { minWidth: space.lg, alignItems: 'center' },

@@ -3,19 +3,33 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useUnitSystem } from '../../store/hooks';
 import type { TrainedExercise } from '../../store/training/overview';
+import { space } from '../../theme';
 import { formatDay } from '../../utils/format';
 import { formatBestValue, formatSet } from '../../utils/formatTraining';
 import { ShareBestButton } from '../messages/ShareBestButton';
-import { Card, Row, Stat, Text } from '../ui';
+import { Card, Notice, Row, Stat, Text } from '../ui';
 
 export function StandingBestsCard({ exercise, history }: TrainedExercise) {
   const { t } = useTranslation();
   const system = useUnitSystem();
   const bests = standingBests(history.state);
   const [headline] = bests;
-  if (!headline) return null;
+  if (!headline) {
+    return (
+      exercise.metric === 'distance' && <Notice message={t('history.exercise.needsDistance')} />
+    );
+  }
   return (
     <Card wash="gold" gap="md" label={t('history.exercise.bests')}>
+      <Row wrap justify="space-between" style={styles.heading}>
+        <Text variant="eyebrow" tone="gold" style={styles.title}>
+          {t('history.exercise.bests')}
+        </Text>
+        <ShareBestButton
+          exerciseName={exercise.name}
+          result={formatSet(exercise, headline, system)}
+        />
+      </Row>
       <Row gap="md" align="flex-start" wrap>
         {bests.map(best => {
           const value = formatBestValue(exercise, best.kind, best.value, system);
@@ -35,12 +49,13 @@ export function StandingBestsCard({ exercise, history }: TrainedExercise) {
         })}
       </Row>
       {history.state.held.est_1rm && <Text variant="detail">{t('history.exercise.estimate')}</Text>}
-      <ShareBestButton
-        exerciseName={exercise.name}
-        result={formatSet(exercise, headline, system)}
-      />
     </Card>
   );
 }
 
-const styles = StyleSheet.create({ best: { flexGrow: 1, flexBasis: 130 } });
+const styles = StyleSheet.create({
+  // The button's own padding takes the place of the card's.
+  heading: { marginVertical: -space.md, marginRight: -space.sm, rowGap: 0 },
+  title: { paddingVertical: space.md },
+  best: { flexGrow: 1, flexBasis: 130 },
+});

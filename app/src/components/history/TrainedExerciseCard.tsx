@@ -1,7 +1,7 @@
 import { dailyTops, standingBests } from '@coachfit/core';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useAppNavigation } from '../../navigation/navigate';
 import { useUnitSystem } from '../../store/hooks';
 import type { TrainedExercise } from '../../store/training/overview';
@@ -9,6 +9,7 @@ import { formatDaysAgo } from '../../utils/format';
 import { formatBestValue } from '../../utils/formatTraining';
 import { Sparkline } from '../chart';
 import { Card, Row, Stack, Text } from '../ui';
+import { useIsCramped } from '../useIsCramped';
 import { exerciseColor } from './exerciseColor';
 
 const TREND_SETS = 40;
@@ -23,7 +24,7 @@ export function TrainedExerciseCard({
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const system = useUnitSystem();
-  const { width, fontScale } = useWindowDimensions();
+  const isCramped = useIsCramped(SPARKLINE_FROM_WIDTH);
   const { sets, state } = history;
   const [best] = standingBests(state);
   const kind = best?.kind;
@@ -48,7 +49,7 @@ export function TrainedExerciseCard({
             {[t('history.workouts', { count }), formatDaysAgo(lastDay, today)].join(' · ')}
           </Text>
         </Stack>
-        {trend.length > 1 && width / fontScale >= SPARKLINE_FROM_WIDTH && (
+        {trend.length > 1 && !isCramped && (
           <Sparkline points={trend} color={exerciseColor(exercise)} width={50} height={24} />
         )}
         {best && (

@@ -19,6 +19,8 @@ const SHOWN_MS = 5000;
 /** With another best waiting its turn. */
 const HURRIED_MS = 1500;
 const FADE_MS = 250;
+/** Any larger, and the banner would leave a small phone no room for the next set. */
+const MOST_TEXT_SCALE = 1.25;
 
 const DROP_IN = {
   animationName: css.keyframes({
@@ -82,14 +84,17 @@ const Banner = memo(function Celebration({ set, isHurried, onDone }: BannerProps
         <Row gap="lg">
           <Trophy size={42} sparks={14} />
           <Stack gap="none" grow>
-            <Text variant="title" tone="gold">
+            <Text variant="title" tone="gold" maxFontSizeMultiplier={1.1}>
               {t('logger.best.title')}
             </Text>
-            <Text variant="label">{`${exercise.name} · ${formatSet(exercise, set, system)}`}</Text>
+            <Text
+              variant="label"
+              maxFontSizeMultiplier={MOST_TEXT_SCALE}
+            >{`${exercise.name} · ${formatSet(exercise, set, system)}`}</Text>
           </Stack>
         </Row>
         <View>
-          <BestChanges exercise={exercise} bests={bests} />
+          <BestChanges exercise={exercise} bests={bests} maxFontSizeMultiplier={MOST_TEXT_SCALE} />
         </View>
       </Touchable>
     </Animated.View>

@@ -26,9 +26,11 @@ export const GroupHeading = memo(function Heading({ muscleGroup, done, count }: 
       <View style={[styles.dot, { backgroundColor: exerciseColor({ muscleGroup }) }]} />
       <Text variant="eyebrow">{name}</Text>
       <View style={styles.rule} />
-      <Text variant="caption" tone={done === count ? 'mint' : 'muted'}>
-        {t('logger.group.done', { done, count })}
-      </Text>
+      {count > 1 && (
+        <Text variant="caption" tone={done === count ? 'mint' : 'muted'}>
+          {t('logger.group.done', { done, count })}
+        </Text>
+      )}
     </Row>
   );
 });

@@ -10,6 +10,7 @@ import { selectWorkoutTotals } from '../../store/training/totals';
 import { palette, radius, space } from '../../theme';
 import { formatNumber, quantityParts } from '../../utils/format';
 import { Button, columnStyle, IconButton, Row, Stack, Stat, Text } from '../ui';
+import { useIsCramped } from '../useIsCramped';
 import { useIsLeftOpen, WorkoutClock } from './Clocks';
 
 // Keyframes run off the script's thread, in a browser too, so the pulse never delays a tap.
@@ -26,7 +27,13 @@ function LiveTitle({ draft }: { draft: WorkoutLog }) {
   return (
     <Row>
       <Animated.View style={[styles.dot, !still && PULSE]} />
-      <Text role="heading" variant="eyebrow" tone="mint" numberOfLines={1}>
+      <Text
+        role="heading"
+        variant="eyebrow"
+        tone="mint"
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.2}
+      >
         {t(isLeftOpen ? 'logger.paused' : 'logger.live', {
           title: draft.title ?? t('logger.free'),
         })}
@@ -35,32 +42,26 @@ function LiveTitle({ draft }: { draft: WorkoutLog }) {
   );
 }
 
-function Totals({ workoutId }: { workoutId: string }) {
+export function LiveTotals({ workoutId }: { workoutId: string }) {
   const { t } = useTranslation();
   const system = useUnitSystem();
   const totals = useAppSelector(state => selectWorkoutTotals(state, workoutId), shallowEqual);
+  const isCramped = useIsCramped();
+  const look = { grow: !isCramped, size: 'small', align: 'center' } as const;
+  const rule = !isCramped && <View style={styles.rule} />;
   return (
-    <Row style={[columnStyle, styles.totals]}>
+    <Row wrap justify="space-between" style={!isCramped && [columnStyle, styles.totals]}>
       <Stat
-        grow
-        size="small"
-        align="center"
+        {...look}
+
         label={t('history.figures.volume')}
         {...quantityParts(totals.volumeKg, 'mass', system, { decimals: 0 })}
       />
-      <View style={styles.rule} />
+      {rule}
+      <Stat {...look} label={t('history.figures.sets')} value={formatNumber(totals.sets)} />
+      {rule}
       <Stat
-        grow
-        size="small"
-        align="center"
-        label={t('history.figures.sets')}
-        value={formatNumber(totals.sets)}
-      />
-      <View style={styles.rule} />
-      <Stat
-        grow
-        size="small"
-        align="center"
+        {...look}
         label={t('history.figures.bests')}
         tone={totals.bests > 0 ? 'gold' : 'plain'}
         value={formatNumber(totals.bests)}
@@ -78,8 +79,9 @@ interface LiveHeaderProps {
 export const LiveHeader = memo(function Header({ draft, onOptions, onFinish }: LiveHeaderProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const isCramped = useIsCramped();
   return (
-    <View style={styles.header}>
+    <View style={[styles.header, isCramped && styles.totals]}>
       <Row gap="xs" style={columnStyle}>
         <IconButton
           icon="chevronDown"
@@ -91,12 +93,19 @@ export const LiveHeader = memo(function Header({ draft, onOptions, onFinish }: L
         />
         <Stack gap="none" grow>
           <LiveTitle draft={draft} />
-          <WorkoutClock draft={draft} role="timer" variant="headline" style={styles.clock} />
+          <WorkoutClock
+            draft={draft}
+            role="timer"
+            variant={isCramped ? 'figure' : 'headline'}
+            maxFontSizeMultiplier={1}
+            style={styles.clock}
+          />
         </Stack>
         <IconButton icon="more" label={t('logger.options')} onPress={onOptions} />
         <Button compact variant="secondary" title={t('logger.finish.short')} onPress={onFinish} />
       </Row>
-      <Totals workoutId={draft.id} />
+      {/* With large text they scroll with the cards, which need the room. */}
+      {!isCramped && <LiveTotals workoutId={draft.id} />}
     </View>
   );
 });

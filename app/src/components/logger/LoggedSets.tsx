@@ -82,19 +82,21 @@ export const SetRow = memo(function EditableSet({
         <Animated.View style={[styles.disc, { backgroundColor: tones[tone] }, moves && POP]}>
           <Icon name={set.isWarmup ? 'flame' : 'check'} size={14} tone="onBright" />
         </Animated.View>
-        <Text variant="detail" tone="soft">
-          {name}
-        </Text>
-        <Text variant="value" tone={isBest ? 'gold' : 'plain'} grow>
-          {result}
-        </Text>
+        <View style={styles.words}>
+          <Text variant="detail" tone="soft">
+            {name}
+          </Text>
+          <Text variant="value" tone={isBest ? 'gold' : 'plain'}>
+            {result}
+          </Text>
+          {pace ? (
+            <Text variant="detail" tone="soft">
+              {pace}
+            </Text>
+          ) : null}
+        </View>
         <UnsentMark type="setLog" id={set.id} />
         {isBest && <Icon name="trophy" size={18} tone="gold" />}
-        {pace ? (
-          <Text variant="detail" tone="soft">
-            {pace}
-          </Text>
-        ) : null}
         <Icon name="edit" size={14} tone="muted" />
       </Touchable>
       {isEditing && <SetEditorSheet set={set} onClose={() => setIsEditing(false)} />}
@@ -109,6 +111,14 @@ const styles = StyleSheet.create({
     gap: space.sm + 2,
     paddingHorizontal: space.md,
     borderRadius: radius.control,
+  },
+  words: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.sm + 2,
+    paddingVertical: space.xs,
   },
   best: { backgroundColor: tint(palette.gold, 0.08) },
   glow: { opacity: 0, borderRadius: radius.control, backgroundColor: tint(palette.gold, 0.3) },

@@ -86,7 +86,7 @@ export function NextSetPanel({ workout, entry, exercise, onLog }: NextSetPanelPr
   const set = { ...prefillFor(exercise, entry, lastTime), ...timed(), isWarmup: false, ...changes };
   const number = workingSets(entry.sets).length + 1;
   const mayHint = isLive && isHistoryReady && !set.isWarmup && !running;
-  const withinReach = mayHint ? bestsWithinReach(exercise, entry, history.state, set) : [];
+  const [withinReach] = mayHint ? bestsWithinReach(exercise, entry, history.state, set) : [];
 
   const change = useCallback(
     (more: Partial<EnteredSet>) => {
@@ -126,17 +126,16 @@ export function NextSetPanel({ workout, entry, exercise, onLog }: NextSetPanelPr
             workoutId={workout.id}
             entryKey={entry.key}
             running={running}
+            targetSeconds={entry.item.targetSeconds}
             onStop={seconds => change({ seconds })}
           />
         )}
         {!running && <SetFootnote exercise={exercise} values={set} />}
-        {withinReach.length > 0 && (
+        {withinReach && (
           <Row>
             <Icon name="star" size={14} tone="gold" />
             <Text variant="detail" tone="gold">
-              {t('logger.set.hint', {
-                kinds: withinReach.map(best => formatBestKind(best, system)).join(', '),
-              })}
+              {t('logger.set.hint', { kind: formatBestKind(withinReach, system) })}
             </Text>
           </Row>
         )}

@@ -89,18 +89,18 @@ function DayHero({ day, eyebrow, today, scheduledItemId }: DayHeroProps) {
     plan?.name,
     before && t('plans.hero.lastTime', { day: formatDaysAgo(workoutDay(before), today) }),
   ];
+  // A chip for "1 more" takes the room of the name itself.
+  const named = names.length > NAMED_EXERCISES + 1 ? names.slice(0, NAMED_EXERCISES) : names;
   const source = { planDayId: day.id, scheduledItemId };
   return (
     <Card wash="mint" gap="md">
       <Heading eyebrow={eyebrow} title={day.title} detail={facts.filter(Boolean).join(' · ')} />
       <Row wrap gap="xs">
-        {names
-          .slice(0, NAMED_EXERCISES)
-          .map((name, at) => name && <Chip key={at} tone="plain" label={name} />)}
-        {names.length > NAMED_EXERCISES && (
+        {named.map((name, at) => name && <Chip key={at} tone="plain" label={name} />)}
+        {names.length > named.length && (
           <Chip
             tone="plain"
-            label={t('plans.moreExercises', { count: names.length - NAMED_EXERCISES })}
+            label={t('plans.moreExercises', { count: names.length - named.length })}
           />
         )}
       </Row>

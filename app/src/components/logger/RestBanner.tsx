@@ -11,6 +11,7 @@ import {
 import { palette, space, tint } from '../../theme';
 import { formatClock } from '../../utils/format';
 import { Button, columnStyle, IconDisc, ProgressBar, Row, showError, Stack, Text } from '../ui';
+import { useIsCramped } from '../useIsCramped';
 import { useRestLeft } from './Clocks';
 
 function Countdown({ rest }: { rest: Rest }) {
@@ -38,13 +39,14 @@ export function RestBanner() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const rest = useAppSelector(selectRest);
+  const isCramped = useIsCramped();
   if (!rest) return null;
   const seconds = REST_EXTENSION_SECONDS;
   return (
     <View style={styles.banner}>
-      <Row style={[columnStyle, styles.row]}>
-        <IconDisc icon="timer" tone="yellow" size={34} />
-        <Stack gap="none" grow>
+      <Row wrap style={[columnStyle, styles.row]}>
+        {!isCramped && <IconDisc icon="timer" tone="yellow" size={34} />}
+        <Stack gap="none" style={styles.countdown}>
           <Text variant="eyebrow" tone="yellow">
             {t('logger.rest.name')}
           </Text>
@@ -73,5 +75,6 @@ export function RestBanner() {
 const styles = StyleSheet.create({
   banner: { backgroundColor: tint(palette.yellow, 0.1) },
   row: { paddingVertical: space.sm - 2 },
+  countdown: { flexGrow: 1 },
   skip: { backgroundColor: palette.yellow },
 });

@@ -23,6 +23,7 @@ interface StartWorkoutButtonProps
 export function StartWorkoutButton({
   planDayId,
   scheduledItemId,
+  repeatOf,
   onStart,
   ...look
 }: StartWorkoutButtonProps) {
@@ -44,7 +45,10 @@ export function StartWorkoutButton({
   async function start(ending?: DraftEnding) {
     if (isStarting.current) return;
     isStarting.current = true;
-    await dispatch(startWorkout({ planDayId, scheduledItemId }, ending)).then(open, showError);
+    await dispatch(startWorkout({ planDayId, scheduledItemId, repeatOf }, ending)).then(
+      open,
+      showError,
+    );
     isStarting.current = false;
   }
 
@@ -54,7 +58,9 @@ export function StartWorkoutButton({
     else setIsAsking(true);
   }
 
-  const title = t(planDayId ? 'plans.start.planned' : 'plans.start.free');
+  const title = repeatOf
+    ? t('history.workout.repeat')
+    : t(planDayId ? 'plans.start.planned' : 'plans.start.free');
   return (
     <>
       <Button

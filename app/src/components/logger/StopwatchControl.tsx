@@ -1,7 +1,9 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { haptics } from '../../services/haptics';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { countDownTo } from '../../store/logger/countDown';
 import {
   endRest,
   secondsOn,
@@ -18,14 +20,26 @@ interface StopwatchControlProps {
   workoutId: string;
   entryKey: string;
   running: Stopwatch | null;
+  /** Sounded as it passes, since nobody can watch a screen from a plank. */
+  targetSeconds: number | null;
   onStop: (seconds: number) => void;
 }
 
-export function StopwatchControl({ workoutId, entryKey, running, onStop }: StopwatchControlProps) {
+export function StopwatchControl({
+  workoutId,
+  entryKey,
+  running,
+  targetSeconds,
+  onStop,
+}: StopwatchControlProps) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
 
   const isTimingAnother = useAppSelector(state => selectStopwatch(state)?.stoppedAt === null);
+
+  useEffect(() => {
+    if (running && targetSeconds) return countDownTo(running.startedAt + targetSeconds * 1000);
+  }, [running, targetSeconds]);
 
   async function start() {
     const question = {
@@ -58,15 +72,8 @@ export function StopwatchControl({ workoutId, entryKey, running, onStop }: Stopw
     );
   }
   return (
-    <Row style={styles.well}>
-      <StopwatchClock
-        stopwatch={running}
-        role="timer"
-        variant="display"
-        tone="yellow"
-        align="center"
-        grow
-      />
+    <Row wrap justify="space-around" style={styles.well}>
+      <StopwatchClock stopwatch={running} role="timer" variant="display" tone="yellow" />
       <Button
         variant="neutral"
         icon="stop"

@@ -5,7 +5,8 @@ import { z } from 'zod';
 import type { WorkoutTimes } from '../../store/logger/workouts';
 import { toInputText } from '../../utils/format';
 import { localDay, useToday } from '../../utils/useClock';
-import { DateField, NumberField, Row, SubmitButton, TimeField, typedNumber, useForm } from '../ui';
+import { SideBySide } from '../SideBySide';
+import { DateField, NumberField, SubmitButton, TimeField, typedNumber, useForm } from '../ui';
 
 interface WorkoutTimesFormProps {
   initial: WorkoutTimes;
@@ -50,7 +51,7 @@ export function WorkoutTimesForm({ initial, submitTitle, onSubmit }: WorkoutTime
   return (
     <>
       <DateField label={t('logger.times.date')} max={today} {...form.field('date')} />
-      <Row align="flex-start">
+      <SideBySide>
         <TimeField grow label={t('logger.times.start')} {...form.field('time')} />
         <NumberField
           grow
@@ -59,7 +60,7 @@ export function WorkoutTimesForm({ initial, submitTitle, onSubmit }: WorkoutTime
           unit={t('logger.times.minutes')}
           {...form.field('minutes')}
         />
-      </Row>
+      </SideBySide>
       <SubmitButton form={form} title={submitTitle} />
     </>
   );

@@ -6,7 +6,7 @@ import { confirm } from '../ui';
 export const confirmSurprise = (exercise: Exercise, set: SetValues, system: UnitSystem) =>
   confirm({
     title: i18n.t('logger.set.doubt'),
-    message: i18n.t(set.distanceM ? 'logger.set.doubtPace' : 'logger.set.doubtHelp', {
+    message: i18n.t(set.distanceM ? 'logger.set.doubtDistance' : 'logger.set.doubtHelp', {
       result: formatSet(exercise, set, system),
     }),
     confirmLabel: i18n.t('logger.set.doubtYes'),

@@ -1,13 +1,13 @@
 import type { RecordOf, SetLog, WorkoutLog } from '@coachfit/core';
 import { useTranslation } from 'react-i18next';
 import { useAppDispatch, useAppSelector, useUnitSystem } from '../../store/hooks';
-import { changeWorkout, saveExercise } from '../../store/logger/workouts';
+import { changeWorkout } from '../../store/logger/workouts';
 import { selectExercise, workoutDay } from '../../store/training/selectors';
 import { formatDay } from '../../utils/format';
 import { formatSet } from '../../utils/formatTraining';
-import { ExerciseForm } from '../exercises/ExerciseForm';
+import { ExerciseSheet } from '../exercises/EditExerciseButton';
 import type { CorrectionProps, Corrections } from '../sync/corrections';
-import { Sheet, Text } from '../ui';
+import { Text } from '../ui';
 import { SetEditorSheet } from './SetEditorSheet';
 import { WorkoutTimesSheet } from './WorkoutTimesSheet';
 
@@ -41,18 +41,6 @@ function SetSummary({ typed }: { typed: SetLog }) {
   );
 }
 
-function ExerciseEditor({ typed, onClose }: CorrectionProps<'exercise'>) {
-  const dispatch = useAppDispatch();
-  return (
-    <Sheet visible title={typed.name} onClose={onClose}>
-      <ExerciseForm
-        initial={typed}
-        onSubmit={data => dispatch(saveExercise(data, typed.id)).then(onClose)}
-      />
-    </Sheet>
-  );
-}
-
 export const workoutCorrections: Corrections = {
   workoutLog: { Summary: WorkoutSummary, Editor: WorkoutEditor },
   setLog: {
@@ -63,6 +51,6 @@ export const workoutCorrections: Corrections = {
     Summary: ({ typed }: { typed: RecordOf<'exercise'> }) => (
       <Text variant="strong">{typed.name}</Text>
     ),
-    Editor: ExerciseEditor,
+    Editor: ({ typed, onClose }) => <ExerciseSheet exercise={typed} onClose={onClose} />,
   },
 };

@@ -27,8 +27,8 @@ export const goals = {
   achievedOn: 'Achieved {{day}}',
   estimate: {
     date: 'At this pace, around {{day}}',
-    needsData: 'An estimated date needs two weeks of recent readings.',
-    notYet: 'An estimated date will appear once the trend heads toward this goal.',
+    needsData: 'An estimated date needs a few more recent readings.',
+    notYet: 'An estimated date will appear once the trend heads clearly toward this goal.',
   },
 
   options: 'Options for {{name}}',

@@ -11,6 +11,7 @@ import { shallowEqual } from 'react-redux';
 import { changeTone } from '../../components/body/metricLook';
 import { useMetric } from '../../components/body/useMetric';
 import { Screen } from '../../components/Screen';
+import { SideBySide } from '../../components/SideBySide';
 import { WhenLoaded } from '../../components/sync';
 import { Card, DateField, EmptyState, Icon, Row, Stack, Text } from '../../components/ui';
 import { selectMetricHistories } from '../../store/body/selectors';
@@ -78,7 +79,7 @@ function Comparison() {
   );
   return (
     <>
-      <Row gap="md" align="flex-start">
+      <SideBySide>
         <DateField
           grow
           label={t('body.compare.from')}
@@ -87,7 +88,7 @@ function Comparison() {
           onChange={setFrom}
         />
         <DateField grow label={t('body.compare.to')} max={today} value={to} onChange={setTo} />
-      </Row>
+      </SideBySide>
       <Text variant="detail">{t('body.compare.help')}</Text>
       {recorded.length === 0 && (
         <EmptyState compact icon="calendar" title={t('body.compare.nothing')} />

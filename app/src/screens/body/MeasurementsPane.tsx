@@ -6,8 +6,9 @@ import { BodyFigures } from '../../components/body/BodyFigures';
 import { MetricCard } from '../../components/body/MetricCard';
 import { ReadingSheet } from '../../components/body/ReadingSheet';
 import { Pane } from '../../components/Pane';
+import { SideBySide } from '../../components/SideBySide';
 import { WhenLoaded } from '../../components/sync';
-import { EmptyState, FloatingAddButton, ListCard, ListRow, Row } from '../../components/ui';
+import { EmptyState, FloatingAddButton, ListCard, ListRow } from '../../components/ui';
 import { useAppNavigation } from '../../navigation/navigate';
 import { type MetricHistories, selectMetricHistories } from '../../store/body/selectors';
 import { useAppSelector, useIsCoach } from '../../store/hooks';
@@ -21,11 +22,11 @@ function Overview({ histories }: { histories: MetricHistories }) {
     <>
       <MetricCard metricKey="weight_kg" look="hero" />
       {chunk(others, 2).map(pair => (
-        <Row key={pair.join()} gap="md" align="stretch">
+        <SideBySide key={pair.join()}>
           {pair.map(key => (
             <MetricCard key={key} metricKey={key} />
           ))}
-        </Row>
+        </SideBySide>
       ))}
       <BodyFigures histories={histories} />
     </>

@@ -2,6 +2,7 @@ import { type Exercise, groupBy } from '@coachfit/core';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
+import { EditExerciseButton } from '../../components/exercises/EditExerciseButton';
 import { BestsTable } from '../../components/history/BestsTable';
 import { ExerciseChart } from '../../components/history/ExerciseChart';
 import { ExerciseSessionCard } from '../../components/history/ExerciseSessionCard';
@@ -72,6 +73,7 @@ export function ExerciseHistoryScreen({ route }: ScreenProps<'ExerciseHistory'>)
       scroll={false}
       title={exercise?.name ?? t('history.exercise.unknown')}
       eyebrow={exercise?.muscleGroup ? t(`common.muscles.${exercise.muscleGroup}`) : undefined}
+      actions={<EditExerciseButton exerciseId={route.params.exerciseId} />}
     >
       <WhenLoaded>{exercise ? <ExerciseRecord exercise={exercise} /> : <NoSets />}</WhenLoaded>
     </Screen>

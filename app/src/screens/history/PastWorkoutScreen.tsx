@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'react-redux';
 import { PastExerciseCard } from '../../components/history/PastExerciseCard';
 import { WorkoutOverview } from '../../components/history/WorkoutOverview';
+import { StartWorkoutButton } from '../../components/logger/StartWorkoutButton';
 import { Screen } from '../../components/Screen';
 import { useSave, WhenLoaded } from '../../components/sync';
 import { Button, EmptyState, Row } from '../../components/ui';
@@ -18,12 +19,15 @@ import { useToday } from '../../utils/useClock';
 
 function WorkoutDetails({ workout }: { workout: WorkoutLog }) {
   const sets = useAppSelector(state => selectWorkoutSets(state, workout.id));
+  // A plan's days are started from the plan, with its targets as they now stand.
+  const canRepeat = !useIsCoach() && workout.status === 'completed' && !workout.planDayId;
   return (
     <>
       <WorkoutOverview workout={workout} />
       {entriesOf(workout.exercises, sets).map(entry => (
         <PastExerciseCard key={entry.key} entry={entry} />
       ))}
+      {canRepeat && <StartWorkoutButton variant="neutral" repeatOf={workout} />}
     </>
   );
 }

@@ -4,12 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { BestBanner } from '../../components/logger/BestBanner';
 import { useIsLeftOpen } from '../../components/logger/Clocks';
 import { ExerciseList } from '../../components/logger/ExerciseList';
-import { LiveHeader } from '../../components/logger/LiveHeader';
+import { LiveHeader, LiveTotals } from '../../components/logger/LiveHeader';
 import { NoteSheet } from '../../components/logger/NoteSheet';
 import { RestBanner } from '../../components/logger/RestBanner';
 import { useEndWorkout } from '../../components/logger/useEndWorkout';
 import { Screen } from '../../components/Screen';
 import { MenuSheet, Notice } from '../../components/ui';
+import { useIsCramped } from '../../components/useIsCramped';
 import { useAppNavigation } from '../../navigation/navigate';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { changeWorkout } from '../../store/logger/workouts';
@@ -28,6 +29,7 @@ export function LiveWorkout({ draft }: { draft: WorkoutLog }) {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
 
+  const isCramped = useIsCramped();
   const { finish, discard } = useEndWorkout(draft);
   const [sheet, setSheet] = useState<'menu' | 'note' | null>(null);
   const openMenu = useCallback(() => setSheet('menu'), []);
@@ -51,6 +53,7 @@ export function LiveWorkout({ draft }: { draft: WorkoutLog }) {
       }
     >
       <ExerciseList workout={draft} onChange={change} onFinish={finish}>
+        {isCramped && <LiveTotals workoutId={draft.id} />}
         <LeftOpenNotice draft={draft} />
         <Notice icon="note" message={draft.note ?? undefined} />
       </ExerciseList>

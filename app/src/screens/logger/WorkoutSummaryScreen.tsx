@@ -21,8 +21,9 @@ export function WorkoutSummaryScreen({ route, navigation }: ScreenProps<'Workout
         {workout ? (
           <>
             <SummaryBests workoutId={workout.id} />
-            <SummaryComparison workout={workout} />
-            <WorkoutFeelings workout={workout} />
+            <SummaryComparison workout={workout}>
+              <WorkoutFeelings workout={workout} />
+            </SummaryComparison>
           </>
         ) : (
           <EmptyState icon="history" title={t('history.workout.gone')} />

@@ -10,8 +10,8 @@ import { Pane } from '../../components/Pane';
 import { NotificationsNotice } from '../../components/schedule/NotificationsNotice';
 import { TodaySchedule } from '../../components/schedule/TodaySchedule';
 import { TabScreen } from '../../components/Screen';
+import { SideBySide } from '../../components/SideBySide';
 import { WhenLoaded } from '../../components/sync';
-import { Row } from '../../components/ui';
 import { useUser } from '../../store/hooks';
 import { useClock } from '../../utils/useClock';
 
@@ -37,10 +37,10 @@ export function TodayScreen() {
           <NextWorkoutCard />
           <TodaySchedule />
           <NotificationsNotice />
-          <Row gap="md" align="stretch">
+          <SideBySide>
             <WeightTile />
             <VolumeTile />
-          </Row>
+          </SideBySide>
           <NutritionTodayCard />
           <LatestMessageCard />
           <WeeklyStrip />

@@ -6,8 +6,8 @@ import {
   goalStanding,
   type GoalStanding,
   type GoalSubject,
+  isHeavier,
   type MetricKey,
-  standingBests,
 } from '@coachfit/core';
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import type { RootState } from '../createStore';
@@ -23,15 +23,14 @@ export interface TrackedGoal extends GoalStanding {
 
 const NONE: readonly never[] = [];
 
-const bestLoadsOf = weakMapMemoize(({ state, sets, beaten }: ExerciseHistory): DatedValue[] => {
-  const standing = standingBests(state).find(best => best.kind === 'max_load');
-  return sets.flatMap(({ id, date }) => {
-    const best =
-      id === standing?.setLogId
-        ? standing
-        : beaten.get(id)?.find(({ kind }) => kind === 'max_load');
-    return best ? { date, value: best.value } : [];
-  });
+const bestLoadsOf = weakMapMemoize(({ state, sets }: ExerciseHistory): DatedValue[] => {
+  const rises: DatedValue[] = [];
+  for (const { date, loadKg, isWarmup } of state.held.max_load ? sets : []) {
+    if (loadKg && !isWarmup && isHeavier(loadKg, rises.at(-1)?.value ?? 0)) {
+      rises.push({ date, value: loadKg });
+    }
+  }
+  return rises;
 });
 
 /** The readings or best loads that a goal follows. A weekly or custom goal has none. */

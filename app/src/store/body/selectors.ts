@@ -16,7 +16,7 @@ import { selectPatient } from '../session/selectors';
 import { selectLeavingReadings } from './leavingReadings';
 
 /** Everything but `readings` runs oldest first, one entry a day. */
-export interface MetricHistory {
+interface MetricHistory {
   readings: readonly Measurement[];
   days: ReadingDay<Measurement>[];
   points: DayValue[];

@@ -1,26 +1,19 @@
 import { reportError } from '../../services/crashReports';
-import { haptics } from '../../services/haptics';
 import { restAlert } from '../../services/restAlert';
 import type { Watcher } from '../watcher';
+import { countDownTo, ifOnTime } from './countDown';
 import { expireRest, type Rest, selectRest } from './timers';
 
-const COUNTDOWN_SECONDS = [3, 2, 1];
-/** A timer this late was held up in the background, and the notification has spoken for it. */
-const TOO_LATE_MS = 1500;
-
 function countDown({ endsAt }: Rest, onEnd: () => void): () => void {
-  const at = (dueAt: number, whenOnTime: () => void) =>
-    setTimeout(() => Date.now() - dueAt < TOO_LATE_MS && whenOnTime(), dueAt - Date.now());
+  const silence = countDownTo(endsAt);
   const timers = [
-    ...COUNTDOWN_SECONDS.map(seconds => at(endsAt - seconds * 1000, haptics.light)),
-    at(endsAt - 500, () => restAlert.withdrawIfInFront().catch(reportError)),
-    at(endsAt, () => {
-      haptics.celebrate();
-      restAlert.beep();
-    }),
+    ifOnTime(endsAt - 500, () => restAlert.withdrawIfInFront().catch(reportError)),
     setTimeout(onEnd, endsAt - Date.now()),
   ];
-  return () => timers.forEach(clearTimeout);
+  return () => {
+    silence();
+    timers.forEach(clearTimeout);
+  };
 }
 
 /** Sounds the end of a rest, whatever screen is open and with the phone locked. */

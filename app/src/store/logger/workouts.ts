@@ -1,5 +1,6 @@
 import {
   activeTime,
+  entriesOf,
   type Exercise,
   exerciseSchema,
   instantAfter,
@@ -9,6 +10,7 @@ import {
   type SetValues,
   snapshotOf,
   sumBy,
+  unplannedItem,
   type WorkoutExercise,
   type WorkoutLog,
   workoutLogSchema,
@@ -29,13 +31,35 @@ export type WorkoutTimes = Pick<WorkoutLog, 'startedAt' | 'endedAt'>;
 export interface WorkoutSource {
   planDayId?: string;
   scheduledItemId?: string;
+  /** A free workout whose name and exercises are taken over. */
+  repeatOf?: WorkoutLog;
 }
 
 export const selectDraft = createSelector([selectWorkouts], workouts =>
   workouts.find(workout => workout.status === 'draft'),
 );
 
-export const workoutWrite = (workout: WorkoutLog): RecordWrite => ({
+const doneExerciseIds = (state: RootState, workout: WorkoutLog): string[] =>
+  entriesOf(workout.exercises, selectWorkoutSets(state, workout.id)).flatMap(({ item, sets }) =>
+    sets.length > 0 ? item.exerciseId : [],
+  );
+
+const RECENT_WORKOUTS = 10;
+
+/** The exercises of the last few finished workouts, the latest first. Select it with `shallowEqual`. */
+export function selectRecentExerciseIds(state: RootState): string[] {
+  const recent = selectWorkouts(state)
+    .slice(0, RECENT_WORKOUTS)
+    .filter(workout => workout.status === 'completed');
+  return [...new Set(recent.flatMap(workout => doneExerciseIds(state, workout)))];
+}
+
+function exercisesFrom(state: RootState, { planDayId, repeatOf }: WorkoutSource) {
+  if (planDayId) return snapshotOf(selectDayItems(state, planDayId));
+  return repeatOf ? doneExerciseIds(state, repeatOf).map(unplannedItem) : [];
+}
+
+const workoutWrite = (workout: WorkoutLog): RecordWrite => ({
   type: 'workoutLog',
   id: workout.id,
   data: workout,
@@ -43,9 +67,10 @@ export const workoutWrite = (workout: WorkoutLog): RecordWrite => ({
 
 /** A workout that is not saved yet. With an end, it is a past one. */
 export const buildWorkout =
-  ({ planDayId, scheduledItemId }: WorkoutSource, times: WorkoutTimes): AppThunk<WorkoutLog> =>
+  (source: WorkoutSource, times: WorkoutTimes): AppThunk<WorkoutLog> =>
   (_dispatch, getState, { account }) => {
     const state = getState();
+    const { planDayId, scheduledItemId, repeatOf } = source;
     const date = localDay(times.startedAt);
     const due = selectWorkoutsDue(state, date).find(item => item.planDayId === planDayId);
     const data = workoutLogSchema.parse({
@@ -54,8 +79,8 @@ export const buildWorkout =
       planDayId,
       scheduledItemId: scheduledItemId ?? due?.id,
       status: times.endedAt ? 'completed' : 'draft',
-      title: selectRecord(state, 'planDay', planDayId)?.title,
-      exercises: planDayId ? snapshotOf(selectDayItems(state, planDayId)) : [],
+      title: selectRecord(state, 'planDay', planDayId)?.title ?? repeatOf?.title,
+      exercises: exercisesFrom(state, source),
     });
     return { ...data, id: newId(), patientId: account.userId };
   };

@@ -75,6 +75,20 @@ describe('progress', () => {
     });
   });
 
+  it.each([
+    ['weight_kg', toStored(165, 'lb'), toStored(165.1, 'lb'), 'active'],
+    ['weight_kg', 75, toStored(165.3, 'lb'), 'achieved'],
+    ['weight_kg', toStored(163.7, 'lb'), 74.3, 'achieved'],
+    ['waist_cm', 100, toStored(39.4, 'in'), 'achieved'],
+    ['waist_cm', 100, 100.1, 'active'],
+  ])(
+    'judges %s aimed at %d and read as %d as the screen shows it: %s',
+    (metricKey, targetValue, value, status) => {
+      const goal = { ...LOSE, type: 'measurement', metricKey, startValue: 110, targetValue };
+      expect(standing(goal, { values: { 12: value } }).status).toBe(status);
+    },
+  );
+
   it('follows the value that the patient gives a custom goal', () => {
     const goal = { type: 'custom', startValue: 5, targetValue: 8, unit: 'hours' };
     expect(standing({ ...goal, currentValue: 6.5 }).progress).toBe(50);

@@ -2,9 +2,9 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { shiftDay } from '../../common';
 import {
-  averageBetween,
   bodyFigures,
   changeSince,
+  dailyAverage,
   estimateGoalDate,
   surpriseIn,
   trendOf,
@@ -44,15 +44,23 @@ describe('the trend', () => {
     const points = [ago(40, 90), ago(20, 88), ago(0, 85)];
     expect(changeSince(points, ago(30).date)).toEqual({ change: -3, since: ago(20).date });
     expect(changeSince(points, ago(5).date)).toBeNull();
-    expect(averageBetween(points, ago(30).date, TODAY)).toBe(86.5);
-    expect(averageBetween(points, ago(9).date, ago(1).date)).toBeNull();
+    expect(dailyAverage(points, ago(40).date, TODAY)).toBe(89);
+    expect(dailyAverage(points, ago(9).date, TODAY)).toBeNull();
   });
 });
 
 describe('the weekly rate', () => {
   it('uses the days that have passed, not the whole window', () => {
-    expect(weeklyRate(losing(10), TODAY)).toBeCloseTo(-0.7);
-    expect(weeklyRate([ago(14, 90), ago(7, 89.5), ago(0, 89)], TODAY)).toBeCloseTo(-0.5);
+    expect(weeklyRate(losing(10), TODAY).change).toBeCloseTo(-0.7);
+    expect(weeklyRate([ago(14, 90), ago(7, 89.5), ago(0, 89)], TODAY).change).toBeCloseTo(-0.5);
+  });
+
+  it('looks further back for someone who measures every four weeks', () => {
+    const tape = [ago(104, 100), ago(76, 98), ago(48, 96), ago(20, 94)];
+    expect(weeklyRate(tape, TODAY)).toEqual({ change: expect.closeTo(-0.5), weeks: 16 });
+    expect(estimateGoalDate(tape, { startValue: 100, targetValue: 90 }, TODAY).date).toBe(
+      shiftDay(TODAY, 36),
+    );
   });
 
   it('is withheld for too few, too close or stale readings', () => {
@@ -65,11 +73,11 @@ describe('the weekly rate', () => {
 describe('the estimated goal date', () => {
   const goal = { startValue: 100, targetValue: 85 };
 
-  it('carries the trend on at the recent pace', () => {
-    // 90 on the scale, 90.9 on the trend, and 0.1 a day.
+  it('is the day on which a steady loss meets the target', () => {
+    // 90 on the scale, and 0.1 a day. The trend, at 90.9, would be nine days late.
     expect(estimateGoalDate(losing(101), goal, TODAY)).toEqual({
       kind: 'date',
-      date: shiftDay(TODAY, 59),
+      date: shiftDay(TODAY, 50),
     });
   });
 

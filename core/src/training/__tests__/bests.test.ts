@@ -135,6 +135,14 @@ test('doubling a light load, or a first load, is not doubted', () => {
   expect(doubtAbout(LIFT, replay(LIFT).state, kg(200, 5))).toBeNull();
 });
 
+test('metres typed as kilometres, and a stopwatch left on all night, are doubted', () => {
+  expect(doubtAbout(RUN, replay(RUN).state, run(400_000))).toBe('distance');
+  expect(doubtAbout(RUN, replay(RUN, run(60_000, 9000)).state, run(85_000, 14_000))).toBeNull();
+  const { state } = replay(TIMED, { seconds: 45 });
+  expect(doubtAbout(TIMED, state, { seconds: 14 * 3600 })).toBe('time');
+  expect(doubtAbout(TIMED, state, { seconds: 180 })).toBeNull();
+});
+
 test('a set must hold what its exercise measures', () => {
   expect(setProblem(LIFT, { ...NO_VALUES, loadKg: 50 })).toMatch(/reps/);
   expect(setProblem(TIMED, { ...NO_VALUES, reps: 5 })).toMatch(/time/);

@@ -3,8 +3,6 @@ import {
   isFarther,
   isHeavier,
   liftIn,
-  liftsLoad,
-  paceOf,
   runIn,
   type ExerciseRules,
   type PlacedSet,
@@ -121,26 +119,8 @@ export function replayBests(
 export const comesAfter = (state: Pick<BestsState, 'last'>, set: SetPlace): boolean =>
   state.last === null || compareSets(set, state.last) > 0;
 
-export type StandingBest = HeldBest & { kind: BestKind };
+type StandingBest = HeldBest & { kind: BestKind };
 
 /** The standing bests, baselines included, the headline kind first. */
 export const standingBests = ({ held }: Pick<BestsState, 'held'>): StandingBest[] =>
   BEST_KINDS.flatMap(kind => (held[kind] ? [{ kind, ...held[kind] }] : []));
-
-/** Under a minute a kilometre, a time was most likely meant as minutes and typed as seconds. */
-const QUICKEST_LIKELY_PACE = 60;
-
-/** Why to ask "Is that right?" before saving a set, or null. */
-export function doubtAbout(
-  exercise: ExerciseRules,
-  state: BestsState,
-  set: SetValues,
-): 'reps' | 'load' | 'pace' | null {
-  if ((set.reps ?? 0) > 100) return 'reps';
-  const { distanceM, seconds } = set;
-  if (distanceM && seconds && paceOf(distanceM, seconds) < QUICKEST_LIKELY_PACE) return 'pace';
-  const bestKg = state.held.max_load?.value;
-  if (!bestKg || !liftsLoad(exercise)) return null;
-  const doubtfulKg = Math.max(bestKg * 1.5, bestKg + 20);
-  return isHeavier(doubtfulKg, set.loadKg ?? 0) ? null : 'load';
-}

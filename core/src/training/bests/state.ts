@@ -5,7 +5,7 @@ import type { Lift, Run, SetPlace, SetValues } from '../sets';
 export const BEST_KINDS = ['max_load', 'est_1rm', 'max_reps', 'longest', 'fastest'] as const;
 export type BestKind = (typeof BEST_KINDS)[number];
 
-export const personalBestSchema = z.object({
+const personalBestSchema = z.object({
   patientId: idField,
   exerciseId: idField,
   kind: z.enum(BEST_KINDS),
@@ -19,7 +19,6 @@ export type PersonalBest = z.infer<typeof personalBestSchema>;
 
 /** The reply of `GET /patients/{id}/bests`. */
 export const bestsReplySchema = z.object({ bests: z.array(personalBestSchema) });
-export type BestsReply = z.infer<typeof bestsReplySchema>;
 
 /** A standing best, with the values of the set that holds it. */
 export type HeldBest = Pick<PersonalBest, 'value' | 'setLogId' | 'achievedAt'> & SetValues;

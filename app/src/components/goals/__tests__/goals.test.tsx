@@ -1,6 +1,8 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { selectTrackedGoals } from '../../../store/body/goals';
 import { selectRecords } from '../../../store/records/selectors';
 import { renderInApp } from '../../../test-utils/renderInApp';
+import { createTestStore } from '../../../test-utils/testStore';
 import { FirstGoalStep } from '../FirstGoalStep';
 import { GoalCelebration } from '../GoalCelebration';
 
@@ -50,4 +52,24 @@ it('starts from the latest reading, and refuses a target that it already meets',
   expect(screen.getByLabelText('Start value')).toHaveDisplayValue('85');
   saveGoal({ 'Start value': '100', 'Target value': '90' });
   expect(await screen.findByText(/You are already at 85.0 kg/)).toBeTruthy();
+});
+
+it('dates a load goal from the first set that reached it, even a first-ever one', async () => {
+  const squat = (date, loadKg) => [
+    {
+      type: 'workoutLog',
+      id: date,
+      data: { date, startedAt: `${date}T09:00:00Z`, status: 'completed' },
+    },
+    {
+      type: 'setLog',
+      id: date,
+      data: { workoutLogId: date, exerciseId: 'ex-squat', setIndex: 0, reps: 5, loadKg },
+    },
+  ];
+  const aim = goal('squat', 110);
+  Object.assign(aim.data, { type: 'exercise_load', metricKey: 'ex-squat' });
+  const records = [aim, ...squat('2026-01-05', 110), ...squat('2026-01-12', 115)];
+  const store = await createTestStore({ records });
+  expect(selectTrackedGoals(store.getState(), '2026-02-01')[0].achievedOn).toBe('2026-01-05');
 });

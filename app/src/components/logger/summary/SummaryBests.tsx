@@ -23,8 +23,8 @@ function BestCard({ set }: { set: SetLog }) {
   const result = formatSet(exercise, set, system);
   return (
     <Card wash="gold">
-      <Row>
-        <Stack gap="none" grow>
+      <Row wrap justify="space-between">
+        <Stack gap="none" style={styles.result}>
           <Text variant="strong">{exercise.name}</Text>
           <Text variant="figure" tone="gold">
             {result}
@@ -74,4 +74,7 @@ export function SummaryBests({ workoutId }: { workoutId: string }) {
   );
 }
 
-const styles = StyleSheet.create({ hero: { paddingTop: space.section, paddingBottom: space.md } });
+const styles = StyleSheet.create({
+  result: { flexShrink: 1 },
+  hero: { paddingTop: space.section, paddingBottom: space.md },
+});

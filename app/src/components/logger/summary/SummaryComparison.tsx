@@ -6,6 +6,7 @@ import {
   type WorkoutEntry,
   type WorkoutLog,
 } from '@coachfit/core';
+import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { shallowEqual } from 'react-redux';
@@ -16,7 +17,7 @@ import { selectExercise, selectWorkoutSets, workoutDay } from '../../../store/tr
 import { selectWorkoutTotals } from '../../../store/training/totals';
 import { space } from '../../../theme';
 import { formatDay, formatNumber, formatQuantity } from '../../../utils/format';
-import { formatSet, formatTargets, formatWorkoutLength } from '../../../utils/formatTraining';
+import { formatSets, formatTargets, formatWorkoutLength } from '../../../utils/formatTraining';
 import { Card, ListCard, ProgressBar, Row, SectionHeading, Stack, Stat, Text } from '../../ui';
 import { SetChip } from '../LoggedSets';
 
@@ -47,9 +48,7 @@ function EntryRow({
   const history = useAppSelector(state => selectExerciseHistory(state, item.exerciseId));
   if (!exercise) return null;
   const targets = formatTargets(exercise, item, system);
-  const lastTime = lastTimeSets(history.sets, workout, item.listing).map(set =>
-    formatSet(exercise, set, system),
-  );
+  const lastTime = lastTimeSets(history.sets, workout, item.listing);
   const done = workingSets(sets).length;
   return (
     <Stack gap="xs" style={styles.entry}>
@@ -70,14 +69,19 @@ function EntryRow({
       </Row>
       {targets ? <Text variant="detail">{t('history.workout.planned', { targets })}</Text> : null}
       {lastTime.length > 0 && (
-        <Text variant="detail">{t('logger.summary.lastTime', { sets: lastTime.join(', ') })}</Text>
+        <Text variant="detail">
+          {t('logger.summary.lastTime', { sets: formatSets(exercise, lastTime, system) })}
+        </Text>
       )}
     </Stack>
   );
 }
 
-/** The workout beside its plan, and beside the last time that it was done. */
-export function SummaryComparison({ workout }: { workout: WorkoutLog }) {
+/** The workout beside its plan and the last time that it was done. `children` follow its totals. */
+export function SummaryComparison({
+  workout,
+  children,
+}: PropsWithChildren<{ workout: WorkoutLog }>) {
   const { t } = useTranslation();
   const before = useAppSelector(state => selectTimeBefore(state, workout));
   const sets = useAppSelector(state => selectWorkoutSets(state, workout.id));
@@ -120,6 +124,8 @@ export function SummaryComparison({ workout }: { workout: WorkoutLog }) {
           </Stack>
         )}
       </Card>
+      {children}
+      <SectionHeading title={t('history.bests.exercises')} />
       <ListCard>
         {entries.map(entry => (
           <EntryRow key={entry.key} workout={workout} entry={entry} />

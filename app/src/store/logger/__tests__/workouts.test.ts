@@ -3,7 +3,14 @@ import { localDay } from '../../../utils/useClock';
 import { saveRecords } from '../../records/saveRecords';
 import { selectWorkouts, selectWorkoutSets } from '../../training/selectors';
 import { selectWorkoutsDue } from '../plans';
-import { deletingWrites, finishingWrites, logSets, selectDraft, startWorkout } from '../workouts';
+import {
+  deletingWrites,
+  finishingWrites,
+  logSets,
+  selectDraft,
+  selectRecentExerciseIds,
+  startWorkout,
+} from '../workouts';
 
 const NOW = '2026-03-02T10:00:00.000Z';
 const ITEM = {
@@ -80,4 +87,17 @@ test.each([
   await store.dispatch(startWorkout({}, ending));
   expect(selectWorkouts(store.getState()).map(workout => workout.status)).toEqual(statuses);
   expect(selectWorkoutSets(store.getState(), id)).toHaveLength(setsKept);
+});
+
+test('a workout is done again with its exercises, but not its sets or targets', async () => {
+  const { store, draft, squat } = await started();
+  await squat();
+  expect(selectRecentExerciseIds(store.getState())).toEqual([]);
+  await store.dispatch(startWorkout({ repeatOf: draft() }, finishingWrites));
+  expect(draft()).toMatchObject({
+    title: 'Legs',
+    exercises: [{ exerciseId: 'ex-squat', targetSets: null }],
+  });
+  expect(selectWorkoutSets(store.getState(), draft().id)).toEqual([]);
+  expect(selectRecentExerciseIds(store.getState())).toEqual(['ex-squat']);
 });
