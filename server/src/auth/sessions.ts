@@ -3,6 +3,7 @@ import { DAY_MS, MINUTE_MS, type Tokens } from '@coachfit/core';
 import { errors, jwtVerify, SignJWT } from 'jose';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
+import { prepared } from '../db/prepared';
 import { Refusal } from '../errors';
 import { liveMembers, type Member } from './members';
 
@@ -38,9 +39,12 @@ function readRefreshToken({ keys }: Context, token: string) {
 export const liveSessions = (db: Db) =>
   liveMembers(db).innerJoin('sessions', 'sessions.userId', 'users.id');
 
+const selectMemberOf = prepared((db, sessionId: string) =>
+  liveSessions(db).selectAll('users').where('sessions.id', '=', sessionId),
+);
+
 export async function findSession(db: Db, id: string): Promise<Session | undefined> {
-  const query = liveSessions(db).selectAll('users').where('sessions.id', '=', id);
-  const member = await query.executeTakeFirst();
+  const [member] = await selectMemberOf(db, id);
   return member && { id, member };
 }
 

@@ -9,7 +9,7 @@ import { tableFile, type Manifest } from './archive';
 import type { Engine } from './engines';
 
 /** Tables that have rows before a program has any members. */
-const BOOKKEEPING = ['sync_epoch', 'job_leases'];
+const BOOKKEEPING = ['syncEpoch', 'jobLeases'];
 
 const programTables = async (db: Db, engine: Engine) =>
   (await engine.listTables(db)).filter(table => !table.startsWith('kysely_'));

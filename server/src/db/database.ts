@@ -1,5 +1,5 @@
 import { join } from 'node:path';
-import { CamelCasePlugin, Kysely, Migrator } from 'kysely';
+import { Kysely, Migrator } from 'kysely';
 import type { Settings } from '../settings';
 import { MIGRATIONS } from './migrations';
 import { postgresDialect } from './postgres';
@@ -23,7 +23,6 @@ export async function openDatabase(
     dialect: DATABASE_URL
       ? postgresDialect(DATABASE_URL, onConnectionLost)
       : sqliteDialect(join(DATA_DIR, SQLITE_FILE)),
-    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
   });
   const provider = { getMigrations: async () => MIGRATIONS };
   const { error } = await new Migrator({ db, provider }).migrateToLatest();

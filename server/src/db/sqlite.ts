@@ -12,7 +12,7 @@ import {
 
 const BUSY_TIMEOUT_MS = 5000;
 const MAX_CACHED_STATEMENTS = 500;
-const MAX_CACHED_SQL_LENGTH = 4000;
+const MAX_CACHED_SQL_LENGTH = 8000;
 
 type Row = Record<string, unknown>;
 

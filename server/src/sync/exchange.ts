@@ -71,7 +71,7 @@ export async function exchangeChanges(
       malformed.push({ ...nameSchema.parse(sent), message: checked });
     } else edits.push(checked);
   }
-  const { dropped } = await applyEdits(
+  const { dropped, feedEnd } = await applyEdits(
     context,
     db,
     { patientId, deviceId: deviceId ?? null },
@@ -81,7 +81,7 @@ export async function exchangeChanges(
     message ? [{ type, id, message }] : [],
   );
 
-  const page = await readPage(context, position);
+  const page = await readPage(context, position, feedEnd);
   const kept = await versionsBeyond(db, patientId, page.changes, [...malformed, ...dropped]);
   return { ...page, changes: [...page.changes, ...kept], rejected: [...malformed, ...refused] };
 }

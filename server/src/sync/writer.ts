@@ -16,10 +16,12 @@ import {
 import type { Area } from '../area';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
+import { prepared } from '../db/prepared';
 import { afterCommit, inTransaction } from '../db/transactions';
 import { NOT_FOUND, Refusal } from '../errors';
+import { appendToFeed, type FeedEnd } from './feed';
 import type { Batch, Incoming, RulesOf, Written, WrittenBatch } from './rules';
-import { readVersions, saveVersions, type Stored } from './store';
+import { readVersions, saveRecords, type Stored } from './store';
 
 const SERVER_DEVICE = 'server';
 
@@ -43,6 +45,30 @@ interface Write extends Batch {
   /** Everything stored so far, in order. */
   written: (Written<RecordType> & { type: RecordType })[];
   dropped: Dropped[];
+  /** The latest version of each record stored so far. They join the feed when the write ends. */
+  versions: Map<RecordType, Map<string, Stored>>;
+  feedEnd?: FeedEnd;
+}
+
+async function currentVersions(write: Write, type: RecordType, ids: string[]) {
+  const ofThisWrite = write.versions.get(type);
+  const others = ids.filter(id => !ofThisWrite?.has(id));
+  const versions = await readVersions(write.tx, write.patient.id, type, others);
+  for (const id of ids) {
+    const version = ofThisWrite?.get(id);
+    if (version) versions.set(id, version);
+  }
+  return versions;
+}
+
+async function storeVersions<Type extends RecordType>(
+  write: Write,
+  type: Type,
+  versions: Stored<Type>[],
+): Promise<void> {
+  const ofThisWrite = write.versions.get(type) ?? new Map();
+  for (const version of versions) write.versions.set(type, ofThisWrite.set(version.id, version));
+  await saveRecords(write.tx, write.patient.id, type, versions);
 }
 
 function toEdit({ type, id, data }: RecordWrite): Edit {
@@ -64,9 +90,9 @@ function winners(write: Write, edits: Edit[], stored: Map<string, Stored>): Edit
 }
 
 async function storeType(write: Write, type: RecordType, edits: Edit[]): Promise<void> {
-  const { context, tx, patient } = write;
+  const { context, patient } = write;
   const ids = edits.map(({ id }) => id);
-  const stored = await readVersions(tx, patient.id, type, ids);
+  const stored = await currentVersions(write, type, ids);
   const isPushed = edits.some(({ version }) => version);
   const nowMs = context.now().getTime();
 
@@ -105,7 +131,7 @@ async function storeType(write: Write, type: RecordType, edits: Edit[]): Promise
     versions.push({ id, changedAt, deviceId, record: after });
     write.written.push({ type, id, before, after });
   }
-  await saveVersions(tx, patient.id, type, versions);
+  await storeVersions(write, type, versions);
 }
 
 async function storeParentsFirst(write: Write, edits: Edit[]): Promise<void> {
@@ -127,12 +153,12 @@ function writtenBatch(write: Write, from: number): WrittenBatch {
     write: writes => storeParentsFirst(write, writes.map(toEdit)),
     async reissue(type, records) {
       const byId = new Map(records.map(record => [record.id, record]));
-      const stored = await readVersions(tx, patient.id, type, byId.keys());
+      const stored = await currentVersions(write, type, [...byId.keys()]);
       const versions = [...stored.values()].flatMap(version => {
         const record = version.record && byId.get(version.id);
         return record ? [{ ...version, record }] : [];
       });
-      await saveVersions(tx, patient.id, type, versions);
+      await storeVersions(write, type, versions);
     },
   };
 }
@@ -148,15 +174,18 @@ async function runHooks(write: Write): Promise<void> {
   }
 }
 
-/** Holds the patient's row until commit, so that their revisions become visible in order. */
-export async function lockPatient(tx: Db, patientId: string) {
-  const patient = await tx
+const touchPatient = prepared((db, patientId: string) =>
+  db
     .updateTable('users')
     .set(({ ref }) => ({ revision: ref('revision') }))
     .where('id', '=', patientId)
     .where('role', '=', 'patient')
-    .returningAll()
-    .executeTakeFirst();
+    .returningAll(),
+);
+
+/** Holds the patient's row until commit, so that their revisions become visible in order. */
+export async function lockPatient(tx: Db, patientId: string) {
+  const [patient] = await touchPatient(tx, patientId);
   if (!patient) throw new Refusal(404, NOT_FOUND);
   return patient;
 }
@@ -171,10 +200,11 @@ function runWrite(
 ): Promise<Write> {
   return inTransaction(db, async tx => {
     const patient = await lockPatient(tx, patientId);
-    const write: Write = { context, tx, patient, written: [], dropped: [] };
+    const write: Write = { context, tx, patient, written: [], dropped: [], versions: new Map() };
     await store(write);
     await runHooks(write);
-    if (write.written.length > 0) {
+    if (write.versions.size > 0) {
+      write.feedEnd = await appendToFeed(tx, patientId, write.versions);
       const nudge: SyncNudge = { type: 'sync.nudge', patientId, deviceId };
       const readers = patient.coachId ? [patientId, patient.coachId] : [patientId];
       afterCommit(tx, () => context.bus.publish(readers, nudge));
@@ -189,7 +219,7 @@ export function applyEdits(
   db: Db,
   writer: Writer,
   edits: Edit[],
-): Promise<Pick<Write, 'written' | 'dropped'>> {
+): Promise<Pick<Write, 'written' | 'dropped' | 'feedEnd'>> {
   if (edits.length === 0) return Promise.resolve({ written: [], dropped: [] });
   return runWrite(context, db, writer, write => storeParentsFirst(write, edits));
 }

@@ -6,12 +6,12 @@ import { seedTraining } from './demo/seed';
 import { copyPlannedExercises } from './exercises';
 import { keepBests } from './keepBests';
 import { replayPostponed } from './postponedReplays';
-import { readBests, readSetsBy } from './queries';
+import { readBests, readSetsOfWorkouts } from './queries';
 import { trainingRules } from './rules';
 
 async function deleteOrphanedSets(batch: WrittenBatch): Promise<void> {
   const deletedIds = batch.changes('workoutLog').flatMap(({ id, after }) => (after ? [] : id));
-  const sets = await readSetsBy(batch, 'workoutLogId', deletedIds);
+  const sets = await readSetsOfWorkouts(batch.tx, batch.patient.id, deletedIds);
   await batch.write(sets.map(({ id }) => ({ type: 'setLog', id, data: null })));
 }
 

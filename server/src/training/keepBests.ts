@@ -5,13 +5,20 @@ import {
   judgeAlike,
   NO_BESTS,
   replayBests,
-  type BestsState,
   type SetLog,
 } from '@coachfit/core';
 import type { WrittenBatch } from '../sync/rules';
 import { findExercises } from './exercises';
 import { scheduleReplays } from './postponedReplays';
-import { readSetsBy, readStarts, readStates, replaceBests, saveStates } from './queries';
+import {
+  readSetsOfExercises,
+  readSetsOfWorkouts,
+  readStarts,
+  readStates,
+  replaceBests,
+  saveStates,
+  type ExerciseState,
+} from './queries';
 
 /** The write's new sets, and the exercises whose earlier history it changed. */
 async function whatChanged(batch: WrittenBatch) {
@@ -33,18 +40,17 @@ async function whatChanged(batch: WrittenBatch) {
     .changes('workoutLog')
     .filter(({ before, after }) => before && after && before.startedAt !== after.startedAt)
     .map(({ id }) => id);
-  for (const set of await readSetsBy(batch, 'workoutLogId', movedIds)) {
+  for (const set of await readSetsOfWorkouts(batch.tx, batch.patient.id, movedIds)) {
     rewritten.add(set.exerciseId);
   }
   return { added, rewritten };
 }
 
 async function placeByExercise(batch: WrittenBatch, sets: SetLog[]) {
-  const workoutIds = sets.map(set => set.workoutLogId);
-  const starts = await readStarts(batch, workoutIds);
+  const starts = await readStarts(batch.tx, batch.patient.id, sets);
   const placed = sets.flatMap(set => {
     const startedAt = starts.get(set.workoutLogId);
-    return startedAt ? [{ ...set, startedAt }] : [];
+    return startedAt ? [{ ...set, startedAt, set }] : [];
   });
   return groupBy(placed, set => set.exerciseId);
 }
@@ -54,18 +60,20 @@ async function placeByExercise(batch: WrittenBatch, sets: SetLog[]) {
  * exercise's history continue its stored state. Anything else replays that one exercise.
  */
 export async function keepBests(batch: WrittenBatch): Promise<void> {
+  const { tx, patient } = batch;
   const { added, rewritten } = await whatChanged(batch);
   const appended = await placeByExercise(batch, added);
-  const stored = await readStates(batch, [...new Set([...rewritten, ...appended.keys()])]);
+  const rows = await readStates(tx, patient.id, [...rewritten, ...appended.keys()]);
+  const stored = new Map(rows.map(row => [row.exerciseId, row.state]));
   for (const [exerciseId, sets] of appended) {
     const state = stored.get(exerciseId) ?? NO_BESTS;
     if (!sets.every(set => set.isWarmup || comesAfter(state, set))) rewritten.add(exerciseId);
   }
   const { now, later } = await scheduleReplays(batch, rewritten);
   const exerciseIds = [...now, ...appended.keys()].filter(id => !later.has(id));
-  const replayed = await placeByExercise(batch, await readSetsBy(batch, 'exerciseId', [...now]));
+  const replayed = await placeByExercise(batch, await readSetsOfExercises(tx, patient.id, now));
 
-  const states: { exerciseId: string; state: BestsState }[] = [];
+  const states: ExerciseState[] = [];
   const reflagged: SetLog[] = [];
   for (const [exerciseId, exercise] of await findExercises(batch, exerciseIds)) {
     const isReplay = now.has(exerciseId);
@@ -73,15 +81,16 @@ export async function keepBests(batch: WrittenBatch): Promise<void> {
     const from = isReplay ? NO_BESTS : stored.get(exerciseId);
     const { state, beaten } = replayBests(exercise, sets, from);
     states.push({ exerciseId, state });
-    for (const set of sets) {
+    for (const { set } of sets) {
       const isPersonalBest = beaten.has(set.id);
       if (isPersonalBest !== set.isPersonalBest) reflagged.push({ ...set, isPersonalBest });
     }
   }
 
-  await saveStates(batch, states);
+  await saveStates(tx, patient.id, states);
   await replaceBests(
-    batch,
+    tx,
+    patient.id,
     states.filter(next => !isDeepStrictEqual(next.state.held, stored.get(next.exerciseId)?.held)),
   );
   await batch.reissue('setLog', reflagged);

@@ -1,7 +1,7 @@
 import { catalogueExercise, dayAt, exerciseSchema, setProblem } from '@coachfit/core';
 import type { Batch, RecordRules } from '../sync/rules';
-import { readRecords } from '../sync/store';
 import { findExercises } from './exercises';
+import { readStarts } from './queries';
 
 const UNKNOWN_EXERCISE = 'We could not find that exercise.';
 
@@ -63,10 +63,8 @@ export const trainingRules: RecordRules = {
     async prepare(changes, batch) {
       const sets = changes.flatMap(({ data }) => data ?? []);
       const exerciseIds = sets.map(set => set.exerciseId);
-      const workoutIds = sets.map(set => set.workoutLogId);
       const exercises = await findExercises(batch, exerciseIds);
-      const workouts = await readRecords(batch.tx, batch.patient.id, 'workoutLog', workoutIds);
-      const starts = new Map(workouts.map(workout => [workout.id, workout.startedAt]));
+      const starts = await readStarts(batch.tx, batch.patient.id, sets);
 
       for (const { data, stored, refuse } of changes) {
         if (!data) continue;

@@ -130,7 +130,7 @@ test('a later release migrates an earlier backup, and an earlier one refuses a l
   MIGRATIONS['999-later'] = {
     async up(db) {
       await sql`create table shouts (words text)`.execute(db);
-      await sql`insert into shouts select upper(display_name) from users`.execute(db);
+      await sql`insert into shouts select upper("displayName") from users`.execute(db);
     },
   };
   await restore(earlier);

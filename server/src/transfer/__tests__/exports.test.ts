@@ -168,14 +168,13 @@ it('includes the patient’s own posts and pictures, and nobody else’s', async
 });
 
 it('leaves no table that names a member out of that download unawares', async () => {
-  const camelCase = name => name.replace(/_(.)/g, (_, letter) => letter.toUpperCase());
   const tables = (await program.context.db.introspection.getTables())
     .filter(({ columns }) =>
       columns.some(({ name }) =>
-        /^(patient|user|member|owner|author|sender|reporter)_id$/.test(name),
+        /^(patient|user|member|owner|author|sender|reporter)Id$/.test(name),
       ),
     )
-    .map(({ name }) => camelCase(name));
+    .map(({ name }) => name);
   const accountedFor = [...RECORD_TYPES.map(tableOf), ...Object.keys(OWNED_ROWS)];
   expect(tables).toContain('setLogs');
   expect(tables.filter(table => !accountedFor.includes(table))).toEqual([]);
