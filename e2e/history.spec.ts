@@ -61,7 +61,7 @@ test("Today, Bests and an exercise's page tell the same story", async ({ program
   const bests = page.getByRole('group', { name: 'Personal bests' });
   await expect(bests).toContainText(/122\.5 kg.*105 kg × 5\s+Mar 10, 2026/);
   await expect(text(page, '8 reps').locator('..')).toContainText('80 kg');
-  await expect(button(page, /Mar 10\. 105 kg × 5, personal best/)).toBeVisible();
+  await expect(button(page, /Mar 10 .*105 kg × 5, personal best/)).toBeVisible();
   await expectAccessible(page);
 });
 

@@ -98,6 +98,8 @@ test('readings are back-dated, edited and deleted offline, in pounds, far from t
   const page = await open(patient, { now: NOW, timezoneId: 'America/New_York' });
   await expect(page.getByTestId('metric-weight_kg')).toContainText('186.3 lb');
   await openMetric(page);
+  // Skia's loader throws past every handler if the signal goes in the middle of its download.
+  await expect(page.getByTestId('chart').locator('canvas')).toBeVisible({ timeout: 20_000 });
   await goOffline(page);
 
   await button(page, 'Add measurement').click();

@@ -42,7 +42,7 @@ test('a patient imports past workouts, and then earns a best against them', asyn
   await expect(text(page, 'Counts as Squat')).toBeVisible();
   await button(page, /^Kniebeuge/).click();
   await button(page, 'Count as another exercise').click();
-  await button(page.getByRole('dialog'), 'Goblet Squat').click();
+  await button(page.getByRole('dialog'), /^Goblet Squat/).click();
   await expect(text(page, 'Counts as Goblet Squat')).toBeVisible();
   await button(page, 'Import 3 sets').click();
   await expect(text(page, '3 sets imported')).toBeVisible();

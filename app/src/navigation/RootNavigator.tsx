@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect } from 'react';
 import { useStore } from 'react-redux';
+import { ClientDeparture } from '../components/coach/ClientDeparture';
 import { LinkFinisher } from '../components/devices/LinkFinisher';
 import { GoalCelebration } from '../components/goals/GoalCelebration';
 import { PageNotifications } from '../components/schedule/PageNotifications';
@@ -45,6 +46,7 @@ export function RootNavigator() {
           <Root.Screen key={name} name={name} component={component} />
         ))}
       </Root.Navigator>
+      {user.role === 'coach' && <ClientDeparture />}
       {user.role === 'patient' && <GoalCelebration />}
       {user.role === 'patient' && <LinkFinisher patientId={user.id} />}
     </>

@@ -1,8 +1,8 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { Screen } from '../../components/Screen';
-import { ChipGroup, IconButton, showToast } from '../../components/ui';
+import { ChipGroup, IconButton } from '../../components/ui';
 import type { ScreenProps } from '../../navigation/screenTable';
 import { useAppSelector, usePatient } from '../../store/hooks';
 import { selectPatientId } from '../../store/session/selectors';
@@ -32,16 +32,9 @@ export function ClientDetailScreen({ navigation }: ScreenProps<'ClientDetail'>) 
   const { t } = useTranslation();
   const { id, displayName: name } = usePatient();
   const hasLeft = useAppSelector(selectPatientId) === null;
-  const isSignedIn = useAppSelector(state => state.session.user !== null);
   const isWide = useWindowDimensions().width >= layout.column;
   const [chosen, setChosen] = useState<string>();
   const { value, Body } = PANES.find(pane => pane.value === chosen) ?? PANES[0];
-
-  useEffect(() => {
-    if (!hasLeft || !isSignedIn) return;
-    navigation.popToTop();
-    showToast({ message: t('coach.detail.left', { name }) });
-  }, [hasLeft, isSignedIn, name, navigation, t]);
 
   return (
     <Screen
