@@ -55,8 +55,10 @@ test('a coach invites a patient, corrects the address and ends the enrolment', a
   await expect(text(page, 'sam@example.com')).toBeVisible();
 
   const sam = await program.signIn('sam@example.com');
+  await sam.patch('/me', { timeZone: 'Asia/Tokyo' });
   await button(page, 'Back').click();
   await button(page, 'Profile').click();
+  await expect(text(page, 'Asia/Tokyo')).toBeVisible();
   await expect(button(page, /^Send the invitation again/)).toBeVisible();
   await expect(button(page, /^Correct the e-mail/)).toBeHidden();
   expect(await storedKeys(page)).toContain(sam.id);

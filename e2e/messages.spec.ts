@@ -41,6 +41,7 @@ test('acceptance 8: messages written offline queue, then arrive in order once ea
 
   const reconnect = await restartOffline(phone);
   await openTab(phone, 'Messages');
+  await expect(field(phone, 'Write a message')).toHaveValue('');
   await expectNewestFirst(phone, [/Second.*Queued/, /First.*Queued/]);
   await reconnect();
   await expectNewestFirst(phone, [/Second.*Sent/, /First.*Sent/]);
@@ -59,7 +60,10 @@ test('a conversation goes on through a server restart, with typing and photos', 
 }) => {
   const { phone, desk, openThread } = await startChat(program, open);
   await openThread();
-  await write(desk, 'How was it?');
+  await field(desk, 'Write a message').fill('How was it?');
+  await button(desk, 'Back').click();
+  await openThread();
+  await button(desk, 'Send').click();
   await button(phone, /The Coach.*How was it/).click();
 
   await field(phone, 'Write a message').fill('x'.repeat(4001));

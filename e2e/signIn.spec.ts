@@ -17,6 +17,9 @@ test('acceptance 1: an invited patient signs in, onboards and sees an empty Toda
   const page = await open(undefined, { timezoneId: 'America/New_York' });
   await expectAccessible(page);
   await signInAs(page, program, patient);
+  await button(page, 'Sign out').click();
+  await button(page.getByRole('alertdialog'), 'Sign out').click();
+  await signInAs(page, program, patient);
 
   await choice(page, /Imperial/).click();
   await field(page, 'Year of birth').fill('1961');

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { emailField, roleField, userSchema } from './user';
 
 const CODE_MESSAGE = 'Enter the 6-digit code from the e-mail.';
-export const signInCodeField = z
+const signInCodeField = z
   .string(CODE_MESSAGE)
   // A pasted code often carries spaces or a dash.
   .overwrite(code => code.replace(/[\s-]/g, ''))

@@ -6,7 +6,7 @@ export const RECENT_BESTS_DAYS = 14;
 /** Longer, because pain is often why a patient has gone quiet. */
 export const RECENT_PAIN_DAYS = 28;
 
-export const clientSchema = patientSchema.extend({
+const clientSchema = patientSchema.extend({
   /** Until they have, their coach may correct their e-mail. */
   hasSignedIn: z.boolean(),
   /** False until they have signed in and been through Onboarding. */

@@ -7,7 +7,7 @@ export const deviceSourceField = z.enum(DEVICE_SOURCES, 'That is not a device we
 export type DeviceSource = z.infer<typeof deviceSourceField>;
 
 /** What the phone may know of a link. Its id is its source; tokens and cursors stay behind. */
-export const deviceLinkSchema = z.object({
+const deviceLinkSchema = z.object({
   source: deviceSourceField,
   status: z.enum(['linked', 'expired', 'revoked']),
   lastSyncAt: optional(instantField),

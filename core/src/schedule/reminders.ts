@@ -4,7 +4,7 @@ import type { ScheduledItem } from './records';
 import { itemEndMs } from './status';
 
 /** Android holds 50 pending triggers and iOS 64. The rest timer needs one of them. */
-export const MOST_PENDING_REMINDERS = 45;
+const MOST_PENDING_REMINDERS = 45;
 
 const TOGGLE_OF_KIND = {
   workout: 'notifyWorkouts',

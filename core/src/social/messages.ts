@@ -3,7 +3,7 @@ import { idField, instantField, optional, textField } from '../common';
 
 export const messageBodyField = textField(1, 4000, 'Write a message of 1 to 4,000 characters.');
 
-export const messageSchema = z.object({
+const messageSchema = z.object({
   id: idField,
   threadId: idField,
   /** Its place in the thread, from 1. */
@@ -19,7 +19,7 @@ export const messageSchema = z.object({
 export type Message = z.infer<typeof messageSchema>;
 
 /** A conversation as one of its two members sees it. */
-export const threadSchema = z.object({
+const threadSchema = z.object({
   id: idField,
   patientId: idField.nullable(),
   coachId: idField.nullable(),

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { dateField, idField, instantField } from '../common';
-import { recordKind, type Saved } from '../sync/recordKind';
+import { recordKind } from '../sync/recordKind';
 
 export const POSES = ['front', 'side', 'back'] as const;
 export type Pose = (typeof POSES)[number];
@@ -12,7 +12,6 @@ export const progressPhotoSchema = z.object({
   objectKey: idField,
   uploadState: z.enum(['pending', 'uploaded', 'failed']).default('uploaded'),
 });
-export type ProgressPhoto = Saved<typeof progressPhotoSchema>;
 
 export const PHOTO_RECORDS = {
   progressPhoto: recordKind({

@@ -45,7 +45,9 @@ async function enrol(context: Context, tx: Db, { email, displayName, coach }: In
     .where('email', '=', email)
     .executeTakeFirst();
   if (!known) {
-    const member = await createMember(context, { role, email, displayName, coachId }, tx);
+    // Until their own phone says otherwise, a patient most likely lives near their coach.
+    const place = coach && { timeZone: coach.timeZone };
+    const member = await createMember(context, { role, email, displayName, coachId, ...place }, tx);
     return { member, isNew: true };
   }
   if (known.deletedAt) throw new EmailTaken('The account with that e-mail is being deleted.');

@@ -22,7 +22,7 @@ const stamped = (context: Context, author: Member, draft: Draft) => ({
 });
 
 /** Runs `work` while the post can be neither deleted nor judged by anybody else. */
-export function withPost<Result>(
+function withPost<Result>(
   { db }: Context,
   member: Member,
   postId: string,

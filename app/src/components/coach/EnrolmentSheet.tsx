@@ -5,8 +5,7 @@ import {
   useChangeClientEmailMutation,
   useInviteClientMutation,
 } from '../../store/coach/clientsApi';
-import { useAppDispatch, usePatient } from '../../store/hooks';
-import { clientOpened } from '../../store/session/sessionSlice';
+import { usePatient } from '../../store/hooks';
 import { Button, Notice, Sheet, showToast, SubmitButton, Text, TextField, useForm } from '../ui';
 
 interface EnrolmentSheetProps {
@@ -54,16 +53,13 @@ function InviteForm({ onInvited }: EnrolmentFormProps) {
 }
 
 function useEmailForm({ onInvited }: EnrolmentFormProps) {
-  const dispatch = useAppDispatch();
   const patient = usePatient();
   const [changeEmail] = useChangeClientEmailMutation();
   return useForm({
     initialValues: { email: patient.email },
     schema: emailChangeSchema,
     async onSubmit({ email }) {
-      const reply = await changeEmail({ patientId: patient.id, email }).unwrap();
-      dispatch(clientOpened(reply.patient));
-      onInvited(reply);
+      onInvited(await changeEmail({ patientId: patient.id, email }).unwrap());
     },
   });
 }

@@ -13,8 +13,8 @@ export function Byline({ writing, children }: { writing: Writing; children?: Rea
     <Row gap="md">
       <Avatar name={writing.authorName} size={36} />
       <Stack grow gap="none">
-        <Row>
-          <Text variant="strong" numberOfLines={1}>
+        <Row wrap gap="xs">
+          <Text variant="strong" numberOfLines={2}>
             {writing.authorName}
           </Text>
           {writing.authorRole === 'coach' && <Chip tone="mint" label={t('community.coach')} />}

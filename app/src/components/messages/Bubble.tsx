@@ -13,7 +13,7 @@ const STATE_ICONS = {
   read: 'doubleCheck',
   failed: 'warning',
 } as const;
-export type DeliveryState = keyof typeof STATE_ICONS;
+type DeliveryState = keyof typeof STATE_ICONS;
 
 interface BubbleProps {
   body: string | null;

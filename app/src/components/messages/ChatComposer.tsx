@@ -8,7 +8,13 @@ import { ImageSourceButtons } from '../photos/ImageSourceButtons';
 import { IconButton, Sheet } from '../ui';
 import { Composer } from './Composer';
 
-export function ChatComposer({ to, draft }: { to: ThreadAddress; draft?: string }) {
+interface ChatComposerProps {
+  to: ThreadAddress;
+  draftKey: string;
+  draft?: string;
+}
+
+export function ChatComposer({ to, draftKey, draft }: ChatComposerProps) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const [attaching, setAttaching] = useState(false);
@@ -17,6 +23,8 @@ export function ChatComposer({ to, draft }: { to: ThreadAddress; draft?: string 
     <>
       <Composer
         key={draft}
+        // A prefilled message leaves alone whatever else was being written.
+        draftKey={[draftKey, draft].join('/')}
         label={t('messages.write')}
         rule={messageBodyField}
         initialText={draft}

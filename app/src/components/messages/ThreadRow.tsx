@@ -23,8 +23,8 @@ export function ThreadRow({ thread, quote, now, onPress }: ThreadRowProps) {
       <Row gap="md">
         <Avatar name={otherName} />
         <Stack grow gap="none">
-          <Row>
-            <Text grow variant="strong" numberOfLines={1}>
+          <Row wrap gap="xs" justify="space-between">
+            <Text variant="strong" numberOfLines={2}>
               {otherName}
             </Text>
             {sentAt && <Text variant="caption">{formatTimeAgo(sentAt, now)}</Text>}

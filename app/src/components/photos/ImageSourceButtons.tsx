@@ -2,7 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ImageSource } from '../../services/imagePick';
 import { openSystemSettings, pickImage } from '../../services/imagePicker';
-import { Button, Notice, Row, showError } from '../ui';
+import { SideBySide } from '../SideBySide';
+import { Button, Notice, showError } from '../ui';
 
 /** Camera or gallery. A refused camera leaves the gallery, and a way to the phone's settings. */
 export function ImageSourceButtons({ onPicked }: { onPicked(uri: string): unknown }) {
@@ -27,7 +28,7 @@ export function ImageSourceButtons({ onPicked }: { onPicked(uri: string): unknow
           action={{ label: t('photos.openSettings'), onPress: () => allow().catch(showError) }}
         />
       )}
-      <Row>
+      <SideBySide>
         {(['camera', 'gallery'] as const)
           .filter(source => source !== denied)
           .map(source => (
@@ -40,7 +41,7 @@ export function ImageSourceButtons({ onPicked }: { onPicked(uri: string): unknow
               onPress={() => pick(source).catch(showError)}
             />
           ))}
-      </Row>
+      </SideBySide>
     </>
   );
 }

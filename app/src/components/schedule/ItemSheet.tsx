@@ -1,19 +1,18 @@
-import { dayAt, type Patient, reminderTimeMs, type ScheduledItem } from '@coachfit/core';
+import { dayAt, reminderTimeMs, type ScheduledItem } from '@coachfit/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { i18n } from '../../locales';
+import { useClientsQuery } from '../../store/coach/clientsApi';
 import { usePatient, useUser } from '../../store/hooks';
 import { usePlanItemMutation } from '../../store/schedule/api';
 import { formatDay, formatTime } from '../../utils/format';
 import { formatWhen } from '../../utils/formatSchedule';
 import { newId } from '../../utils/ids';
 import { localDay, useNow } from '../../utils/useClock';
+import { SideBySide } from '../SideBySide';
 import {
-  ChoiceField,
   DateField,
   Notice,
   NumberField,
-  Row,
   Sheet,
   showToast,
   SubmitButton,
@@ -22,7 +21,7 @@ import {
   useForm,
 } from '../ui';
 import { dateAndTimeOf, itemFormSchema, startOf, suggestedStartMs } from './itemForm';
-import { useLeadTimes } from './useLeadTimes';
+import { LeadTimeField } from './LeadTimeField';
 
 const USUAL_MINUTES = { workout: 45, activity: 30, appointment: 30 };
 
@@ -33,11 +32,15 @@ interface ItemFormProps {
 }
 
 /** The same instant on the patient's clock, where that is not the coach's. */
-function timeForPatient(startsAt: string, { displayName, timeZone }: Patient): string | undefined {
+function TimeForPatient({ startsAt }: { startsAt: string }) {
+  const { t } = useTranslation();
+  // They may have signed in or travelled since the coach opened them.
+  useClientsQuery();
+  const { displayName: name, timeZone } = usePatient();
   const [day, time] = [dayAt(startsAt, timeZone), formatTime(startsAt, timeZone)];
-  if (day === localDay(startsAt) && time === formatTime(startsAt)) return undefined;
-  const when = i18n.t('schedule.when', { day: formatDay(day, 'medium'), time });
-  return i18n.t('schedule.form.theirTime', { name: displayName, when });
+  if (day === localDay(startsAt) && time === formatTime(startsAt)) return null;
+  const when = t('schedule.when', { day: formatDay(day, 'medium'), time });
+  return <Notice icon="clock" message={t('schedule.form.theirTime', { name, when })} />;
 }
 
 function ItemForm({ subject, onClose }: ItemFormProps) {
@@ -45,7 +48,6 @@ function ItemForm({ subject, onClose }: ItemFormProps) {
   const user = useUser();
   const patient = usePatient();
   const nowMs = useNow();
-  const leadTimes = useLeadTimes();
   const [planItem] = usePlanItemMutation();
   const { kind, planDayId, title } = subject;
   const stored = 'id' in subject ? subject : undefined;
@@ -88,7 +90,7 @@ function ItemForm({ subject, onClose }: ItemFormProps) {
           {...form.field('title')}
         />
       )}
-      <Row align="flex-start" gap="md">
+      <SideBySide>
         <DateField
           grow
           label={t('schedule.form.date')}
@@ -96,8 +98,8 @@ function ItemForm({ subject, onClose }: ItemFormProps) {
           {...form.field('date')}
         />
         <TimeField grow label={t('schedule.form.time')} {...form.field('time')} />
-      </Row>
-      {!isOwn && startsAt && <Notice icon="clock" message={timeForPatient(startsAt, patient)} />}
+      </SideBySide>
+      {!isOwn && startsAt && <TimeForPatient startsAt={startsAt} />}
       <NumberField
         whole
         label={t('schedule.form.length')}
@@ -105,11 +107,10 @@ function ItemForm({ subject, onClose }: ItemFormProps) {
         {...form.field('durationMin')}
       />
       {isOwn && (
-        <ChoiceField
-          look="fill"
+        <LeadTimeField
           label={t('schedule.form.reminder')}
           hint={isTooSoon ? t('schedule.form.reminderPassed') : undefined}
-          options={leadTimes}
+
           {...form.field('reminderMin')}
         />
       )}

@@ -2,9 +2,9 @@ import type { ProfileChange } from '@coachfit/core';
 import { useTranslation } from 'react-i18next';
 import { useAppDispatch, useUser } from '../../store/hooks';
 import { updateProfile } from '../../store/session/profile';
-import { Card, ChoiceField, ListCard, SectionHeading, showError, ToggleRow } from '../ui';
+import { Card, ListCard, SectionHeading, showError, ToggleRow } from '../ui';
 import { AccessNotice } from './AccessNotice';
-import { useLeadTimes } from './useLeadTimes';
+import { LeadTimeField } from './LeadTimeField';
 
 /** Reminders go to the patient alone, so a coach has only messages to choose about. */
 const TOGGLES = {
@@ -18,7 +18,6 @@ export function ReminderSettings() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const user = useUser();
-  const leadTimes = useLeadTimes();
   const isPatient = user.role === 'patient';
   const change = (profile: ProfileChange) => dispatch(updateProfile(profile)).catch(showError);
   return (
@@ -37,11 +36,10 @@ export function ReminderSettings() {
       </ListCard>
       {isPatient && (
         <Card>
-          <ChoiceField
-            look="fill"
+          <LeadTimeField
             label={t('schedule.leadTime')}
             hint={t('schedule.leadTimeHelp')}
-            options={leadTimes}
+
             value={user.reminderMin}
             onChange={reminderMin => change({ reminderMin })}
           />

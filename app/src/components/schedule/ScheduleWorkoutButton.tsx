@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../ui';
+import { useIsCramped } from '../useIsCramped';
 import { ItemSheet } from './ItemSheet';
 
 /** "Schedule" on Workout Detail. */
@@ -10,6 +11,7 @@ export function ScheduleWorkoutButton(day: { planDayId: string; title: string })
   return (
     <>
       <Button
+        grow={useIsCramped()}
         variant="secondary"
         icon="calendar"
         title={t('schedule.title')}

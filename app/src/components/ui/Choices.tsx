@@ -1,5 +1,13 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { palette, radius, space, tint } from '../../theme';
+import {
+  ScrollView,
+  type StyleProp,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type ViewStyle,
+} from 'react-native';
+import { layout, palette, radius, space, tint, type Tone } from '../../theme';
+import { useIsCramped } from '../useIsCramped';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -25,18 +33,19 @@ interface ChipGroupProps<Value extends ChoiceValue> extends ChoicesProps<Value> 
   flow?: 'wrap' | 'fill' | 'scroll';
 }
 
-/** Pills of which one is chosen. */
-export function ChipGroup<Value extends ChoiceValue>({
-  label,
-  options,
-  value,
-  onChange,
-  flow = 'wrap',
-}: ChipGroupProps<Value>) {
-  const group = (
-    <View role="radiogroup" aria-label={label} style={[styles.pills, styles[flow]]}>
+interface RadiosProps<Value extends ChoiceValue> extends ChoicesProps<Value> {
+  style: StyleProp<ViewStyle>;
+  targetStyle: StyleProp<ViewStyle>;
+  lookOf: (chosen: boolean) => { surface: StyleProp<ViewStyle>; tone: Tone };
+}
+
+function Radios<Value extends ChoiceValue>(props: RadiosProps<Value>) {
+  const { label, options, value, onChange, style, targetStyle, lookOf } = props;
+  return (
+    <View role="radiogroup" aria-label={label} style={style}>
       {options.map(option => {
         const chosen = option.value === value;
+        const { surface, tone } = lookOf(chosen);
         return (
           <Touchable
             key={String(option.value)}
@@ -44,12 +53,10 @@ export function ChipGroup<Value extends ChoiceValue>({
             aria-checked={chosen}
             label={option.spoken}
             onPress={() => onChange(option.value)}
-            style={[styles.target, flow === 'fill' && styles.share]}
+            style={targetStyle}
           >
-            <View
-              style={[styles.pill, flow === 'fill' && styles.narrow, chosen && styles.chosenPill]}
-            >
-              <Text variant="label" align="center" tone={chosen ? 'onBright' : 'soft'}>
+            <View style={surface}>
+              <Text variant="label" align="center" tone={tone}>
                 {option.label}
               </Text>
             </View>
@@ -57,6 +64,31 @@ export function ChipGroup<Value extends ChoiceValue>({
         );
       })}
     </View>
+  );
+}
+
+/** Pills of which one is chosen. */
+export function ChipGroup<Value extends ChoiceValue>({
+  flow: wanted = 'wrap',
+  ...choices
+}: ChipGroupProps<Value>) {
+  // One line cannot hold large text, and a mouse cannot swipe a row sideways.
+  const mustWrap = {
+    wrap: true,
+    fill: useIsCramped(),
+    scroll: useWindowDimensions().width >= layout.column,
+  };
+  const flow = mustWrap[wanted] ? 'wrap' : wanted;
+  const group = (
+    <Radios
+      {...choices}
+      style={[styles.pills, styles[flow]]}
+      targetStyle={[styles.target, flow === 'fill' && styles.share]}
+      lookOf={chosen => ({
+        surface: [styles.pill, flow === 'fill' && styles.narrow, chosen && styles.chosenPill],
+        tone: chosen ? 'onBright' : 'soft',
+      })}
+    />
   );
   if (flow !== 'scroll') return group;
   return (
@@ -72,34 +104,17 @@ export function ChipGroup<Value extends ChoiceValue>({
 }
 
 /** Two to four views or values in a trough. */
-export function Segmented<Value extends ChoiceValue>({
-  label,
-  options,
-  value,
-  onChange,
-}: ChoicesProps<Value>) {
+export function Segmented<Value extends ChoiceValue>(choices: ChoicesProps<Value>) {
   return (
-    <View role="radiogroup" aria-label={label} style={styles.trough}>
-      {options.map(option => {
-        const chosen = option.value === value;
-        return (
-          <Touchable
-            key={String(option.value)}
-            role="radio"
-            aria-checked={chosen}
-            label={option.spoken}
-            onPress={() => onChange(option.value)}
-            style={styles.segment}
-          >
-            <View style={[styles.thumb, chosen && styles.chosenThumb]}>
-              <Text variant="label" align="center" tone={chosen ? 'plain' : 'muted'}>
-                {option.label}
-              </Text>
-            </View>
-          </Touchable>
-        );
+    <Radios
+      {...choices}
+      style={styles.trough}
+      targetStyle={styles.segment}
+      lookOf={chosen => ({
+        surface: [styles.thumb, chosen && styles.chosenThumb],
+        tone: chosen ? 'plain' : 'muted',
       })}
-    </View>
+    />
   );
 }
 

@@ -31,15 +31,15 @@ export function WashFill({ wash }: { wash: Wash }) {
 }
 
 /** A soft light in the top left corner of a screen. */
-export function CornerGlow({ color = palette.mint }: { color?: string }) {
+export function CornerGlow() {
   return (
     <View style={[styles.glow, styles.untouchable]}>
       <Paint>
         {id => (
           <RadialGradient id={id} cx="0" cy="0" fx="0" fy="0" r="1">
-            <Stop offset="0" stopColor={color} stopOpacity={0.2} />
-            <Stop offset="0.5" stopColor={color} stopOpacity={0.06} />
-            <Stop offset="1" stopColor={color} stopOpacity={0} />
+            <Stop offset="0" stopColor={palette.mint} stopOpacity={0.2} />
+            <Stop offset="0.5" stopColor={palette.mint} stopOpacity={0.06} />
+            <Stop offset="1" stopColor={palette.mint} stopOpacity={0} />
           </RadialGradient>
         )}
       </Paint>

@@ -1,17 +1,20 @@
 import { Children, Fragment, isValidElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { space, type Tone } from '../../theme';
 import { Icon, type IconName } from '../icons';
+import { useIsCramped } from '../useIsCramped';
 import { Card } from './Card';
 import { Divider, Row } from './Layout';
 import { IconDisc } from './Marks';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+const LEAST_TEXT_WIDTH = 104;
+
 interface ListRowProps {
   title: string;
   detail?: string;
-  /** Drawn on a disc at the left, unless `leading` is given. */
+  /** Drawn on a disc at the left, unless `leading` is given or large text needs the room. */
   icon?: IconName;
   leading?: ReactNode;
   /** Colours the icon; `danger` colours the title too. */
@@ -44,21 +47,26 @@ export function ListRow({
   disabled,
   testID,
 }: ListRowProps) {
+  const { fontScale } = useWindowDimensions();
+  const isCramped = useIsCramped();
   const content = (
     <>
-      {leading ?? (icon && <IconDisc icon={icon} tone={tone} />)}
-      <View style={styles.texts}>
-        <Text tone={tone === 'danger' ? tone : 'plain'} style={styles.title}>
-          {title}
-        </Text>
-        {detail ? <Text variant="detail">{detail}</Text> : null}
-      </View>
-      {value ? (
-        <Text tone="soft" align="right" style={styles.value}>
-          {value}
-        </Text>
-      ) : null}
-      {trailing}
+      {leading ?? (icon && !isCramped && <IconDisc icon={icon} tone={tone} />)}
+      {/* What trails drops under the words instead of squeezing them. */}
+      <Row grow wrap gap="none" style={styles.middle}>
+        <View style={[styles.texts, { flexBasis: LEAST_TEXT_WIDTH * fontScale }]}>
+          <Text tone={tone === 'danger' ? tone : 'plain'} style={styles.title}>
+            {title}
+          </Text>
+          {detail ? <Text variant="detail">{detail}</Text> : null}
+        </View>
+        {value ? (
+          <Text tone="soft" style={styles.value}>
+            {value}
+          </Text>
+        ) : null}
+        {trailing}
+      </Row>
       {chevron && <Icon name="chevronRight" size={16} tone="muted" />}
     </>
   );
@@ -99,8 +107,9 @@ const styles = StyleSheet.create({
     minHeight: 56,
     paddingVertical: space.md - 2,
   },
-  texts: { flex: 1, gap: 1 },
+  middle: { columnGap: space.md, rowGap: space.xs },
+  texts: { flexGrow: 1, flexShrink: 1, gap: 1 },
   title: { fontWeight: '600' },
-  value: { maxWidth: '50%', fontVariant: ['tabular-nums'] },
+  value: { maxWidth: '100%', fontVariant: ['tabular-nums'] },
   card: { paddingHorizontal: space.lg, paddingVertical: 2 },
 });

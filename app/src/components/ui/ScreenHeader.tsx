@@ -6,6 +6,9 @@ import { IconButton } from './IconButton';
 import { columnStyle, Row, Stack } from './Layout';
 import { Text } from './Text';
 
+/** A header never scrolls away, and shares its line with buttons. */
+const MAX_SCALE = { large: 1.1, compact: 1.25 };
+
 export interface ScreenHeaderProps {
   title: string;
   eyebrow?: string;
@@ -17,8 +20,9 @@ export interface ScreenHeaderProps {
 
 export function ScreenHeader({ title, eyebrow, onBack, actions }: ScreenHeaderProps) {
   const { t } = useTranslation();
+  const size = onBack ? 'compact' : 'large';
   return (
-    <Row style={[columnStyle, onBack ? styles.compact : styles.large]}>
+    <Row style={[columnStyle, styles[size]]}>
       {onBack && (
         <IconButton
           icon="chevronLeft"
@@ -31,11 +35,21 @@ export function ScreenHeader({ title, eyebrow, onBack, actions }: ScreenHeaderPr
       )}
       <Stack gap="none" grow>
         {eyebrow ? (
-          <Text variant="eyebrow" tone="mint" numberOfLines={1}>
+          <Text
+            variant="eyebrow"
+            tone="mint"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_SCALE.compact}
+          >
             {eyebrow}
           </Text>
         ) : null}
-        <Text role="heading" variant={onBack ? 'title' : 'headline'} numberOfLines={2}>
+        <Text
+          role="heading"
+          variant={onBack ? 'title' : 'headline'}
+          numberOfLines={2}
+          maxFontSizeMultiplier={MAX_SCALE[size]}
+        >
           {title}
         </Text>
       </Stack>

@@ -7,7 +7,7 @@ export const OnWashContext = createContext(false);
 
 const QUIET_VARIANTS: readonly TextVariant[] = ['detail', 'caption', 'eyebrow'];
 
-export interface TextProps extends NativeTextProps {
+interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   /** Muted by default for detail, caption and eyebrow; otherwise plain. */
   tone?: Tone;
@@ -49,6 +49,7 @@ const toneStyles = styleForEach(tones, color => ({ color }));
 const styles = StyleSheet.create({
   center: { textAlign: 'center' },
   right: { textAlign: 'right' },
-  grow: { flex: 1 },
+  // Or a browser lets a long word, such as an e-mail address, push the row off the screen.
+  grow: { flex: 1, minWidth: 0 },
   shrink: { flexShrink: 1 },
 });

@@ -7,13 +7,10 @@ export const common = {
   delete: 'Delete',
   dismiss: 'Dismiss',
   done: 'Done',
-  edit: 'Edit',
   loading: 'Loading…',
-  more: 'More',
   remove: 'Remove',
   retry: 'Try again',
   save: 'Save',
-  search: 'Search',
   seeAll: 'See all',
   undo: 'Undo',
 

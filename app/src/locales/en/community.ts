@@ -9,6 +9,8 @@ export const community = {
   post: 'Post',
   posted: 'Posted to the community.',
   postTitle: 'Post',
+  gone: 'This post is no longer here',
+  goneHelp: 'It was deleted, or is hidden until a coach has looked at it.',
   photoBy: 'Photo from {{name}}',
   likes_zero: 'Like',
   likes_one: '{{count}} like',

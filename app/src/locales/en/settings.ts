@@ -7,7 +7,7 @@ export const settings = {
   signOut: {
     title: 'Sign out',
     question: 'Sign out?',
-    allSent: 'Everything is saved to your account, and will be here when you sign in again.',
+    allSent: 'All that you have saved is in your account, and will be here when you sign in again.',
     unsent_one:
       '{{count}} change has not been sent yet. It stays on this device, and is sent only when you sign in here again.',
     unsent_other:

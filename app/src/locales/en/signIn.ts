@@ -1,6 +1,6 @@
 export const signIn = {
   title: 'Welcome',
-  help: 'Sign in with the e-mail address that your coach invited. There is no password.',
+  help: 'Sign in with the e-mail address that your invitation came to. There is no password.',
   email: 'E-mail',
   sendCode: 'Send me a code',
   codeTitle: 'Check your e-mail',
@@ -28,6 +28,7 @@ export const signIn = {
     },
     reminders: { title: 'Reminders', help: 'One last thing, and you are ready.' },
   },
+  signedInAs: 'Signed in as {{email}}',
   continue: 'Continue',
   units: 'Units',
   metric: 'Metric (kg, cm)',
@@ -38,7 +39,7 @@ export const signIn = {
   heightFeet: 'Height, feet',
   heightInches: 'Inches',
   heightRange: 'Enter a height between {{min}} and {{max}}.',
-  reminderTitle: 'A nudge before each plan',
+  reminderTitle: 'A nudge before it starts',
   reminderMessage:
     'We can remind you before your workouts, activities and appointments. You choose which, and how early.',
   allowReminders: 'Allow reminders',

@@ -97,7 +97,7 @@ export function PlanBuilderScreen({ route }: ScreenProps<'PlanBuilder'>) {
       footer={
         <>
           <Notice tone="error" message={fieldProblem ?? form.error} />
-          <Row>
+          <Row align="stretch">
             <Button
               {...saveButton(content.status)}
               variant={isDraft ? 'neutral' : 'primary'}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { confirmDelete } from '../../components/community/confirmDelete';
 import { PostBody } from '../../components/community/PostCard';
 import { TabScreen } from '../../components/Screen';
+import { SideBySide } from '../../components/SideBySide';
 import { QueryView } from '../../components/sync';
 import { Button, Card, Chip, EmptyState, Row, showError, Text } from '../../components/ui';
 import { useDecideMutation, useModerationQueueQuery } from '../../store/community/api';
@@ -17,19 +18,19 @@ function ReportedPost({ post }: { post: ModerationQueue['posts'][number] }) {
   }
   return (
     <Card gap="md">
-      <PostBody
-        post={post}
-        control={post.hidden && <Chip tone="amber" label={t('community.hidden')} />}
-      />
+      <PostBody post={post} />
       <Card variant="well" padding="md" gap="xs">
-        <Text variant="eyebrow">{t('community.reports', { count: post.reasons.length })}</Text>
+        <Row wrap justify="space-between">
+          <Text variant="eyebrow">{t('community.reports', { count: post.reasons.length })}</Text>
+          {post.hidden && <Chip tone="amber" label={t('community.hidden')} />}
+        </Row>
         {post.reasons.map((reason, index) => (
           <Text key={index} tone="soft">
             {reason}
           </Text>
         ))}
       </Card>
-      <Row>
+      <SideBySide>
         <Button
           grow
           variant="danger"
@@ -44,7 +45,7 @@ function ReportedPost({ post }: { post: ModerationQueue['posts'][number] }) {
           title={t(post.hidden ? 'community.restore' : 'community.keep')}
           onPress={() => settle('restore').catch(showError)}
         />
-      </Row>
+      </SideBySide>
     </Card>
   );
 }

@@ -7,8 +7,9 @@ import { PostCard } from '../../components/community/PostCard';
 import { Composer } from '../../components/messages/Composer';
 import { Screen } from '../../components/Screen';
 import { QueryView } from '../../components/sync';
-import { Card, IconButton, SectionHeading, showError, Text } from '../../components/ui';
+import { Card, EmptyState, IconButton, SectionHeading, showError, Text } from '../../components/ui';
 import type { ScreenProps } from '../../navigation/screenTable';
+import { ApiError } from '../../services/errors';
 import {
   useAddCommentMutation,
   useDeleteCommentMutation,
@@ -52,12 +53,24 @@ export function PostScreen({ navigation, route }: ScreenProps<'Post'>) {
     clientId.current = newId();
   }
 
+  if (discussion.error instanceof ApiError && discussion.error.status === 404) {
+    return (
+      <Screen title={t('community.postTitle')}>
+        <EmptyState
+          icon="community"
+          title={t('community.gone')}
+          message={t('community.goneHelp')}
+        />
+      </Screen>
+    );
+  }
   return (
     <Screen
       title={t('community.postTitle')}
       footer={
         <Composer
           label={t('community.writeComment')}
+          draftKey={postId}
           rule={newCommentSchema.shape.body}
           onSend={send}
         />

@@ -24,10 +24,11 @@ export function Conversation({ Frame, threadId, patientId, draft, ...page }: Con
   );
   // Writing works before the thread is known, as on a phone that has had no signal yet.
   const to = { threadId: thread?.id ?? threadId ?? null, patientId: patientId ?? null };
+  const ofPatient = thread?.patientId ?? patientId;
   const queued = useAppSelector(messageQueue.select).filter(message =>
     message.threadId && to.threadId
       ? message.threadId === to.threadId
-      : !isCoach || message.patientId === (thread?.patientId ?? patientId),
+      : !isCoach || message.patientId === ofPatient,
   );
 
   return (
@@ -41,7 +42,7 @@ export function Conversation({ Frame, threadId, patientId, draft, ...page }: Con
             {t('messages.ended')}
           </Text>
         ) : (
-          <ChatComposer to={to} draft={draft} />
+          ofPatient && <ChatComposer to={to} draftKey={ofPatient} draft={draft} />
         )
       }
     >

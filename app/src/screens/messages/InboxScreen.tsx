@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 import { ThreadRow } from '../../components/messages/ThreadRow';
+import { AccessNotice } from '../../components/schedule/AccessNotice';
 import { Screen, TabScreen } from '../../components/Screen';
 import { QueryView } from '../../components/sync';
 import { EmptyState, listProps } from '../../components/ui';
@@ -15,6 +16,8 @@ function ThreadList() {
     <FlatList
       {...listProps({ onRefresh: query.refetch })}
       data={query.data?.threads}
+      // A coach has no Onboarding to be asked in.
+      ListHeaderComponent={<AccessNotice only={['unasked']} />}
       renderItem={({ item }) => <ThreadRow thread={item} now={now} />}
       ListEmptyComponent={
         <QueryView query={query}>

@@ -55,7 +55,8 @@ function Comparison({ photos }: { photos: Photo[] }) {
           <ChipGroup
             flow="scroll"
             label={t(`photos.${side}`)}
-            options={options}
+            // Each row begins with its first choice, which would otherwise be out of sight.
+            options={side === 'left' ? [...options].reverse() : options}
             value={photo.id}
             onChange={id => setChosen({ ...chosen, [side]: id })}
           />

@@ -6,6 +6,7 @@ import { usePaneListProps } from '../../components/Pane';
 import { AddPhotoSheet } from '../../components/photos/AddPhotoSheet';
 import { PhotoSheet } from '../../components/photos/PhotoSheet';
 import { PhotoTile } from '../../components/photos/PhotoTile';
+import { SideBySide } from '../../components/SideBySide';
 import { WhenLoaded } from '../../components/sync';
 import { Button, EmptyState, Row, SectionHeading, Stack } from '../../components/ui';
 import { useAppNavigation } from '../../navigation/navigate';
@@ -37,7 +38,7 @@ export function PhotosPane() {
         initialNumToRender={4}
         ListHeaderComponent={
           photos.length > 0 ? (
-            <Row>
+            <SideBySide>
               {!isCoach && <Button grow icon="camera" title={add.label} onPress={add.onPress} />}
               <Button
                 grow
@@ -46,7 +47,7 @@ export function PhotosPane() {
                 title={t('photos.compare')}
                 onPress={() => navigation.navigate('ComparePhotos')}
               />
-            </Row>
+            </SideBySide>
           ) : null
         }
         ListEmptyComponent={

@@ -4,6 +4,7 @@ import { exerciseColor } from '../../components/history/exerciseColor';
 import { StartWorkoutButton } from '../../components/logger/StartWorkoutButton';
 import { ScheduleWorkoutButton } from '../../components/schedule/ScheduleWorkoutButton';
 import { Screen } from '../../components/Screen';
+import { SideBySide } from '../../components/SideBySide';
 import { WhenLoaded } from '../../components/sync';
 import { Card, Chip, EmptyState, Icon, Row, Stack, Text } from '../../components/ui';
 import { useAppNavigation } from '../../navigation/navigate';
@@ -100,11 +101,11 @@ export function WorkoutDetailScreen({ route, navigation }: ScreenProps<'WorkoutD
       footer={
         day &&
         !isCoach && (
-          <Row>
+          <SideBySide>
             <ScheduleWorkoutButton planDayId={day.id} title={day.title} />
             {/* The logger takes this screen's place, so that finishing leads back to the plan. */}
             <StartWorkoutButton grow {...route.params} onStart={() => navigation.goBack()} />
-          </Row>
+          </SideBySide>
         )
       }
     >

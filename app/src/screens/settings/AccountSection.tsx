@@ -2,20 +2,19 @@ import { emailField } from '@coachfit/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
+import { useSignOut } from '../../components/profile/useSignOut';
 import {
-  confirm,
   ListCard,
   ListRow,
   SectionHeading,
   Sheet,
-  showError,
   SubmitButton,
   Text,
   TextField,
   useForm,
 } from '../../components/ui';
 import { useAppDispatch, useUser } from '../../store/hooks';
-import { countUnsent, deleteAccount, signOut } from '../../store/session/lifecycle';
+import { deleteAccount } from '../../store/session/lifecycle';
 
 /** Asks for the member's own address, so that no stray tap can delete an account. */
 function DeleteAccountForm() {
@@ -47,20 +46,8 @@ function DeleteAccountForm() {
 
 export function AccountSection() {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
+  const signOut = useSignOut();
   const [deleting, setDeleting] = useState(false);
-
-  async function askToSignOut() {
-    const count = await dispatch(countUnsent());
-    const confirmed = await confirm({
-      title: t('settings.signOut.question'),
-      message: count > 0 ? t('settings.signOut.unsent', { count }) : t('settings.signOut.allSent'),
-      confirmLabel: t('settings.signOut.title'),
-      destructive: count > 0,
-    });
-    if (confirmed) await dispatch(signOut('asked'));
-  }
-
   return (
     <>
       <SectionHeading title={t('settings.account')} />
@@ -69,7 +56,7 @@ export function AccountSection() {
           icon="signOut"
           tone="slate"
           title={t('settings.signOut.title')}
-          onPress={() => askToSignOut().catch(showError)}
+          onPress={signOut}
         />
         <ListRow
           icon="trash"

@@ -1,8 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { FirstGoalStep } from '../../components/goals/FirstGoalStep';
 import { aboutYouSchema, aboutYouValues } from '../../components/profile/aboutYou';
 import { AboutYouFields } from '../../components/profile/AboutYouFields';
+import { useSignOut } from '../../components/profile/useSignOut';
 import { SyncBanner } from '../../components/sync/SyncBanner';
 import {
   Button,
@@ -20,6 +22,7 @@ import {
 import { requestNotificationPermission } from '../../services/notificationPermission';
 import { useAppDispatch, useUser } from '../../store/hooks';
 import { updateProfile } from '../../store/session/profile';
+import { space } from '../../theme';
 
 function AboutYouStep({ onDone }: { onDone(): void }) {
   const { t } = useTranslation();
@@ -70,6 +73,8 @@ const STEPS = [
 
 export function OnboardingScreen() {
   const { t } = useTranslation();
+  const { email } = useUser();
+  const signOut = useSignOut();
   const [index, setIndex] = useState(0);
   const { name, Body } = STEPS[index] ?? STEPS[0];
   const step = t('signIn.step', { step: index + 1, steps: STEPS.length });
@@ -88,6 +93,17 @@ export function OnboardingScreen() {
         <Text tone="soft">{t(`signIn.steps.${name}.help`)}</Text>
         <Body onDone={() => setIndex(index + 1)} />
       </Stack>
+      <Stack gap="none" align="center" style={styles.account}>
+        <Text variant="detail" align="center" style={styles.address}>
+          {t('signIn.signedInAs', { email })}
+        </Text>
+        <Button compact variant="quiet" title={t('settings.signOut.title')} onPress={signOut} />
+      </Stack>
     </Page>
   );
 }
+
+const styles = StyleSheet.create({
+  account: { marginTop: 'auto', paddingTop: space.lg },
+  address: { maxWidth: '100%' },
+});

@@ -1,6 +1,7 @@
 import type { ClientsReply, InvitationRequest, InvitedReply } from '@coachfit/core';
 import { messagesApi } from '../messages/api';
 import type { Runtime } from '../Runtime';
+import { clientsListed } from '../session/sessionSlice';
 
 /** Follows a call that succeeded. One that failed is shown by the screen that made it. */
 async function whenAnswered<Data>(
@@ -20,9 +21,10 @@ const clientsApi = messagesApi.enhanceEndpoints({ addTagTypes: ['Clients'] }).in
       query: () => ({ url: '/clients' }),
       providesTags: ['Clients'],
       onQueryStarted: (_nothing, call) =>
-        whenAnswered(call, ({ clients }, account) =>
-          account.keepOnlyClients(clients.map(({ id }) => id)),
-        ),
+        whenAnswered(call, ({ clients }, account) => {
+          call.dispatch(clientsListed(clients));
+          return account.keepOnlyClients(clients.map(({ id }) => id));
+        }),
     }),
     inviteClient: build.mutation<InvitedReply, InvitationRequest>({
       query: data => ({ url: '/clients', method: 'POST', data }),

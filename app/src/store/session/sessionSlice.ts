@@ -37,6 +37,9 @@ export const sessionSlice = createSlice({
     clientOpened(state, { payload: client }: PayloadAction<Patient>) {
       state.client = client;
     },
+    clientsListed(state, { payload: clients }: PayloadAction<Patient[]>) {
+      state.client = clients.find(({ id }) => id === state.client?.id) ?? state.client;
+    },
     signedOut: (_state, { payload: signOutReason }: PayloadAction<SignOutReason>) => ({
       ...initialState,
       status: 'ready' as const,
@@ -49,5 +52,11 @@ export const sessionSlice = createSlice({
     }),
 });
 
-export const { sessionOpened, sessionHalted, profileChanged, clientOpened, signedOut } =
-  sessionSlice.actions;
+export const {
+  sessionOpened,
+  sessionHalted,
+  profileChanged,
+  clientOpened,
+  clientsListed,
+  signedOut,
+} = sessionSlice.actions;

@@ -14,6 +14,7 @@ import { useTranslation } from 'react-i18next';
 import { newId } from '../../../utils/ids';
 import type { ExerciseData } from '../../exercises/ExerciseForm';
 import { ExercisePickerSheet } from '../../exercises/ExercisePickerSheet';
+import { SideBySide } from '../../SideBySide';
 import { Button, Card, EmptyState, type MenuAction, Row, Stack, Stepper } from '../../ui';
 import { OptionsButton } from '../OptionsButton';
 import { DayCard } from './DayCard';
@@ -124,7 +125,7 @@ export function WeeksEditor(props: WeeksEditorProps) {
           />
         </Card>
       )}
-      <Row>
+      <SideBySide>
         <Button
           grow
           variant="neutral"
@@ -143,7 +144,7 @@ export function WeeksEditor(props: WeeksEditorProps) {
           disabled={!canAddWeek || week.length === 0}
           onPress={() => insertWeek(week.map(day => copyDay(day, newId)))}
         />
-      </Row>
+      </SideBySide>
       {addingTo && (
         <ExercisePickerSheet
           visible

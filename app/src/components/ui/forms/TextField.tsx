@@ -1,6 +1,13 @@
 import { type ReactNode, type Ref, useContext, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+import {
+  Platform,
+  StyleSheet,
+  TextInput,
+  type TextInputProps,
+  type TextStyle,
+  View,
+} from 'react-native';
 import { palette, space, textStyles } from '../../../theme';
 import { Icon, type IconName } from '../../icons';
 import { IconButton } from '../IconButton';
@@ -125,7 +132,14 @@ const styles = StyleSheet.create({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  multiline: { minHeight: 88, maxHeight: 180, paddingVertical: space.md, textAlignVertical: 'top' },
+  multiline: {
+    minHeight: 88,
+    maxHeight: 180,
+    paddingVertical: space.md,
+    textAlignVertical: 'top',
+    // A phone's field grows with its text without being asked.
+    ...Platform.select({ web: { fieldSizing: 'content' } as TextStyle }),
+  },
   large: { minHeight: 64, fontSize: textStyles.headline.fontSize, fontWeight: '700' },
   unit: { flexShrink: 0 },
   trailing: { marginRight: -space.md + 2 },

@@ -17,7 +17,7 @@ interface FormOptions<Values, Parsed> {
   onSubmit: (parsed: Parsed, typed: Values) => unknown;
 }
 
-export interface FieldBinding<Value> {
+interface FieldBinding<Value> {
   value: Value;
   onChange: (value: Value) => void;
   error?: string;

@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { palette, radius, space } from '../../../theme';
+import { layout, palette, radius, space } from '../../../theme';
 import { explainAndReport } from '../../../utils/errorMessage';
 import { Icon } from '../../icons';
 import { liveInBrowser, useAnnouncement } from '../announce';
@@ -16,8 +16,8 @@ import { createSignal } from './signal';
 
 const BRIEF_MS = 3500;
 const LONG_MS = 8000;
-/** Clears a tab bar or a pinned footer. */
-const LIFT = 84;
+/** Clears a tab bar with a pinned footer or a floating button above it. */
+const LIFT = 144;
 
 interface Toast {
   message: string;
@@ -54,7 +54,11 @@ export function ToastArea({ overSheet }: { overSheet: boolean }) {
       pointerEvents="box-none"
       style={[columnStyle, styles.area, place]}
     >
-      {toast && <ToastCard {...toast} />}
+      {toast && (
+        <View style={overSheet && styles.besideClose}>
+          <ToastCard {...toast} />
+        </View>
+      )}
     </View>
   );
 }
@@ -80,6 +84,8 @@ function ToastCard({ message, tone = 'success', action }: Toast) {
 
 const styles = StyleSheet.create({
   area: { position: 'absolute', maxWidth: 480 },
+  // A tall sheet has its Close button in the top right corner.
+  besideClose: { marginRight: layout.target + space.sm },
   toast: {
     paddingLeft: space.lg,
     paddingRight: space.xs,
