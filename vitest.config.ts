@@ -2,6 +2,8 @@ import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
   test: {
+    // Each test file starts servers of its own, so files can share the modules, which load slowly.
+    isolate: false,
     testTimeout: 60_000,
     hookTimeout: 60_000,
     projects: [

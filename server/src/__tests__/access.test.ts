@@ -38,7 +38,7 @@ async function otherMembers({ patient }) {
 }
 
 // These count tries, or are used up by a try, whoever makes it.
-const GUARDS = ['sign_in_states', 'device_link_attempts'];
+const GUARDS = ['signInStates', 'deviceLinkAttempts'];
 const tables = (await db.introspection.getTables()).filter(({ name }) => !GUARDS.includes(name));
 
 /** Every row of every table that names the patient. */

@@ -1,5 +1,5 @@
 import { chunk } from '@coachfit/core';
-import type { Compilable, CompiledQuery } from 'kysely';
+import type { Compilable, CompiledQuery, DialectAdapter } from 'kysely';
 import type { Db } from './database';
 import { toColumn, type Row } from './rows';
 
@@ -17,6 +17,17 @@ class StandIn {
   ) {}
 }
 
+/** Keeps a query's statements for each database apart, since their SQL differs. */
+function statementCache<Result>() {
+  const byDatabase = new WeakMap<DialectAdapter, CompiledQuery<Result>[]>();
+  return (db: Db, length: number, build: () => Compilable<Result>) => {
+    const { adapter } = db.getExecutor();
+    const byLength = byDatabase.get(adapter) ?? [];
+    byDatabase.set(adapter, byLength);
+    return (byLength[length] ??= build().compile());
+  };
+}
+
 async function run<Result>(db: Db, query: CompiledQuery<Result>, values: unknown[]) {
   const parameters = query.parameters.map(parameter => {
     if (!(parameter instanceof StandIn)) return parameter;
@@ -29,9 +40,11 @@ async function run<Result>(db: Db, query: CompiledQuery<Result>, values: unknown
 export function prepared<Values extends (string | number)[], Result>(
   build: (db: Db, ...values: Values) => Compilable<Result>,
 ): (db: Db, ...values: Values) => Promise<Result[]> {
-  let query: CompiledQuery<Result> | undefined;
+  const statement = statementCache<Result>();
   return (db, ...values) => {
-    query ??= build(db, ...(values.map((_, at) => new StandIn(at)) as unknown as Values)).compile();
+    const query = statement(db, values.length, () =>
+      build(db, ...(values.map((_, at) => new StandIn(at)) as unknown as Values)),
+    );
     return run(db, query, values);
   };
 }
@@ -46,15 +59,13 @@ const standInFor = <Item>(item: Item, at: number) =>
 export function preparedForList<Item extends string | object, Result>(
   build: (db: Db, patientId: string, items: Item[]) => Compilable<Result>,
 ): (db: Db, patientId: string, items: Iterable<Item>) => Promise<Result[]> {
-  const byLength: CompiledQuery<Result>[] = [];
+  const statement = statementCache<Result>();
   return async (db, patientId, items) => {
     const pages: Result[][] = [];
     for (const some of chunk([...new Set(items)], ITEMS_PER_STATEMENT)) {
-      const query = (byLength[some.length] ??= build(
-        db,
-        standInFor(patientId, some.length),
-        some.map(standInFor),
-      ).compile());
+      const query = statement(db, some.length, () =>
+        build(db, standInFor(patientId, some.length), some.map(standInFor)),
+      );
       pages.push(await run(db, query, [...some, patientId]));
     }
     return pages.flat();

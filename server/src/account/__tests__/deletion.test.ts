@@ -63,7 +63,7 @@ test('nothing personal is left of a deleted member, and nothing of anybody else 
 
   const dump = await everyTable();
   expect(mentioning(dump, traces)).toEqual([]);
-  expect(dump.device_revocations).toBe('[]');
+  expect(dump.deviceRevocations).toBe('[]');
   expect(mediaFiles()).toEqual(othersFiles);
   expect(await other.pullAll()).toEqual(othersRecords);
 });

@@ -26,7 +26,7 @@ async function start(options = {}) {
 async function everyRow({ db, settings }) {
   const rows = {};
   for (const table of await engineFor(settings).listTables(db)) {
-    if (/^(kysely_|sync_epoch)/.test(table)) continue;
+    if (/^(kysely_|syncEpoch)/.test(table)) continue;
     const all = await db.selectFrom(table).selectAll().execute();
     rows[table] = all.map(row => JSON.stringify(row)).sort();
   }
@@ -53,7 +53,7 @@ test('every row, photo and key arrives on a new machine, whichever database it h
   const path = await backUp();
   expect([path, dirname(path)].map(each => statSync(each).mode % 0o1000)).toEqual([0o600, 0o700]);
   const rows = await everyRow(program.context);
-  expect(rows.set_logs.length).toBeGreaterThan(500);
+  expect(rows.setLogs.length).toBeGreaterThan(500);
 
   // With PostgreSQL at hand, it goes to SQLite and from there back again.
   let from = path;

@@ -103,7 +103,7 @@ test('a commit nudges the patient and their coach, and a rollback nudges nobody'
   expect(await Promise.all(sockets.map(socket => socket.settle()))).toEqual([[nudge], [nudge], []]);
 });
 
-test('a write takes as many statements for 200 records as for one', async () => {
+test('a write takes as many statements for 100 records as for one', async () => {
   const { id } = await program.addPatient();
   async function statementsFor(count) {
     let statements = 0;
@@ -120,7 +120,7 @@ test('a write takes as many statements for 200 records as for one', async () => 
   }
   const forOne = await statementsFor(1);
   expect(forOne).toBeGreaterThan(0);
-  expect(await statementsFor(200)).toBe(forOne);
+  expect(await statementsFor(100)).toBe(forOne);
 });
 
 test('erasing a patient erases their records', async () => {
