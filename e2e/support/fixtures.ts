@@ -6,7 +6,7 @@ import { signInAs } from './app';
 export { expect };
 export * from './app';
 
-const WEB_DIR = fileURLToPath(new URL('../../dist/web', import.meta.url));
+export const WEB_DIR = fileURLToPath(new URL('../../dist/web', import.meta.url));
 
 export const test = base.extend({
   timezoneId: 'UTC',

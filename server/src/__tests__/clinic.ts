@@ -75,9 +75,9 @@ export async function sendRaw(url, { method, token, type, body, headers = {} }) 
 }
 
 /** A running program, and a way to enrol a patient who has one of everything. */
-export async function openClinic() {
+export async function openClinic(env = {}) {
   const faults = [];
-  const wearables = await startWearables({ onError: error => faults.push(error) });
+  const wearables = await startWearables({ env, onError: error => faults.push(error) });
   const { program } = wearables;
   const coach = await program.addCoach();
   const neighbour = await program.addPatient(coach);
