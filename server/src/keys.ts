@@ -1,4 +1,11 @@
-import { createHmac, hkdfSync, randomBytes, randomUUID, timingSafeEqual } from 'node:crypto';
+import {
+  createHmac,
+  hkdfSync,
+  randomBytes,
+  randomUUID,
+  timingSafeEqual,
+  webcrypto,
+} from 'node:crypto';
 import { existsSync, linkSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { errorCode } from './errors';
@@ -10,6 +17,8 @@ const KEY_BYTES = 32;
 export interface Keys {
   /** A 32-byte key that serves one purpose and says nothing about the others. */
   derive(purpose: string): Buffer;
+  /** Imported once, since every request is checked with it. */
+  accessToken: webcrypto.CryptoKey;
   /** A URL-safe signature of `text`. */
   sign(purpose: string, text: string): string;
   verify(purpose: string, text: string, signature: string): boolean;
@@ -40,7 +49,7 @@ export function readSecret({ SECRET_KEY, DATA_DIR }: Settings): string {
   return secret;
 }
 
-export function loadKeys(settings: Settings): Keys {
+export async function loadKeys(settings: Settings): Promise<Keys> {
   const secret = readSecret(settings);
   const derived = new Map<string, Buffer>();
 
@@ -58,5 +67,12 @@ export function loadKeys(settings: Settings): Keys {
     const given = Buffer.from(signature);
     return given.length === expected.length && timingSafeEqual(given, expected);
   }
-  return { derive, sign, verify };
+  const accessToken = await webcrypto.subtle.importKey(
+    'raw',
+    derive('access-token'),
+    { name: 'HMAC', hash: 'SHA-256' },
+    false,
+    ['sign', 'verify'],
+  );
+  return { derive, accessToken, sign, verify };
 }

@@ -59,7 +59,7 @@ export async function openProgram(
     api.log.error({ err: error }, `Failed: ${during}`);
     options.onError?.(error);
   }
-  const keys = loadKeys(settings);
+  const keys = await loadKeys(settings);
   const mailer = createMailer(settings);
   const onLost = (err: unknown) => api.log.warn({ err }, 'Lost a database connection');
   const transport =

@@ -19,7 +19,7 @@ const hasSupportedDay = (instant: string) => instant >= '1900-01-03' && instant 
 /** An instant, always rewritten as UTC with milliseconds so that instants compare as text. */
 export const instantField = z.iso
   .datetime({ offset: true, error: TIME_MESSAGE, abort: true })
-  .overwrite(value => new Date(value).toISOString())
+  .overwrite(value => (/\.\d{3}Z$/.test(value) ? value : new Date(value).toISOString()))
   .refine(hasSupportedDay, TIME_MESSAGE);
 
 /** A field that may be left out or null. It always reads back as a value or null. */

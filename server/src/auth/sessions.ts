@@ -9,7 +9,6 @@ import { liveMembers, type Member } from './members';
 
 const ACCESS_TOKEN_MS = 15 * MINUTE_MS;
 const IDLE_SESSION_MS = 180 * DAY_MS;
-const ACCESS_KEY = 'access-token';
 const REFRESH_KEY = 'refresh-token';
 
 export const SIGN_IN_AGAIN = 'Please sign in again.';
@@ -25,7 +24,7 @@ async function issueTokens(context: Context, id: string, generation: number): Pr
   const accessToken = await new SignJWT({ sid: id })
     .setProtectedHeader({ alg: 'HS256' })
     .setExpirationTime(later(context, ACCESS_TOKEN_MS))
-    .sign(context.keys.derive(ACCESS_KEY));
+    .sign(context.keys.accessToken);
   const claim = `${id}.${generation}`;
   return { accessToken, refreshToken: `${claim}.${context.keys.sign(REFRESH_KEY, claim)}` };
 }
@@ -61,7 +60,7 @@ export async function startSession(context: Context, userId: string): Promise<To
 /** The session behind an access token, if the token, the session and its member are all live. */
 export async function authenticate(context: Context, token = ''): Promise<Session | undefined> {
   try {
-    const { payload } = await jwtVerify<{ sid: string }>(token, context.keys.derive(ACCESS_KEY), {
+    const { payload } = await jwtVerify<{ sid: string }>(token, context.keys.accessToken, {
       algorithms: ['HS256'],
       currentDate: context.now(),
     });

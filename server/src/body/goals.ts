@@ -11,7 +11,7 @@ import {
 } from '@coachfit/core';
 import { readRecords } from '../sync/store';
 import type { Batch, WrittenBatch } from '../sync/rules';
-import { readBests } from '../training/queries';
+import { readHeaviestLoads } from '../training/queries';
 import { readDayValues, readWorkoutDays } from './queries';
 
 /** Reads only what these goals depend on. */
@@ -32,16 +32,15 @@ async function withStandings({ context, tx, patient }: Batch, goals: Goal[]) {
   const weekly = goals.filter(goal => goal.type === 'workouts_per_week');
   const workoutDays =
     weekly.length > 0 ? await readWorkoutDays(tx, patient.id, mondayOf(firstDayOf(weekly))) : [];
-  const bests = goals.some(goal => goal.type === 'exercise_load')
-    ? await readBests(tx, patient.id)
-    : [];
+  const lifts = goals.flatMap(goal => (goal.type === 'exercise_load' && goal.metricKey) || []);
+  const bests = await readHeaviestLoads(tx, patient.id, lifts);
 
   return goals.map(goal => {
     // A best only rises, so the standing one tells whether a target was ever reached.
     const points =
       readings.get(goalMetric(goal)) ??
       bests
-        .filter(best => best.exerciseId === goal.metricKey && best.kind === 'max_load')
+        .filter(best => best.exerciseId === goal.metricKey)
         .map(({ achievedAt, value }) => ({ date: dayAt(achievedAt, patient.timeZone), value }));
     return { goal, ...goalStanding(goal, { points, workoutDays }, today) };
   });

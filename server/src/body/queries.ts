@@ -1,6 +1,7 @@
 import { dayValues, type DayValue, type MetricKey } from '@coachfit/core';
 import type { Member } from '../auth/members';
 import type { Db } from '../db/database';
+import { prepared } from '../db/prepared';
 
 /** A metric's value on each day. With `since`, only from then on, but always the latest day's. */
 export async function readDayValues(
@@ -29,13 +30,16 @@ export async function readDayValues(
   return dayValues(await readings.execute(), patient.timeZone);
 }
 
-export async function readWorkoutDays(db: Db, patientId: string, since: string): Promise<string[]> {
-  const workouts = await db
+const selectWorkoutDays = prepared((db, patientId: string, since: string) =>
+  db
     .selectFrom('workoutLogs')
     .select('date')
     .where('patientId', '=', patientId)
     .where('status', '=', 'completed')
-    .where('date', '>=', since)
-    .execute();
+    .where('date', '>=', since),
+);
+
+export async function readWorkoutDays(db: Db, patientId: string, since: string): Promise<string[]> {
+  const workouts = await selectWorkoutDays(db, patientId, since);
   return workouts.flatMap(({ date }) => date ?? []);
 }

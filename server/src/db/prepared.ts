@@ -1,4 +1,3 @@
-import { chunk } from '@coachfit/core';
 import type { Compilable, CompiledQuery, DialectAdapter } from 'kysely';
 import type { Db } from './database';
 import { toColumn, type Row } from './rows';
@@ -61,13 +60,15 @@ export function preparedForList<Item extends string | object, Result>(
 ): (db: Db, patientId: string, items: Iterable<Item>) => Promise<Result[]> {
   const statement = statementCache<Result>();
   return async (db, patientId, items) => {
-    const pages: Result[][] = [];
-    for (const some of chunk([...new Set(items)], ITEMS_PER_STATEMENT)) {
+    const waiting = [...new Set(items)];
+    let rows: Result[] = [];
+    while (waiting.length > 0) {
+      const some = waiting.splice(0, ITEMS_PER_STATEMENT);
       const query = statement(db, some.length, () =>
         build(db, standInFor(patientId, some.length), some.map(standInFor)),
       );
-      pages.push(await run(db, query, [...some, patientId]));
+      rows = rows.concat(await run(db, query, [...some, patientId]));
     }
-    return pages.flat();
+    return rows;
   };
 }

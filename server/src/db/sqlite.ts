@@ -11,6 +11,8 @@ import {
 } from 'kysely';
 
 const BUSY_TIMEOUT_MS = 5000;
+/** SQLite starts its log again at about 4 MB, so only a large write takes it past this. */
+const MAX_IDLE_LOG_BYTES = 6 * 1024 * 1024;
 const MAX_CACHED_STATEMENTS = 500;
 const MAX_CACHED_SQL_LENGTH = 8000;
 
@@ -61,8 +63,11 @@ export function sqliteDialect(path: string): Dialect {
   file.pragma('journal_mode = WAL');
   file.pragma('synchronous = FULL');
   file.pragma('foreign_keys = ON');
+  file.pragma('temp_store = MEMORY');
   // Otherwise a deleted member's records would stay readable in the file's free pages.
   file.pragma('secure_delete = ON');
+  // Or at the far end of a log that one large write had stretched.
+  file.pragma(`journal_size_limit = ${MAX_IDLE_LOG_BYTES}`);
   const config = { database: { prepare: cachingPrepare(file), close: () => file.close() } };
 
   class Driver extends SqliteDriver {

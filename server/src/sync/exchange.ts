@@ -13,6 +13,7 @@ import {
 import { z } from 'zod';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
+import { inSharedTransaction } from '../db/sharedCommits';
 import { findPosition, readPage } from './feed';
 import { readVersions, toChange } from './store';
 import { applyEdits, type Edit } from './writer';
@@ -71,12 +72,9 @@ export async function exchangeChanges(
       malformed.push({ ...nameSchema.parse(sent), message: checked });
     } else edits.push(checked);
   }
-  const { dropped, feedEnd } = await applyEdits(
-    context,
-    db,
-    { patientId, deviceId: deviceId ?? null },
-    edits,
-  );
+  const push = (tx: Db) =>
+    applyEdits(context, tx, { patientId, deviceId: deviceId ?? null }, edits);
+  const { dropped, feedEnd } = await (edits.length > 0 ? inSharedTransaction(db, push) : push(db));
   const refused = dropped.flatMap(({ type, id, message }) =>
     message ? [{ type, id, message }] : [],
   );

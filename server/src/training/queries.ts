@@ -13,6 +13,15 @@ export const readBests: (db: Db, patientId: string) => Promise<PersonalBest[]> =
       .orderBy('kind'),
 );
 
+export const readHeaviestLoads = preparedForList((db, patientId, exerciseIds: string[]) =>
+  db
+    .selectFrom('personalBests')
+    .select(['exerciseId', 'value', 'achievedAt'])
+    .where('patientId', '=', patientId)
+    .where('exerciseId', 'in', exerciseIds)
+    .where('kind', '=', 'max_load'),
+);
+
 const setsBy = (column: 'workoutLogId' | 'exerciseId') =>
   preparedForList((db, patientId, ids: string[]) =>
     db

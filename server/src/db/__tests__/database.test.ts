@@ -2,6 +2,8 @@ import { sql } from 'kysely';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import type { Area } from '../../area';
 import { startProgram } from '../../test-utils';
+import { inSharedTransaction } from '../sharedCommits';
+import { afterCommit } from '../transactions';
 
 test('counts, sums and flags have the same types on either database', async () => {
   const program = await startProgram();
@@ -43,3 +45,28 @@ test.runIf(process.env.TEST_DATABASE_URL)(
     expect((await patient.push(changes)).changes).toEqual(changes);
   },
 );
+
+test('of writes that arrive together, one that fails takes no other with it', async () => {
+  const program = await startProgram();
+  onTestFinished(() => program.stop());
+  const { db } = program.context;
+  const { id } = await program.addCoach();
+  const committed = [];
+  const add = amount =>
+    inSharedTransaction(db, async tx => {
+      const raised = tx.updateTable('users').set(eb => ({ revision: eb('revision', '+', amount) }));
+      await raised.where('id', '=', id).execute();
+      afterCommit(tx, () => committed.push(amount));
+      if (amount === 7) throw new Error('Refused');
+      return amount;
+    });
+
+  const amounts = Array.from({ length: 40 }, (_, at) => at + 1);
+  const answers = await Promise.all(amounts.map(amount => add(amount).catch(e => e.message)));
+
+  expect(answers).toEqual(amounts.with(6, 'Refused'));
+  expect(committed.sort((a, b) => a - b)).toEqual(amounts.toSpliced(6, 1));
+  expect(await db.selectFrom('users').select('revision').execute()).toEqual([
+    { revision: 820 - 7 },
+  ]);
+});
