@@ -1,4 +1,4 @@
-import { collectMatches, type Match } from './table/ranking';
+import { collectMatches, type Match, type Shortlist } from './table/ranking';
 import { addRespellings, isTableWord, meaningsOf } from './table/vocabulary';
 import { wordingsOf, type Wording } from './wordings';
 
@@ -15,7 +15,7 @@ export const PASSING_WORDS = new Set(
 export const EVERYDAY_COST = 38;
 
 function matchesOf(wordings: readonly Wording[], limit: number, respell: boolean): Match[] {
-  const best: Match[] = [];
+  const best: Shortlist = { matches: [], byFamily: new Map() };
   for (const { words, unfinished, cost } of wordings) {
     const typedWords = words.map((word, at) => {
       const open = unfinished && at === words.length - 1;
@@ -25,7 +25,7 @@ function matchesOf(wordings: readonly Wording[], limit: number, respell: boolean
     });
     collectMatches(best, typedWords, cost, limit);
   }
-  return best;
+  return best.matches;
 }
 
 /** Foods whose names hold every word, spelt as typed. */

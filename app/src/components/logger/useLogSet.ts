@@ -42,10 +42,10 @@ export function useLogSet(workout: WorkoutLog, entries: readonly WorkoutEntry[])
   async function log(entry: WorkoutEntry, set: EnteredSet): Promise<void> {
     if (isBusy.current) return;
     isBusy.current = true;
-    shield.current?.setRaised(true);
 
     try {
       await dispatch(logSets(workout, entry.item, [set]));
+      shield.current?.setRaised(true);
     } finally {
       timer.current = setTimeout(() => {
         isBusy.current = false;

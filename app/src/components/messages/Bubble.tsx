@@ -52,9 +52,11 @@ export function Bubble({ body, image, at, state, children }: BubbleProps) {
         )}
       </Row>
       {children}
-      <Sheet visible={enlarged} title={label} onClose={() => setEnlarged(false)}>
-        <Picture {...image} fit="contain" label={label} style={styles.enlarged} />
-      </Sheet>
+      {image && (
+        <Sheet visible={enlarged} title={label} onClose={() => setEnlarged(false)}>
+          <Picture {...image} fit="contain" label={label} style={styles.enlarged} />
+        </Sheet>
+      )}
     </View>
   );
 }

@@ -1,5 +1,5 @@
 import { clamp } from '@coachfit/core';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AnimatedCircularProgress, CircularProgress } from 'react-native-circular-progress';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -52,10 +52,13 @@ interface RingProps extends MeterProps {
 
 export function Ring({ size = 62, thickness = 5, sweep = 360, children, ...meter }: RingProps) {
   const still = useReducedMotion();
+  const fill = fillOf(meter.percent);
+  // Each frame of a sweep is a render, so a screen opens with its rings filled and only changes move.
+  const [prefill] = useState(fill);
   const arc = {
     size,
     width: thickness,
-    fill: fillOf(meter.percent),
+    fill,
     arcSweepAngle: sweep,
     rotation: sweep === 360 ? 0 : 360 - sweep / 2,
     tintColor: meter.color ?? palette.mint,
@@ -64,7 +67,15 @@ export function Ring({ size = 62, thickness = 5, sweep = 360, children, ...meter
   } as const;
   return (
     <View {...meterRole(meter)} style={{ width: size, height: size }}>
-      {still ? <CircularProgress {...arc} /> : <AnimatedCircularProgress {...arc} duration={600} />}
+      {still ? (
+        <CircularProgress {...arc} />
+      ) : (
+        <AnimatedCircularProgress
+          {...arc}
+          prefill={prefill}
+          duration={fill === prefill ? 0 : 600}
+        />
+      )}
       <View style={[StyleSheet.absoluteFill, styles.middle, { padding: thickness }]}>
         {children}
       </View>

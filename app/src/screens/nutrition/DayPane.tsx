@@ -1,7 +1,7 @@
 import { MEALS, shiftDay } from '@coachfit/core';
 import { useNavigation, useRoute } from '@react-navigation/native';
-import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
+import { BelowTheFold } from '../../components/BelowTheFold';
 import { CompleteDayCard } from '../../components/nutrition/day/CompleteDayCard';
 import { DayStepper } from '../../components/nutrition/day/DayStepper';
 import { MealCard } from '../../components/nutrition/day/MealCard';
@@ -29,8 +29,6 @@ export function DayPane() {
   const entries = useDayEntries(date);
   const earlier = useDayEntries(shiftDay(date, -1));
   const { copy } = useFoodLog();
-  // The meals start below the fold, so the tab opens without waiting for them.
-  const hasDrawnTop = useDeferredValue(true, false);
 
   return (
     <Pane>
@@ -44,33 +42,31 @@ export function DayPane() {
           <NutrientRings day={day} isPast={date < today} />
         </Card>
         {canEdit && <QuickLog date={date} entries={entries} />}
-        {hasDrawnTop && (
-          <>
-            {canEdit && date === today && <TargetNews today={today} />}
-            {MEALS.map(meal => (
-              <MealCard
-                key={meal}
-                date={date}
-                meal={meal}
-                today={today}
-                entries={entries.filter(entry => entry.meal === meal)}
-                earlier={earlier.filter(entry => entry.meal === meal)}
-              />
-            ))}
-            {canEdit && earlier.length > 0 && (
-              <Button
-                variant="neutral"
-                icon="copy"
-                title={t(
-                  date === today ? 'nutrition.day.copyYesterday' : 'nutrition.day.copyDayBefore',
-                )}
-                onPress={() => copy(earlier, date)}
-              />
-            )}
-            <CompleteDayCard day={day} today={today} />
-            <PrescribedTargets date={date} today={today} />
-          </>
-        )}
+        <BelowTheFold>
+          {canEdit && date === today && <TargetNews today={today} />}
+          {MEALS.map(meal => (
+            <MealCard
+              key={meal}
+              date={date}
+              meal={meal}
+              today={today}
+              entries={entries.filter(entry => entry.meal === meal)}
+              earlier={earlier.filter(entry => entry.meal === meal)}
+            />
+          ))}
+          {canEdit && earlier.length > 0 && (
+            <Button
+              variant="neutral"
+              icon="copy"
+              title={t(
+                date === today ? 'nutrition.day.copyYesterday' : 'nutrition.day.copyDayBefore',
+              )}
+              onPress={() => copy(earlier, date)}
+            />
+          )}
+          <CompleteDayCard day={day} today={today} />
+          <PrescribedTargets date={date} today={today} />
+        </BelowTheFold>
       </WhenDaysLoaded>
     </Pane>
   );

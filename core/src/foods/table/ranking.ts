@@ -14,6 +14,12 @@ export interface Match {
   cost: number;
 }
 
+export interface Shortlist {
+  matches: Match[];
+  /** The cheapest seen of each family, even if it has since dropped off the end. */
+  byFamily: Map<number, Match>;
+}
+
 // A line of FOOD_WORDS is the family, the cost with no word matched, then each word and its weight.
 const FIRST_WORD_AT = ROW_WIDTH + SMALL_WIDTH;
 const WORD_STEP = SMALL_WIDTH + 1;
@@ -46,18 +52,17 @@ function costOf(line: string, typedWords: readonly Meanings[]): number {
 }
 
 /** Keeps `best` sorted, within `limit`, and with one match a family. */
-function keep(best: Match[], match: Match, limit: number) {
-  for (let at = 0; at < best.length; at++) {
-    const other = best[at];
-    if (other?.family !== match.family) continue;
-    if (other.cost <= match.cost) return;
-    best.splice(at, 1);
-    break;
-  }
-  let at = best.length;
-  while (at > 0 && (best[at - 1]?.cost ?? 0) > match.cost) at--;
-  best.splice(at, 0, match);
-  if (best.length > limit) best.pop();
+function keep(best: Shortlist, match: Match, limit: number) {
+  const relative = best.byFamily.get(match.family);
+  if (relative && relative.cost <= match.cost) return;
+  best.byFamily.set(match.family, match);
+  const { matches } = best;
+  const relativeAt = relative ? matches.indexOf(relative) : -1;
+  if (relativeAt !== -1) matches.splice(relativeAt, 1);
+  let at = matches.length;
+  while (at > 0 && (matches[at - 1]?.cost ?? 0) > match.cost) at--;
+  matches.splice(at, 0, match);
+  if (matches.length > limit) matches.pop();
 }
 
 function foodCount(meanings: Meanings): number {
@@ -74,7 +79,7 @@ function soleMeaning(meanings: Meanings | undefined): string {
 
 /** Adds to `best` the cheapest foods whose names hold all the typed words. */
 export function collectMatches(
-  best: Match[],
+  best: Shortlist,
   typedWords: readonly Meanings[],
   extraCost: number,
   limit: number,
@@ -86,7 +91,7 @@ export function collectMatches(
     .map(({ meanings }) => meanings);
   const mostSavedByOthers = sumBy(others, other => MAX_WORD_WEIGHT - Math.min(...other.values()));
   const needed = soleMeaning(others[0]);
-  let worst = best[limit - 1]?.cost ?? Infinity;
+  let worst = best.matches[limit - 1]?.cost ?? Infinity;
   for (const [word, readingCost] of rarest) {
     const foods = WORD_FOODS[word] ?? '';
     for (let at = 0; at < foods.length; at += FOOD_STEP) {
@@ -98,7 +103,7 @@ export function collectMatches(
       const cost = others.length === 0 ? costByThisWord : costOf(line, typedWords) + extraCost;
       if (cost >= worst) continue;
       keep(best, { row, family: familyOf(row), cost }, limit);
-      worst = best[limit - 1]?.cost ?? Infinity;
+      worst = best.matches[limit - 1]?.cost ?? Infinity;
     }
   }
 }

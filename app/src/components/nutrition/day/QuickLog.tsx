@@ -1,4 +1,5 @@
 import { type FoodEntry, foodKeyOf } from '@coachfit/core';
+import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useAppNavigation } from '../../../navigation/navigate';
@@ -9,6 +10,8 @@ import { Button, Icon, SectionHeading, Stack, Text, Touchable } from '../../ui';
 import { useFoodLog, useMealOfTheHour } from '../useFoodLog';
 
 const MOST_SHOWN = 8;
+/** Those in view before the strip is scrolled, which are drawn first. */
+const FIRST_SHOWN = 2;
 
 /** The way to add food, and the usual foods for this time of day at one tap each. */
 export function QuickLog({ date, entries }: { date: string; entries: readonly FoodEntry[] }) {
@@ -16,7 +19,7 @@ export function QuickLog({ date, entries }: { date: string; entries: readonly Fo
   const navigation = useAppNavigation();
   const { log } = useFoodLog();
   const slot = { date, meal: useMealOfTheHour() };
-  const suggestions = useSuggestedFoods(slot).slice(0, MOST_SHOWN);
+  const suggestions = useSuggestedFoods(slot).slice(0, useDeferredValue(MOST_SHOWN, FIRST_SHOWN));
   const eaten = new Set(entries.filter(({ meal }) => meal === slot.meal).map(foodKeyOf));
   return (
     <Stack gap="sm">
