@@ -136,6 +136,8 @@ test('a double tap logs one set, and nothing in the next exercise', async ({ pro
   await expect(logButton(page)).toBeVisible();
   await page.clock.pauseAt(Date.now() + 60_000);
   await logButton(page).dblclick();
+  await expect(button(page, 'Set 1: 100 kg × 5')).toBeVisible();
+  await page.clock.runFor(50);
   const next = page.getByRole('group', { name: 'Squat' });
   await logButton(next).click({ force: true });
   await page.clock.resume();
@@ -169,4 +171,20 @@ test('timers keep real time, and a night is not part of the workout', async ({ p
   await expect(text(page, /was left open/)).toBeVisible();
   await button(page, 'Finish').click();
   await expect(text(page, /^[56] min$/)).toBeVisible();
+});
+
+test('a touch logs one set, and a drag from the button logs none', async ({ program, open }) => {
+  const { patient, page } = await startBench({ program, open }, { device: { hasTouch: true } });
+  const { x, y } = await logButton(page).boundingBox();
+  const devtools = await page.context().newCDPSession(page);
+  const touch = (type, ...touchPoints) =>
+    devtools.send('Input.dispatchTouchEvent', { type, touchPoints });
+  await touch('touchStart', { x: x + 230, y: y + 20 });
+  await touch('touchMove', { x: x + 130, y: y + 20 });
+  await touch('touchEnd');
+
+  await button(page, 'Increase Weight').click();
+  await logButton(page).tap();
+  await expect(button(page, 'Log set 2')).toBeVisible();
+  await expect.poll(() => loads(patient)).toEqual([102.5]);
 });

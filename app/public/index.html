@@ -17,6 +17,7 @@
       }
       body {
         overflow: hidden;
+        overscroll-behavior: none;
       }
       #root {
         display: flex;

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useAppNavigation } from '../../navigation/navigate';
 import { useUnitSystem } from '../../store/hooks';
 import type { BestMoment } from '../../store/training/overview';
@@ -6,7 +7,13 @@ import { formatSet } from '../../utils/formatTraining';
 import { IconDisc, Row, Stack, Text, Touchable } from '../ui';
 import { BeatenLines } from './BeatenLines';
 
-export function BestMomentRow({ moment, today }: { moment: BestMoment; today: string }) {
+export const BestMomentRow = memo(function Moment({
+  moment,
+  today,
+}: {
+  moment: BestMoment;
+  today: string;
+}) {
   const { exercise, history, set } = moment;
   const navigation = useAppNavigation();
   const system = useUnitSystem();
@@ -27,4 +34,4 @@ export function BestMomentRow({ moment, today }: { moment: BestMoment; today: st
       </Row>
     </Touchable>
   );
-}
+});

@@ -1,5 +1,5 @@
 import { dailyTops, standingBests } from '@coachfit/core';
-import { useMemo } from 'react';
+import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useAppNavigation } from '../../navigation/navigate';
@@ -16,7 +16,7 @@ const TREND_SETS = 40;
 /** On a narrower screen, or with larger text, the name needs the sparkline's room. */
 const SPARKLINE_FROM_WIDTH = 350;
 
-export function TrainedExerciseCard({
+export const TrainedExerciseCard = memo(function ExerciseSummary({
   exercise,
   history,
   today,
@@ -61,6 +61,6 @@ export function TrainedExerciseCard({
       </Row>
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({ best: { minWidth: 80 } });

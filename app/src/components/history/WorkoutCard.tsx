@@ -1,4 +1,5 @@
 import type { WorkoutLog } from '@coachfit/core';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { shallowEqual } from 'react-redux';
 import { useAppNavigation } from '../../navigation/navigate';
@@ -10,7 +11,13 @@ import { formatWorkoutLength } from '../../utils/formatTraining';
 import { UnsentMark } from '../sync';
 import { Card, Chip, Icon, Row, Stack, Text } from '../ui';
 
-export function WorkoutCard({ workout, today }: { workout: WorkoutLog; today: string }) {
+export const WorkoutCard = memo(function PastWorkout({
+  workout,
+  today,
+}: {
+  workout: WorkoutLog;
+  today: string;
+}) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const system = useUnitSystem();
@@ -60,4 +67,4 @@ export function WorkoutCard({ workout, today }: { workout: WorkoutLog; today: st
       )}
     </Card>
   );
-}
+});

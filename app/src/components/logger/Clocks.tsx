@@ -3,6 +3,7 @@ import { type ComponentProps, useCallback } from 'react';
 import { useAppSelector } from '../../store/hooks';
 import { type Rest, secondsOn, selectStopwatch, type Stopwatch } from '../../store/logger/timers';
 import { selectWorkoutSets } from '../../store/training/selectors';
+import { useUnhurriedSelector } from '../../store/useUnhurriedSelector';
 import { formatClock } from '../../utils/format';
 import { useClock } from '../../utils/useClock';
 import { Text } from '../ui';
@@ -15,7 +16,7 @@ const READ_EVERY_MS = 250;
 type ClockProps = Omit<ComponentProps<typeof Text>, 'children'>;
 
 function useActiveTimeReader({ id, startedAt }: WorkoutLog) {
-  const sets = useAppSelector(state => selectWorkoutSets(state, id));
+  const sets = useUnhurriedSelector(selectWorkoutSets, id);
   const stopwatch = useAppSelector(selectStopwatch);
   return useCallback(() => {
     const now = Date.now();

@@ -1,4 +1,10 @@
-import { type Exercise, isSettled, workingSets, type WorkoutEntry } from '@coachfit/core';
+import {
+  type Exercise,
+  isSettled,
+  workingSets,
+  type WorkoutEntry,
+  type WorkoutLog,
+} from '@coachfit/core';
 import { memo, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
@@ -8,10 +14,11 @@ import { radius, space } from '../../theme';
 import { formatTargets } from '../../utils/formatTraining';
 import { exerciseColor } from '../history/exerciseColor';
 import { Card, Icon, IconButton, type IconName, Row, Stack, Text, Touchable } from '../ui';
-import { SetChip, SetRow } from './LoggedSets';
+import { SetChip, SetRows } from './LoggedSets';
 import { TickCircle } from './TickCircle';
 
 interface ExerciseCardProps {
+  workout: WorkoutLog;
   entry: WorkoutEntry;
   exercise: Exercise;
   onToggle: (entry: WorkoutEntry, open: boolean) => void;
@@ -36,7 +43,16 @@ function Remark({ icon, label, words }: { icon: IconName; label: string; words: 
   );
 }
 
-function EntryCard({ entry, exercise, onToggle, onMenu, onTick, panel, ref }: ExerciseCardProps) {
+function EntryCard({
+  workout,
+  entry,
+  exercise,
+  onToggle,
+  onMenu,
+  onTick,
+  panel,
+  ref,
+}: ExerciseCardProps) {
   const { t } = useTranslation();
   const system = useUnitSystem();
   const { item, sets } = entry;
@@ -86,18 +102,7 @@ function EntryCard({ entry, exercise, onToggle, onMenu, onTick, panel, ref }: Ex
           <Stack gap="sm" style={styles.body}>
             <Remark icon="comment" label={t('logger.card.cue')} words={item.cue} />
             <Remark icon="note" label={t('logger.note.label')} words={item.note} />
-            {sets.length > 0 && (
-              <View style={styles.rows}>
-                {sets.map(set => (
-                  <SetRow
-                    key={set.id}
-                    exercise={exercise}
-                    set={set}
-                    number={counted.indexOf(set) + 1}
-                  />
-                ))}
-              </View>
-            )}
+            <SetRows workout={workout} entryKey={entry.key} exercise={exercise} />
             {panel}
           </Stack>
         )}
@@ -138,6 +143,5 @@ const styles = StyleSheet.create({
   body: { paddingHorizontal: space.md, paddingBottom: space.md },
   remark: { paddingHorizontal: space.xs },
   remarkIcon: { paddingTop: 2 },
-  rows: { gap: 2 },
   chips: { paddingHorizontal: space.lg, paddingBottom: space.md },
 });

@@ -9,13 +9,14 @@ import {
   type WorkoutExercise,
   type WorkoutLog,
 } from '@coachfit/core';
-import { Fragment, type ReactNode, useDeferredValue, useMemo } from 'react';
+import { Fragment, type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 import { useAppSelector } from '../../store/hooks';
 import type { EnteredSet } from '../../store/logger/workouts';
 import { selectExercise, selectWorkoutSets } from '../../store/training/selectors';
+import { useUnhurriedSelector } from '../../store/useUnhurriedSelector';
 import { space } from '../../theme';
 import { Button, Card, columnStyle, EmptyState, Text } from '../ui';
 import { AddExerciseButton } from './AddExerciseButton';
@@ -41,7 +42,7 @@ interface ExerciseListProps {
 
 export function ExerciseList({ workout, onChange, onFinish, footer, children }: ExerciseListProps) {
   const { t } = useTranslation();
-  const sets = useAppSelector(state => selectWorkoutSets(state, workout.id));
+  const sets = useUnhurriedSelector(selectWorkoutSets, workout.id);
   const entries = useMemo(() => entriesOf(workout.exercises, sets), [workout.exercises, sets]);
   const exercises = useAppSelector(
     state => entries.map(({ item }) => selectExercise(state, item.exerciseId)),
@@ -56,12 +57,7 @@ export function ExerciseList({ workout, onChange, onFinish, footer, children }: 
   const { log, shield } = useLogSet(workout, entries);
 
   const dueKey = 'held' in focus ? focus.held : entryToWorkOn(entries, focus.from)?.key;
-  const due = entries.find(entry => entry.key === dueKey);
-  // An exercise's last set is shown done before the next card is built. Until then its panel stays
-  // as it was.
-  const lagging = useDeferredValue(due);
-  const open = lagging?.key === due?.key ? due : lagging;
-  const openKey = open?.key;
+  const openKey = entries.find(entry => entry.key === dueKey)?.key;
   const isAllDone = !openKey && sets.length > 0 && entries.every(isSettled);
   const { scroller, content, target, scrollProps } = useKeepInView(openKey ?? undefined);
 
@@ -114,16 +110,17 @@ export function ExerciseList({ workout, onChange, onFinish, footer, children }: 
                   )}
                   <ExerciseCard
                     ref={isOpen ? target : undefined}
+                    workout={workout}
                     entry={entry}
                     exercise={exercise}
                     onToggle={toggle}
                     onMenu={openMenu}
                     onTick={tick}
                     panel={
-                      open?.key === entry.key && (
+                      isOpen && (
                         <NextSetPanel
                           workout={workout}
-                          entry={open}
+                          entry={entry}
                           exercise={exercise}
                           onLog={logIn}
                         />

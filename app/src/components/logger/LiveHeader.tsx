@@ -3,21 +3,21 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, { css, useReducedMotion } from 'react-native-reanimated';
-import { shallowEqual } from 'react-redux';
 import { useAppNavigation } from '../../navigation/navigate';
-import { useAppSelector, useUnitSystem } from '../../store/hooks';
+import { useUnitSystem } from '../../store/hooks';
 import { selectWorkoutTotals } from '../../store/training/totals';
+import { useUnhurriedSelector } from '../../store/useUnhurriedSelector';
 import { palette, radius, space } from '../../theme';
 import { formatNumber, quantityParts } from '../../utils/format';
 import { Button, columnStyle, IconButton, Row, Stack, Stat, Text } from '../ui';
 import { useIsCramped } from '../useIsCramped';
 import { useIsLeftOpen, WorkoutClock } from './Clocks';
 
-// Keyframes run off the script's thread, in a browser too, so the pulse never delays a tap.
+// It stops after a few beats: redrawing for a whole workout costs battery and delays every tap.
 const PULSE = {
   animationName: css.keyframes({ '50%': { opacity: 0.35 } }),
   animationDuration: 1400,
-  animationIterationCount: 'infinite',
+  animationIterationCount: 3,
 } as const;
 
 function LiveTitle({ draft }: { draft: WorkoutLog }) {
@@ -45,7 +45,7 @@ function LiveTitle({ draft }: { draft: WorkoutLog }) {
 export function LiveTotals({ workoutId }: { workoutId: string }) {
   const { t } = useTranslation();
   const system = useUnitSystem();
-  const totals = useAppSelector(state => selectWorkoutTotals(state, workoutId), shallowEqual);
+  const totals = useUnhurriedSelector(selectWorkoutTotals, workoutId);
   const isCramped = useIsCramped();
   const look = { grow: !isCramped, size: 'small', align: 'center' } as const;
   const rule = !isCramped && <View style={styles.rule} />;
@@ -53,7 +53,6 @@ export function LiveTotals({ workoutId }: { workoutId: string }) {
     <Row wrap justify="space-between" style={!isCramped && [columnStyle, styles.totals]}>
       <Stat
         {...look}
-
         label={t('history.figures.volume')}
         {...quantityParts(totals.volumeKg, 'mass', system, { decimals: 0 })}
       />

@@ -1,9 +1,16 @@
-import type { Exercise, SetLog } from '@coachfit/core';
-import { memo, useState } from 'react';
+import {
+  entriesOf,
+  type Exercise,
+  type SetLog,
+  workingSets,
+  type WorkoutLog,
+} from '@coachfit/core';
+import { memo, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, { css, useReducedMotion } from 'react-native-reanimated';
 import { useAppSelector, useUnitSystem } from '../../store/hooks';
+import { selectWorkoutSets } from '../../store/training/selectors';
 import { selectIsBest } from '../../store/training/totals';
 import { palette, radius, space, tint, tones } from '../../theme';
 import { formatSet, formatSetPace } from '../../utils/formatTraining';
@@ -19,10 +26,7 @@ interface SetProps {
 const JUST_LOGGED_MS = 2000;
 
 const POP = {
-  animationName: css.keyframes({
-    from: { transform: [{ scale: 0.3 }] },
-    '55%': { transform: [{ scale: 1.3 }] },
-  }),
+  animationName: css.keyframes({ '35%': { transform: [{ scale: 1.35 }] } }),
   animationDuration: 360,
   animationTimingFunction: 'ease-out',
 } as const;
@@ -58,16 +62,14 @@ export function SetChip(props: SetProps) {
 }
 
 /** A set on the open card. A tap edits it. */
-export const SetRow = memo(function EditableSet({
-  number,
-  ...props
-}: SetProps & { number: number }) {
+const SetRow = memo(function EditableSet({ number, ...props }: SetProps & { number: number }) {
   const { t } = useTranslation();
   const [isEditing, setIsEditing] = useState(false);
   const { isBest, tone, result, pace } = useSetLook(props);
   const { set } = props;
   const [isFresh] = useState(() => Date.now() - Date.parse(set.loggedAt ?? '') < JUST_LOGGED_MS);
-  const moves = !useReducedMotion() && isFresh;
+  const moves = useDeferredValue(!useReducedMotion() && isFresh, false);
+  const Disc = moves ? Animated.View : View;
   const name = set.isWarmup ? t('history.warmUp') : t('logger.set.number', { number });
   const label = [t('logger.set.row', { name, result }), pace].filter(Boolean).join(', ');
   return (
@@ -79,9 +81,9 @@ export const SetRow = memo(function EditableSet({
         style={[styles.row, isBest && styles.best]}
       >
         {moves && isBest && <Animated.View style={[StyleSheet.absoluteFill, styles.glow, GLOW]} />}
-        <Animated.View style={[styles.disc, { backgroundColor: tones[tone] }, moves && POP]}>
+        <Disc style={[styles.disc, { backgroundColor: tones[tone] }, moves && POP]}>
           <Icon name={set.isWarmup ? 'flame' : 'check'} size={14} tone="onBright" />
-        </Animated.View>
+        </Disc>
         <View style={styles.words}>
           <Text variant="detail" tone="soft">
             {name}
@@ -104,7 +106,29 @@ export const SetRow = memo(function EditableSet({
   );
 });
 
+interface SetRowsProps {
+  workout: WorkoutLog;
+  entryKey: string;
+  exercise: Exercise;
+}
+
+/** Reads its sets for itself, so that a new one shows before the rest of the screen has caught up. */
+export function SetRows({ workout, entryKey, exercise }: SetRowsProps) {
+  const all = useAppSelector(state => selectWorkoutSets(state, workout.id));
+  const sets = entriesOf(workout.exercises, all).find(({ key }) => key === entryKey)?.sets ?? [];
+  const counted = workingSets(sets);
+  if (sets.length === 0) return null;
+  return (
+    <View style={styles.rows}>
+      {sets.map(set => (
+        <SetRow key={set.id} exercise={exercise} set={set} number={counted.indexOf(set) + 1} />
+      ))}
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
+  rows: { gap: 2 },
   row: {
     flexDirection: 'row',
     alignItems: 'center',

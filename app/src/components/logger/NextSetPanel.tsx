@@ -19,10 +19,11 @@ import { secondsOn, selectStopwatch } from '../../store/logger/timers';
 import type { EnteredSet } from '../../store/logger/workouts';
 import { selectHistoryReady } from '../../store/records/selectors';
 import { selectExerciseHistory } from '../../store/training/exerciseHistory';
+import { useUnhurriedSelector } from '../../store/useUnhurriedSelector';
 import { palette, space } from '../../theme';
 import { errorMessage } from '../../utils/errorMessage';
 import { formatBestKind } from '../../utils/formatTraining';
-import { Button, Card, Icon, Notice, Row, Text, Touchable } from '../ui';
+import { Button, Card, Icon, Notice, Row, Text, Touchable, usePromptPress } from '../ui';
 import { confirmSurprise } from './confirmSurprise';
 import { LastTimeSets } from './LastTimeSets';
 import { SetFootnote } from './SetFootnote';
@@ -71,7 +72,7 @@ const PanelTop = memo(function Top({ isExtra, isWarmup, onChange }: PanelTopProp
 export function NextSetPanel({ workout, entry, exercise, onLog }: NextSetPanelProps) {
   const { t } = useTranslation();
   const system = useUnitSystem();
-  const history = useAppSelector(state => selectExerciseHistory(state, exercise.id));
+  const history = useUnhurriedSelector(selectExerciseHistory, exercise.id);
   const isHistoryReady = useAppSelector(selectHistoryReady);
   const stopwatch = useAppSelector(selectStopwatch);
   const { values: changes, change: enter, clear } = useUnloggedValues(workout.id, entry.key);
@@ -105,6 +106,7 @@ export function NextSetPanel({ workout, entry, exercise, onLog }: NextSetPanelPr
     setProblemShown(undefined);
     await onLog(entry, done).then(clear, error => setProblemShown(errorMessage(error)));
   }
+  const press = usePromptPress(log);
 
   return (
     <>
@@ -143,7 +145,7 @@ export function NextSetPanel({ workout, entry, exercise, onLog }: NextSetPanelPr
         <Button
           icon="check"
           title={set.isWarmup ? t('logger.set.logWarmUp') : t('logger.set.log', { number })}
-          onPress={log}
+          {...press}
         />
       </Card>
     </>

@@ -11,6 +11,7 @@ import {
   startRest,
 } from '../../store/logger/timers';
 import { type EnteredSet, logSets } from '../../store/logger/workouts';
+import { nextPaint } from '../../utils/nextPaint';
 import { showError } from '../ui';
 import type { TapShieldHandle } from './TapShield';
 
@@ -42,17 +43,19 @@ export function useLogSet(workout: WorkoutLog, entries: readonly WorkoutEntry[])
   async function log(entry: WorkoutEntry, set: EnteredSet): Promise<void> {
     if (isBusy.current) return;
     isBusy.current = true;
-
     try {
       await dispatch(logSets(workout, entry.item, [set]));
-      shield.current?.setRaised(true);
-    } finally {
-      timer.current = setTimeout(() => {
-        isBusy.current = false;
-        shield.current?.setRaised(false);
-      }, DOUBLE_TAP_MS);
+    } catch (error) {
+      isBusy.current = false;
+      throw error;
     }
     haptics.medium();
+    await nextPaint();
+    shield.current?.setRaised(true);
+    timer.current = setTimeout(() => {
+      isBusy.current = false;
+      shield.current?.setRaised(false);
+    }, DOUBLE_TAP_MS);
     if (workout.status === 'draft') startTimers(entry, set).catch(showError);
   }
 

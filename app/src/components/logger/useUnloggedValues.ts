@@ -1,4 +1,4 @@
-import { useCallback, useRef, useState } from 'react';
+import { startTransition, useCallback, useRef, useState } from 'react';
 import { useStore } from 'react-redux';
 import type { RootState } from '../../store/createStore';
 import { useAppDispatch } from '../../store/hooks';
@@ -26,5 +26,6 @@ export function useUnloggedValues(workoutId: string, entryKey: string) {
     (more: Unlogged) => replace({ ...latest.current, ...more }),
     [replace],
   );
-  return { values, change, clear: () => replace(undefined) };
+  // In step with the logged set's arrival, so that the earlier prefill never shows in between.
+  return { values, change, clear: () => startTransition(() => replace(undefined)) };
 }

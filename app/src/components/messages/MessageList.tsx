@@ -1,5 +1,6 @@
 import type { Message, Thread } from '@coachfit/core';
 import { useIsFocused } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 import { useUser } from '../../store/hooks';
@@ -16,6 +17,37 @@ import { QueuedBubble } from './QueuedBubble';
 type Line = Message | QueuedMessage;
 
 const dayOf = (line: Line) => localDay('sentAt' in line ? line.sentAt : line.writtenAt);
+
+const deliveryOf = ({ state, position }: Message, thread?: Thread) =>
+  state === 'read' || position <= (thread?.otherReadUpTo ?? 0) ? 'read' : 'sent';
+
+interface LineProps {
+  line: Line;
+  heading: string | null;
+  ownState?: 'sent' | 'read';
+}
+
+const MessageLine = memo(function OneLine({ line, heading, ownState }: LineProps) {
+  return (
+    <Stack>
+      {heading !== null && (
+        <Text variant="eyebrow" align="center">
+          {heading}
+        </Text>
+      )}
+      {'sentAt' in line ? (
+        <Bubble
+          body={line.body}
+          image={line.imageKey ? { objectKey: line.imageKey } : null}
+          at={line.sentAt}
+          state={ownState}
+        />
+      ) : (
+        <QueuedBubble message={line} />
+      )}
+    </Stack>
+  );
+});
 
 export function MessageList({ thread, queued }: { thread?: Thread; queued: QueuedMessage[] }) {
   const { t } = useTranslation();
@@ -46,20 +78,6 @@ export function MessageList({ thread, queued }: { thread?: Thread; queued: Queue
     );
   }
 
-  function draw(line: Line) {
-    if (!('sentAt' in line)) return <QueuedBubble message={line} />;
-    const isRead = line.state === 'read' || line.position <= (thread?.otherReadUpTo ?? 0);
-    const ownState = isRead ? 'read' : 'sent';
-    return (
-      <Bubble
-        body={line.body}
-        image={line.imageKey ? { objectKey: line.imageKey } : null}
-        at={line.sentAt}
-        state={isOwn(line) ? ownState : undefined}
-      />
-    );
-  }
-
   return (
     <FlatList
       {...listProps()}
@@ -78,15 +96,13 @@ export function MessageList({ thread, queued }: { thread?: Thread; queued: Queue
       }
       renderItem={({ item, index }) => {
         const earlier = lines[index + 1];
+        const startsDay = !earlier || dayOf(earlier) !== dayOf(item);
         return (
-          <Stack>
-            {(!earlier || dayOf(earlier) !== dayOf(item)) && (
-              <Text variant="eyebrow" align="center">
-                {formatRelativeDay(dayOf(item), today)}
-              </Text>
-            )}
-            {draw(item)}
-          </Stack>
+          <MessageLine
+            line={item}
+            heading={startsDay ? formatRelativeDay(dayOf(item), today) : null}
+            ownState={'sentAt' in item && isOwn(item) ? deliveryOf(item, thread) : undefined}
+          />
         );
       }}
     />

@@ -33,3 +33,4 @@ export { ToggleRow } from './ToggleRow';
 export { Touchable } from './Touchable';
 export { useBackButton } from './useBackButton';
 export { useKeyboardShown } from './useKeyboardShown';
+export { usePromptPress } from './usePromptPress';

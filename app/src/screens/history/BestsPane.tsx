@@ -110,7 +110,7 @@ function Bests() {
     <FlatList
       {...listProps}
       data={shown}
-      initialNumToRender={4}
+      initialNumToRender={1}
       windowSize={5}
       keyExtractor={item => item.exercise.id}
       ListHeaderComponent={header}

@@ -1,0 +1,1 @@
+export const nextPaint = (): Promise<unknown> => new Promise(requestAnimationFrame);
