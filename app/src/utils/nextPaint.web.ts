@@ -1,1 +1,2 @@
-export const nextPaint = (): Promise<unknown> => new Promise(requestAnimationFrame);
+export const nextPaint = (): Promise<unknown> =>
+  new Promise(resolve => requestAnimationFrame(() => setTimeout(resolve)));

@@ -110,7 +110,7 @@ function Bests() {
     <FlatList
       {...listProps}
       data={shown}
-      initialNumToRender={1}
+      initialNumToRender={3}
       windowSize={5}
       keyExtractor={item => item.exercise.id}
       ListHeaderComponent={header}
