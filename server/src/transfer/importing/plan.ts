@@ -1,4 +1,5 @@
 import { compareText, groupBy, instantAt, shiftDay, type RecordWrite } from '@coachfit/core';
+import { v7 } from 'uuid';
 import type { Member } from '../../auth/members';
 import type { Db } from '../../db/database';
 import type { Moment } from '../reading/dates';
@@ -27,6 +28,9 @@ export interface DayRange {
 
 /** How many sets or readings are looked up, written or deleted before other requests get a turn. */
 export const BATCH_SIZE = 250;
+
+/** Ids in order of time keep a batch on a few index pages. Random ones would touch a page each. */
+export const newRecordId = (): string => v7();
 
 /** Batches in order of time, so that each one only adds to the end of what came before. */
 export function inBatches<Item>(

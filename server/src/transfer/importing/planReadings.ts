@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { METRIC_KEYS, roundTo } from '@coachfit/core';
 import type { FileReading } from '../reading/readings';
@@ -6,6 +5,7 @@ import {
   createDuplicateFinder,
   createTimer,
   inBatches,
+  newRecordId,
   type Addition,
   type Batch,
   type Planner,
@@ -19,7 +19,7 @@ function toAddition(row: { reading: FileReading; fingerprint: string; takenAt: s
   const data = { takenAt: row.takenAt, date: moment.day, metricKey, value, source, note };
   return {
     type: 'measurement',
-    id: randomUUID(),
+    id: newRecordId(),
     day: moment.day,
     fingerprint: row.fingerprint,
     data,

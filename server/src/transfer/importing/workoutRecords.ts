@@ -1,7 +1,6 @@
-import { randomUUID } from 'node:crypto';
 import { type Exercise, groupBy, type RecordInput, roundTo } from '@coachfit/core';
 import type { FileSet, FileWorkout } from '../reading/sets';
-import type { Addition } from './plan';
+import { newRecordId, type Addition } from './plan';
 
 /** What is new in one workout of the file. */
 export interface WorkoutPlan {
@@ -44,7 +43,7 @@ function toWorkoutLog({ workout, sets, startedAt }: WorkoutPlan) {
 export function recordsOf(plan: WorkoutPlan): Addition[] {
   const { workout, joins, startedAt: loggedAt } = plan;
   const { day } = workout.start;
-  const workoutLogId = joins?.id ?? randomUUID();
+  const workoutLogId = joins?.id ?? newRecordId();
   const additions = plan.newExercises.map(({ id, ...data }): Addition => {
     return { type: 'exercise', id, day, fingerprint: null, data };
   });
@@ -59,7 +58,7 @@ export function recordsOf(plan: WorkoutPlan): Addition[] {
     const { reps, loadKg, seconds, distanceM, isWarmup } = set;
     additions.push({
       type: 'setLog',
-      id: randomUUID(),
+      id: newRecordId(),
       day,
       fingerprint: fingerprintOf(workout, set),
       data: {
