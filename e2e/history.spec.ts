@@ -158,3 +158,21 @@ test("a coach reads a client's history in their own units, and cannot change it"
   await button(page, /^Bench Press/).click();
   await expect(page.getByRole('group', { name: 'Personal bests' })).toContainText('231.5 lb');
 });
+
+test("Today's strip opens History each time, and a pane tapped since is kept", async ({
+  program,
+  open,
+}) => {
+  const patient = await program.addPatient();
+  await patient.push(HISTORY);
+  const page = await open(patient, { now });
+  for (const pane of ['Bests', 'Plans']) {
+    await button(page, /This week/i).click();
+    await expect(choice(page, 'History')).toBeChecked();
+    await choice(page, pane).click();
+    await openTab(page, 'Today');
+    await openTab(page, 'Train');
+    await expect(choice(page, pane)).toBeChecked();
+    await openTab(page, 'Today');
+  }
+});

@@ -1,6 +1,5 @@
-import { useNavigation, useRoute } from '@react-navigation/native';
-import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
-import type { ComponentType } from 'react';
+import { useRoute } from '@react-navigation/native';
+import { type ComponentType, useState } from 'react';
 import { TabScreen } from './Screen';
 import { type Choice, Segmented } from './ui';
 
@@ -12,11 +11,13 @@ interface PanedTabScreenProps {
   panes: readonly [PaneChoice, ...PaneChoice[]];
 }
 
-/** A tab of several panes. The choice is a route parameter, so `openTab` can make it too. */
+/** A tab of several panes. It shows the one last tapped, or since asked for by `openTab`. */
 export function PanedTabScreen({ title, eyebrow, panes }: PanedTabScreenProps) {
-  const navigation = useNavigation<NativeStackNavigationProp<{ Home: { pane: string } }>>();
   const params: { pane?: string } | undefined = useRoute().params;
-  const { value, Body } = panes.find(pane => pane.value === params?.pane) ?? panes[0];
+  // Kept out of the route, since a change of parameters redraws every navigator.
+  const [tapped, setTapped] = useState({ pane: params?.pane, since: params });
+  const chosen = tapped.since === params ? tapped.pane : params?.pane;
+  const { value, Body } = panes.find(pane => pane.value === chosen) ?? panes[0];
   return (
     <TabScreen
       scroll={false}
@@ -27,7 +28,7 @@ export function PanedTabScreen({ title, eyebrow, panes }: PanedTabScreenProps) {
           label={title}
           options={panes}
           value={value}
-          onChange={pane => navigation.setParams({ pane })}
+          onChange={pane => setTapped({ pane, since: params })}
         />
       }
     >

@@ -1,8 +1,17 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 import { ResumeWorkoutBar } from '../components/logger/ResumeWorkoutBar';
-import { Badge, Icon, type IconName, Text, Touchable, useKeyboardShown } from '../components/ui';
+import {
+  Badge,
+  Icon,
+  type IconName,
+  Text,
+  Touchable,
+  useKeyboardShown,
+  usePromptPress,
+} from '../components/ui';
 import { useIsCoach } from '../store/hooks';
 import { useUnreadCount } from '../store/messages/unread';
 import { layout, palette, space } from '../theme';
@@ -25,45 +34,58 @@ const ROLES =
     ? ({ list: { accessibilityRole: 'tabbar' }, tab: 'button' } as const)
     : ({ list: { role: 'tablist' }, tab: 'tab' } as const);
 
-function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+function UnreadBadge() {
   const { t } = useTranslation();
+  const count = useUnreadCount();
+  return (
+    <View style={styles.badge}>
+      <Badge count={count} label={t('shell.unread', { count })} />
+    </View>
+  );
+}
+
+interface TabProps extends Pick<BottomTabBarProps, 'navigation'> {
+  name: keyof TabRoutes;
+  routeKey: string;
+  selected: boolean;
+}
+
+const Tab = memo(function TabButton({ name, routeKey, selected, navigation }: TabProps) {
+  const { t } = useTranslation();
+  const tone = selected ? 'mint' : 'muted';
+  const press = usePromptPress(() => {
+    // The stack inside listens for this, and returns to its first screen.
+    navigation.emit({ type: 'tabPress', target: routeKey, canPreventDefault: true });
+    if (!selected) navigation.navigate(name);
+  });
+  return (
+    <Touchable role={ROLES.tab} aria-selected={selected} {...press} style={styles.tab}>
+      <Icon name={ICONS[name]} size={22} tone={tone} />
+      <Text variant="caption" tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.2}>
+        {t(`shell.tabs.${name}`)}
+      </Text>
+      {(name === 'MessagesTab' || name === 'InboxTab') && <UnreadBadge />}
+    </Touchable>
+  );
+});
+
+function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const isCoach = useIsCoach();
-  const unread = useUnreadCount();
   if (useKeyboardShown()) return null;
 
   return (
     <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
       {!isCoach && <ResumeWorkoutBar />}
       <View {...ROLES.list} style={styles.tabs}>
-        {state.routes.map((route, index) => {
-          const name = route.name as keyof TabRoutes;
-          const selected = index === state.index;
-          const tone = selected ? 'mint' : 'muted';
-          const open = () => {
-            // The stack inside listens for this, and returns to its first screen.
-            navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
-            if (!selected) navigation.navigate(name);
-          };
-          return (
-            <Touchable
-              key={name}
-              role={ROLES.tab}
-              aria-selected={selected}
-              onPress={open}
-              style={styles.tab}
-            >
-              <Icon name={ICONS[name]} size={22} tone={tone} />
-              <Text variant="caption" tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.2}>
-                {t(`shell.tabs.${name}`)}
-              </Text>
-              {(name === 'MessagesTab' || name === 'InboxTab') && (
-                <View style={styles.badge}>
-                  <Badge count={unread} label={t('shell.unread', { count: unread })} />
-                </View>
-              )}
-            </Touchable>
-          );
-        })}
+        {state.routes.map(({ key, name }, index) => (
+          <Tab
+            key={name}
+            name={name as keyof TabRoutes}
+            routeKey={key}
+            selected={index === state.index}
+            navigation={navigation}
+          />
+        ))}
       </View>
     </View>
   );

@@ -2,6 +2,7 @@ import { chunk, METRIC_KEYS, type MetricKey } from '@coachfit/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { shallowEqual } from 'react-redux';
+import { BelowTheFold } from '../../components/BelowTheFold';
 import { BodyFigures } from '../../components/body/BodyFigures';
 import { MetricCard } from '../../components/body/MetricCard';
 import { ReadingSheet } from '../../components/body/ReadingSheet';
@@ -13,22 +14,28 @@ import { useAppNavigation } from '../../navigation/navigate';
 import { type MetricHistories, selectMetricHistories } from '../../store/body/selectors';
 import { useAppSelector, useIsCoach } from '../../store/hooks';
 
+const ROWS_IN_VIEW = 2;
+
 function Overview({ histories }: { histories: MetricHistories }) {
   const isUnused = (key: MetricKey) => Number(histories[key].points.length === 0);
   const others = METRIC_KEYS.filter(key => key !== 'weight_kg').sort(
     (a, b) => isUnused(a) - isUnused(b),
   );
+  const rows = chunk(others, 2).map(pair => (
+    <SideBySide key={pair.join()}>
+      {pair.map(key => (
+        <MetricCard key={key} metricKey={key} />
+      ))}
+    </SideBySide>
+  ));
   return (
     <>
       <MetricCard metricKey="weight_kg" look="hero" />
-      {chunk(others, 2).map(pair => (
-        <SideBySide key={pair.join()}>
-          {pair.map(key => (
-            <MetricCard key={key} metricKey={key} />
-          ))}
-        </SideBySide>
-      ))}
-      <BodyFigures histories={histories} />
+      {rows.slice(0, ROWS_IN_VIEW)}
+      <BelowTheFold>
+        {rows.slice(ROWS_IN_VIEW)}
+        <BodyFigures histories={histories} />
+      </BelowTheFold>
     </>
   );
 }
@@ -55,24 +62,26 @@ function Measurements() {
           />
         )}
         {(hasAny || !isCoach) && (
-          <ListCard>
-            {hasAny && (
-              <ListRow
-                icon="compare"
-                title={t('body.compare.title')}
-                detail={t('body.compare.detail')}
-                onPress={() => navigation.navigate('CompareDates')}
-              />
-            )}
-            {!isCoach && (
-              <ListRow
-                icon="download"
-                title={t('body.import')}
-                detail={t('body.importDetail')}
-                onPress={() => navigation.navigate('Import')}
-              />
-            )}
-          </ListCard>
+          <BelowTheFold>
+            <ListCard>
+              {hasAny && (
+                <ListRow
+                  icon="compare"
+                  title={t('body.compare.title')}
+                  detail={t('body.compare.detail')}
+                  onPress={() => navigation.navigate('CompareDates')}
+                />
+              )}
+              {!isCoach && (
+                <ListRow
+                  icon="download"
+                  title={t('body.import')}
+                  detail={t('body.importDetail')}
+                  onPress={() => navigation.navigate('Import')}
+                />
+              )}
+            </ListCard>
+          </BelowTheFold>
         )}
       </Pane>
       <ReadingSheet visible={adding} onClose={() => setAdding(false)} />
