@@ -73,13 +73,15 @@ test('an unknown e-mail, a wrong code and an expired code are each explained', a
 
 test('a call that takes 15 seconds shows a retry row', async ({ program, open }) => {
   const page = await open(await program.addPatient());
-  await page.route('**/me', () => {});
-  await page.route('**/sync', () => {});
+  let recover;
+  const recovered = new Promise(resolve => (recover = resolve));
+  await page.route('**/{me,sync}', route => recovered.then(() => route.continue()));
   await page.reload();
   await expect(text(page, 'The server took too long.')).toBeVisible({ timeout: 25_000 });
 
-  await page.unrouteAll({ behavior: 'ignoreErrors' });
-  await button(page, 'Try again').first().click();
+  // The server stays slow until the tap, or the app's own retry could take the button away.
+  await Promise.all([page.waitForRequest('**/me'), button(page, 'Try again').first().click()]);
+  recover();
   await expect(text(page, 'Offline')).toBeHidden({ timeout: 25_000 });
 });
 
