@@ -1,11 +1,13 @@
 import { compareText, groupBy, instantAt, shiftDay, type RecordWrite } from '@coachfit/core';
-import { v7 } from 'uuid';
 import type { Member } from '../../auth/members';
 import type { Db } from '../../db/database';
 import type { Moment } from '../reading/dates';
 import type { ImportedRecord } from '../tables';
 
-/** One record to write, with what the import must remember of it. */
+/**
+ * One record to write, with what the import must remember of it. Its id is in order of time,
+ * which keeps a batch on a few index pages. Random ids would touch a page each.
+ */
 export type Addition = RecordWrite & Pick<ImportedRecord, 'type' | 'day' | 'fingerprint'>;
 
 /** Records are made only as their batch is saved, so that a long file's are never all in memory. */
@@ -28,9 +30,6 @@ export interface DayRange {
 
 /** How many sets or readings are looked up, written or deleted before other requests get a turn. */
 export const BATCH_SIZE = 250;
-
-/** Ids in order of time keep a batch on a few index pages. Random ones would touch a page each. */
-export const newRecordId = (): string => v7();
 
 /** Batches in order of time, so that each one only adds to the end of what came before. */
 export function inBatches<Item>(

@@ -1,11 +1,11 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { METRIC_KEYS, roundTo } from '@coachfit/core';
+import { v7 as timeOrderedId } from 'uuid';
 import type { FileReading } from '../reading/readings';
 import {
   createDuplicateFinder,
   createTimer,
   inBatches,
-  newRecordId,
   type Addition,
   type Batch,
   type Planner,
@@ -19,7 +19,7 @@ function toAddition(row: { reading: FileReading; fingerprint: string; takenAt: s
   const data = { takenAt: row.takenAt, date: moment.day, metricKey, value, source, note };
   return {
     type: 'measurement',
-    id: newRecordId(),
+    id: timeOrderedId(),
     day: moment.day,
     fingerprint: row.fingerprint,
     data,

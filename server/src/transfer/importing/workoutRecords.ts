@@ -1,6 +1,7 @@
 import { type Exercise, groupBy, type RecordInput, roundTo } from '@coachfit/core';
+import { v7 as timeOrderedId } from 'uuid';
 import type { FileSet, FileWorkout } from '../reading/sets';
-import { newRecordId, type Addition } from './plan';
+import type { Addition } from './plan';
 
 /** What is new in one workout of the file. */
 export interface WorkoutPlan {
@@ -43,7 +44,7 @@ function toWorkoutLog({ workout, sets, startedAt }: WorkoutPlan) {
 export function recordsOf(plan: WorkoutPlan): Addition[] {
   const { workout, joins, startedAt: loggedAt } = plan;
   const { day } = workout.start;
-  const workoutLogId = joins?.id ?? newRecordId();
+  const workoutLogId = joins?.id ?? timeOrderedId();
   const additions = plan.newExercises.map(({ id, ...data }): Addition => {
     return { type: 'exercise', id, day, fingerprint: null, data };
   });
@@ -58,7 +59,7 @@ export function recordsOf(plan: WorkoutPlan): Addition[] {
     const { reps, loadKg, seconds, distanceM, isWarmup } = set;
     additions.push({
       type: 'setLog',
-      id: newRecordId(),
+      id: timeOrderedId(),
       day,
       fingerprint: fingerprintOf(workout, set),
       data: {
