@@ -14,7 +14,7 @@ import { useAppNavigation } from '../../navigation/navigate';
 import { type MetricHistories, selectMetricHistories } from '../../store/body/selectors';
 import { useAppSelector, useIsCoach } from '../../store/hooks';
 
-const ROWS_IN_VIEW = 2;
+const ROWS_IN_VIEW = 3;
 
 function Overview({ histories }: { histories: MetricHistories }) {
   const isUnused = (key: MetricKey) => Number(histories[key].points.length === 0);
