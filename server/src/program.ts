@@ -5,6 +5,7 @@ import { AREAS } from './areas';
 import { auth } from './auth';
 import type { Context } from './context';
 import { openDatabase } from './db/database';
+import { startCheckpoints } from './db/sqliteLog';
 import { demo } from './demo';
 import { setPlainValidationMessages } from './errors';
 import type { DeclaredRoute } from './http/access';
@@ -84,19 +85,22 @@ export async function openProgram(
     db,
   };
   let stopJobs: (() => Promise<void>) | undefined;
+  let stopCheckpoints: ReturnType<typeof startCheckpoints>;
 
   return {
     context,
     async listen() {
       const routes = await mountApi(api, context);
-      return { url: await api.listen({ host: settings.HOST, port: settings.PORT }), routes };
+      const url = await api.listen({ host: settings.HOST, port: settings.PORT });
+      stopCheckpoints = startCheckpoints(context);
+      return { url, routes };
     },
     startJobs() {
       stopJobs ??= startJobs(context);
     },
     async close() {
       const deadline = setTimeout(() => api.server.closeAllConnections(), CLOSE_GRACE_MS);
-      await Promise.all([api.close(), stopJobs?.()]);
+      await Promise.all([api.close(), stopJobs?.(), stopCheckpoints?.()]);
       clearTimeout(deadline);
       await db.destroy();
       await transport.close();

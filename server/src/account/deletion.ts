@@ -2,6 +2,7 @@ import { removeMember } from '../auth/enrolment';
 import { liveMembers, type Member } from '../auth/members';
 import { noteDeletion } from '../backup/folder';
 import type { Context } from '../context';
+import { emptyLog } from '../db/sqliteLog';
 import { inTransaction } from '../db/transactions';
 import { Refusal } from '../errors';
 
@@ -35,4 +36,5 @@ export async function eraseDeletedMembers(context: Context): Promise<void> {
     await noteDeletion(context, id);
     await db.deleteFrom('users').where('id', '=', id).execute();
   }
+  if (deleted.length > 0) await emptyLog(context);
 }

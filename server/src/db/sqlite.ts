@@ -10,9 +10,11 @@ import {
   type TransactionSettings,
 } from 'kysely';
 
-const BUSY_TIMEOUT_MS = 5000;
-/** SQLite starts its log again at about 4 MB, so only a large write takes it past this. */
-const MAX_IDLE_LOG_BYTES = 6 * 1024 * 1024;
+export const BUSY_TIMEOUT_MS = 5000;
+/** About 16 MB. A commit that takes the log this far runs a checkpoint itself. */
+const MAX_LOG_PAGES = 4000;
+/** Only a large write takes the log past this. */
+const MAX_IDLE_LOG_BYTES = 20 * 1024 * 1024;
 const MAX_CACHED_STATEMENTS = 500;
 const MAX_CACHED_SQL_LENGTH = 8000;
 
@@ -66,7 +68,7 @@ export function sqliteDialect(path: string): Dialect {
   file.pragma('temp_store = MEMORY');
   // Otherwise a deleted member's records would stay readable in the file's free pages.
   file.pragma('secure_delete = ON');
-  // Or at the far end of a log that one large write had stretched.
+  file.pragma(`wal_autocheckpoint = ${MAX_LOG_PAGES}`);
   file.pragma(`journal_size_limit = ${MAX_IDLE_LOG_BYTES}`);
   const config = { database: { prepare: cachingPrepare(file), close: () => file.close() } };
 

@@ -1,5 +1,4 @@
 import type { IncomingMessage, ServerResponse } from 'node:http';
-import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import Fastify, {
   type FastifyBaseLogger,
@@ -12,6 +11,7 @@ import {
   validatorCompiler,
   type ZodTypeProvider,
 } from 'fastify-type-provider-zod';
+import helmet from 'helmet';
 import { sql } from 'kysely';
 import { z } from 'zod';
 import type { Context } from '../context';
@@ -70,18 +70,24 @@ function readJsonBodies(api: Api): void {
   );
 }
 
+function protectReplies(api: Api): void {
+  // Not through @fastify/helmet, which works the policy out again for every request.
+  const setHeaders = helmet({ contentSecurityPolicy: { directives: CONTENT_SECURITY } });
+  api.addHook('onRequest', (request, reply, done) => {
+    // Replies hold health data. A route that serves files sets its own policy.
+    reply.header('cache-control', 'no-store');
+    setHeaders(request.raw, reply.raw, error => done(error as Error | undefined));
+  });
+}
+
 export async function mountApi(api: Api, context: Context): Promise<DeclaredRoute[]> {
   api.setValidatorCompiler(validatorCompiler);
   api.setSerializerCompiler(serializerCompiler);
   answerErrorsPlainly(api, context);
   readJsonBodies(api);
-  await api.register(helmet, { contentSecurityPolicy: { directives: CONTENT_SECURITY } });
+  protectReplies(api);
   await api.register(rateLimit, { global: false });
   await acceptSockets(api);
-  // Replies hold health data. A route that serves files sets its own policy.
-  api.addHook('onRequest', async (_request, reply) => {
-    reply.header('cache-control', 'no-store');
-  });
   const routes = guardRoutes(api, context);
   await describeApi(api);
 

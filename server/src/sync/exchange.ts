@@ -1,10 +1,7 @@
 import {
-  changeSchema,
-  firstProblem,
   groupBy,
   idField,
   isRecordType,
-  RECORD_KINDS,
   type Change,
   type Rejection,
   type SyncReply,
@@ -14,28 +11,16 @@ import { z } from 'zod';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
 import { inSharedTransaction } from '../db/sharedCommits';
+import { checkPushed, type Edit } from './edits';
 import { findPosition, readPage } from './feed';
 import { readVersions, toChange } from './store';
-import { applyEdits, type Edit } from './writer';
+import { applyEdits } from './writer';
 
 type Named = Pick<Change, 'type' | 'id'>;
 
 /** Whatever can be read of a malformed change, to tell the device which one it was. */
 const nameText = z.string().max(200).catch('');
 const nameSchema = z.object({ type: nameText, id: nameText }).catch({ type: '', id: '' });
-
-/** The edit, or what is wrong with the change. */
-function checkChange(sent: unknown, deviceId: string): Edit | string {
-  const change = changeSchema.safeParse(sent);
-  if (!change.success) return firstProblem(change.error);
-  const { type, id, changedAt, data } = change.data;
-  if (!isRecordType(type)) return 'That is not a kind of record we keep.';
-  const { pushedByPatient, schema } = RECORD_KINDS[type];
-  if (!pushedByPatient) return 'That kind of record cannot be changed from here.';
-  const parsed = data && schema.safeParse(data);
-  if (parsed?.error) return firstProblem(parsed.error);
-  return { type, id, data: parsed?.data ?? null, version: { changedAt, deviceId } };
-}
 
 /** The server's versions of the named records, less those that the page already holds. */
 async function versionsBeyond(db: Db, patientId: string, page: Change[], names: Named[]) {
@@ -67,7 +52,7 @@ export async function exchangeChanges(
   const edits: Edit[] = [];
   const malformed: Rejection[] = [];
   for (const sent of changes) {
-    const checked = checkChange(sent, deviceId ?? '');
+    const checked = checkPushed(sent, deviceId ?? '');
     if (typeof checked === 'string') {
       malformed.push({ ...nameSchema.parse(sent), message: checked });
     } else edits.push(checked);

@@ -50,7 +50,7 @@ async function placeByExercise(batch: WrittenBatch, sets: SetLog[]) {
   const starts = await readStarts(batch.tx, batch.patient.id, sets);
   const placed = sets.flatMap(set => {
     const startedAt = starts.get(set.workoutLogId);
-    return startedAt ? [{ ...set, startedAt, set }] : [];
+    return startedAt ? [{ startedAt, set, ...set }] : [];
   });
   return groupBy(placed, set => set.exerciseId);
 }

@@ -1,7 +1,8 @@
-import { readdirSync } from 'node:fs';
+import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { findMemberByEmail } from '../../auth/members';
+import { SQLITE_FILE } from '../../db/database';
 import { startWearables } from '../../devices/__tests__/wearables';
 import { seedDemo } from '../../demo/samples';
 import { MEDIA_FOLDER } from '../../media/files';
@@ -27,6 +28,14 @@ async function everyTable() {
   }
   return dump;
 }
+
+/** SQLite's database and its log. PostgreSQL has neither here. */
+const databaseFiles = () =>
+  Object.fromEntries(
+    readdirSync(program.env.DATA_DIR)
+      .filter(name => name.startsWith(SQLITE_FILE))
+      .map(name => [name, readFileSync(join(program.env.DATA_DIR, name))]),
+  );
 
 const mentioning = (dump, traces) =>
   Object.keys(dump).filter(table => traces.some(trace => dump[table].includes(trace)));
@@ -63,6 +72,7 @@ test('nothing personal is left of a deleted member, and nothing of anybody else 
 
   const dump = await everyTable();
   expect(mentioning(dump, traces)).toEqual([]);
+  expect(mentioning(databaseFiles(), [leaver.email, 'of the leaver'])).toEqual([]);
   expect(dump.deviceRevocations).toBe('[]');
   expect(mediaFiles()).toEqual(othersFiles);
   expect(await other.pullAll()).toEqual(othersRecords);
