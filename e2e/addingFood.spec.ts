@@ -7,6 +7,7 @@ import {
   field,
   goOffline,
   openTab,
+  part,
   restartOffline,
   signInAs,
   test,
@@ -66,10 +67,10 @@ test('with no signal, each food task takes its few actions, and syncs once', asy
   const picking = await countActions(page, async () => {
     await button(page, 'Add food').click();
     await page.keyboard.type('apple');
-    await page.getByTestId('food-result').first().click();
+    await part(page, 'food-result').first().click();
     await expect(field(page, 'Amount')).toBeFocused();
     await page.keyboard.type('1,5\nchicken breast');
-    await page.getByTestId('food-result').first().click();
+    await part(page, 'food-result').first().click();
     await field(page, 'Weight').fill('200');
     await button(page, 'Log 2 foods').click();
     await expect(lunch).toContainText([/Apple, raw.*1\.5 × medium/, /Chicken breast.*200 g/]);
@@ -127,13 +128,13 @@ test('what is refused or not understood is shown, and what was typed is kept', a
   await button(page, 'Discard').click();
 
   await foodField(page).fill('a banana, 2 blorps and 150 rice');
-  const items = page.getByTestId('plate-item');
+  const items = part(page, 'plate-item');
   await expect(items).toHaveText([/Banana/, /2 blorps.*do not know/, /Rice.*weight or a count/]);
   await expect(button(page, 'Log 3 foods')).toBeDisabled();
   await expectAccessible(page);
   await button(page, 'Find the food').click();
   await foodField(page).fill('egg');
-  await page.getByTestId('food-result').first().click();
+  await part(page, 'food-result').first().click();
   await button(page, /^Rice/).click();
   await field(page, 'Weight').fill('150');
   await expectAccessible(page);
@@ -159,7 +160,7 @@ test('custom foods and saved meals are made, logged, changed and deleted', async
   await button(page, 'New meal').click();
   await field(page, 'Meal name').fill('Bowl');
   await foodField(page).fill('granola');
-  await page.getByTestId('food-result').first().click();
+  await part(page, 'food-result').first().click();
   await field(page, 'Weight').fill('40');
   await button(page, 'Save meal').click();
   await button(page, /^Bowl.*180/).click();
@@ -204,5 +205,5 @@ test('search says when the food list could not be fetched, and recovers', async 
   await expect(page.getByRole('alert')).toContainText('food list has not loaded');
   await page.unroute(/lookup/);
   await button(page, 'Try again').click();
-  await expect(page.getByTestId('food-result').first()).toContainText('Apple, raw');
+  await expect(part(page, 'food-result').first()).toContainText('Apple, raw');
 });

@@ -4,6 +4,7 @@ import {
   expectAccessible,
   field,
   openTab,
+  part,
   restartOffline,
   test,
   text,
@@ -25,7 +26,7 @@ test('a member posts a photo, another likes and comments, and the feed reads off
   await pickPhoto(author);
   await expect(button(author, 'Remove photo')).toBeVisible();
   await button(author, 'Post').click();
-  await expect(author.getByTestId('post')).toBeVisible();
+  await expect(part(author, 'post')).toBeVisible();
 
   await button(reader, 'Community').click();
   await expectPictureLoaded(reader, /Photo from/);
@@ -38,7 +39,7 @@ test('a member posts a photo, another likes and comments, and the feed reads off
 
   const reconnect = await restartOffline(reader);
   await button(reader, 'Community').click();
-  await expect(reader.getByTestId('post')).toContainText(/<b>My first 5 km<\/b>.*1 like/);
+  await expect(part(reader, 'post')).toContainText(/<b>My first 5 km<\/b>.*1 like/);
 
   await button(author, 'Post options').click();
   await button(author, 'Delete post').click();

@@ -7,6 +7,7 @@ import {
   goOffline,
   goOnline,
   openTab,
+  part,
   test,
   text,
 } from './support/fixtures';
@@ -16,7 +17,7 @@ const NOW = '2026-06-17T09:00:00Z';
 test.use({ programOptions: { now: NOW } });
 
 const routeGoals = async patient => (await patient.get(`/patients/${patient.id}/goals`)).body.goals;
-const goalCard = (page, name) => page.getByTestId('goal').filter({ hasText: name });
+const goalCard = (page, name) => part(page, 'goal').filter({ hasText: name });
 
 async function weighIn(page, kg) {
   await choice(page, 'Measurements').click();

@@ -7,6 +7,7 @@ import {
   goOffline,
   goOnline,
   openTab,
+  part,
   test,
   text,
 } from './support/fixtures';
@@ -56,8 +57,8 @@ test("Today, Bests and an exercise's page tell the same story", async ({ program
   await expectAccessible(page);
 
   await field(page, 'Search exercises').fill('press');
-  await expect(page.getByTestId('trained-exercise')).toHaveText([/Bench Press.*105 kg/]);
-  await page.getByTestId('trained-exercise').click();
+  await expect(part(page, 'trained-exercise')).toHaveText([/Bench Press.*105 kg/]);
+  await part(page, 'trained-exercise').click();
   const bests = page.getByRole('group', { name: 'Personal bests' });
   await expect(bests).toContainText(/122\.5 kg.*105 kg × 5\s+Mar 10, 2026/);
   await expect(text(page, '8 reps').locator('..')).toContainText('80 kg');
@@ -72,7 +73,7 @@ test('deleting a workout offline moves the best, and undo restores it', async ({
   const patient = await program.addPatient();
   await patient.push(HISTORY);
   const page = await open(patient, { now });
-  const benchRow = page.getByTestId('trained-exercise').filter({ hasText: 'Bench Press' });
+  const benchRow = part(page, 'trained-exercise').filter({ hasText: 'Bench Press' });
   async function deleteThirdDay() {
     await choice(page, 'History').click();
     await button(page, /Third day/).click();
@@ -100,7 +101,7 @@ test('the calendar leads to a workout, shown against its plan', async ({ program
   const patient = await program.addPatient();
   await patient.push(HISTORY);
   const page = await open(patient, { now });
-  const cards = page.getByTestId('past-workout');
+  const cards = part(page, 'past-workout');
   await openTab(page, 'Train', 'History');
   await expect(cards).toHaveText([/Third day/, /Second day/, /First day/]);
 

@@ -5,6 +5,7 @@ import {
   goOffline,
   goOnline,
   openTab,
+  part,
   test,
   text,
 } from './support/fixtures';
@@ -54,7 +55,7 @@ test('cards are done in any order, and keep what was entered', async ({ program,
   await button(page, 'Done').click();
   await expect.poll(async () => (await loads(patient)).filter(Boolean)).toEqual([100, 100, 100]);
   await openTab(page, 'Train', 'History');
-  await page.getByTestId('past-workout').click();
+  await part(page, 'past-workout').click();
   await expect(card(page, 'Walking')).toHaveText([/Skipped/, /1 of 1/]);
   await card(page, 'Bench Press').getByRole('button').click();
   await text(page, 'Every set').scrollIntoViewIfNeeded();

@@ -1,4 +1,4 @@
-import { button, choice, expect, field, openTab, test, text } from './support/fixtures';
+import { button, choice, expect, field, labelled, openTab, test, text } from './support/fixtures';
 import {
   addExercise,
   banner,
@@ -154,7 +154,7 @@ test('a workout can be rearranged as it goes, and corrected afterwards', async (
   await button(page, /Mixed/).click();
   await button(page, 'Edit workout').click();
   await button(page, /Change date and time/).click();
-  await page.getByLabel('Date', { exact: true }).fill('2024-05-06');
+  await labelled(page, 'Date').fill('2024-05-06');
   await field(page, 'Length').fill('50');
   await button(page, 'Save').click();
   await expect(button(page, /May 6.*50 min/)).toBeVisible();

@@ -9,6 +9,7 @@ import {
   field,
   goOffline,
   openTab,
+  part,
   restartOffline,
   test,
   text,
@@ -26,7 +27,7 @@ const reading = (daysAgo, value, more = {}) => {
 const routePoints = async (patient, metric = 'weight_kg') =>
   (await patient.get(`/patients/${patient.id}/measurements/${metric}`)).body.points;
 const openMetric = (page, key = 'weight_kg') =>
-  page.getByTestId(`metric-${key}`).filter({ visible: true }).last().click();
+  part(page, `metric-${key}`).filter({ visible: true }).last().click();
 const dateField = page => page.getByRole('dialog').getByLabel('Date');
 
 test('acceptance 7: a weight of 500 kg is refused with its range, and nothing is saved', async ({
@@ -52,7 +53,7 @@ test('acceptance 7: a weight of 500 kg is refused with its range, and nothing is
     .poll(() => routePoints(patient))
     .toEqual([{ date: TODAY, value: 93.5, source: 'manual' }]);
   expect(await patient.records('measurement')).toHaveLength(2);
-  await expect(page.getByTestId('metric-waist_cm')).toContainText('91.0 cm');
+  await expect(part(page, 'metric-waist_cm')).toContainText('91.0 cm');
   await expectAccessible(page);
 });
 
@@ -65,7 +66,7 @@ test('acceptance 10: a manual 80.0, in three actions from Today, counts over 80.
     reading(0, 80.2, { source: 'health_store', externalId: 'h1', takenAt: `${TODAY}T20:00:00Z` }),
   ]);
   const page = await open(patient, { now: NOW });
-  await expect(page.getByTestId('metric-weight_kg')).toContainText('Health store');
+  await expect(part(page, 'metric-weight_kg')).toContainText('Health store');
 
   const actions = await countActions(page, async () => {
     await button(page, 'Weigh in').click();
@@ -76,12 +77,9 @@ test('acceptance 10: a manual 80.0, in three actions from Today, counts over 80.
   expect(actions).toBe(3);
 
   await openMetric(page);
-  await expect(page.getByTestId('chart-readout')).toContainText('80.0 kg');
-  await expect(page.getByTestId('chart').locator('canvas')).toBeVisible({ timeout: 20_000 });
-  await expect(page.getByTestId('reading')).toHaveText([
-    /80\.0 kg.*Counts/,
-    /80\.2 kg.*Health store/,
-  ]);
+  await expect(part(page, 'chart-readout')).toContainText('80.0 kg');
+  await expect(part(page, 'chart').locator('canvas')).toBeVisible({ timeout: 20_000 });
+  await expect(part(page, 'reading')).toHaveText([/80\.0 kg.*Counts/, /80\.2 kg.*Health store/]);
   await expect(text(page, /entered by hand counts over/)).toBeVisible();
   await expectAccessible(page);
   await expect
@@ -96,10 +94,10 @@ test('readings are back-dated, edited and deleted offline, in pounds, far from t
   const patient = await program.addPatient(undefined, { unitSystem: 'imperial' });
   await patient.push([reading(3, 84.123), reading(2, 84.5)]);
   const page = await open(patient, { now: NOW, timezoneId: 'America/New_York' });
-  await expect(page.getByTestId('metric-weight_kg')).toContainText('186.3 lb');
+  await expect(part(page, 'metric-weight_kg')).toContainText('186.3 lb');
   await openMetric(page);
   // Skia's loader throws past every handler if the signal goes in the middle of its download.
-  await expect(page.getByTestId('chart').locator('canvas')).toBeVisible({ timeout: 20_000 });
+  await expect(part(page, 'chart').locator('canvas')).toBeVisible({ timeout: 20_000 });
   await goOffline(page);
 
   await button(page, 'Add measurement').click();
@@ -117,12 +115,12 @@ test('readings are back-dated, edited and deleted offline, in pounds, far from t
   for (const afterwards of ['Undo', 'Dismiss']) {
     await button(page, /^186\.3 lb/).click();
     await button(page, 'Delete reading').click();
-    await expect(page.getByTestId('reading')).toHaveCount(2);
-    await button(page.getByTestId('toast'), afterwards).click();
+    await expect(part(page, 'reading')).toHaveCount(2);
+    await button(part(page, 'toast'), afterwards).click();
   }
 
   const reconnect = await restartOffline(page);
-  await expect(page.getByTestId('metric-weight_kg')).toContainText('185.2 lb');
+  await expect(part(page, 'metric-weight_kg')).toContainText('185.2 lb');
   await reconnect();
   await expect
     .poll(() => routePoints(patient))
@@ -139,7 +137,7 @@ test("deleting a device's reading can be undone, and otherwise outlasts a restar
   const patient = await program.addPatient();
   await patient.push([reading(1, 81), reading(0, 80, { source: 'health_store', externalId: 'h' })]);
   const page = await open(patient, { now: NOW });
-  const readings = page.getByTestId('reading');
+  const readings = part(page, 'reading');
   async function deleteLatest() {
     await readings.first().click();
     await button(page, 'Delete reading').click();
@@ -154,7 +152,7 @@ test("deleting a device's reading can be undone, and otherwise outlasts a restar
   expect(await routePoints(patient)).toHaveLength(2);
 
   await page.reload();
-  await expect(page.getByTestId('metric-weight_kg')).toContainText('81.0');
+  await expect(part(page, 'metric-weight_kg')).toContainText('81.0');
   await page.clock.fastForward('00:30');
   await expect.poll(() => routePoints(patient)).toMatchObject([{ value: 81 }]);
 });
@@ -181,7 +179,7 @@ test('ten years of weight are read by dragging and by keyboard, and two dates co
   await page.mouse.down();
   await page.mouse.move(60, (await chart.boundingBox()).y + 100, { steps: 6 });
   await page.mouse.up();
-  await expect(page.getByTestId('chart-readout')).toContainText(/104\.0 kg.*2016/);
+  await expect(part(page, 'chart-readout')).toContainText(/104\.0 kg.*2016/);
   await chart.press('ArrowRight');
   await expect(chart).toHaveAttribute('aria-valuetext', /May 21, 2026, 83\.7 kg/);
 });
@@ -197,7 +195,7 @@ test('a coach reads a client in their own units and records a reading at an appo
   const page = await open(coach, { now: NOW });
   await openClient(page, 'Sample Client', 'Measurements');
   await openMetric(page);
-  await expect(page.getByTestId('chart-readout')).toContainText('176.4 lb');
+  await expect(part(page, 'chart-readout')).toContainText('176.4 lb');
 
   await button(page, 'Add measurement').click();
   await field(page, 'Weight').fill('175');
@@ -221,7 +219,7 @@ test('a finger scrolls the page over the chart, and drags across it, even withou
   const page = await open(patient, { now: NOW, hasTouch: true });
   await page.evaluate(() => (HTMLCanvasElement.prototype.getContext = () => null));
   await openMetric(page);
-  const chart = page.getByTestId('chart');
+  const chart = part(page, 'chart');
   await expect(chart.locator('svg')).toBeVisible();
 
   const devtools = await page.context().newCDPSession(page);
@@ -236,8 +234,8 @@ test('a finger scrolls the page over the chart, and drags across it, even withou
   }
   const { y: top } = await chart.boundingBox();
   await swipe(-35, 0);
-  await expect(page.getByTestId('chart-readout')).toContainText('82.9 kg');
+  await expect(part(page, 'chart-readout')).toContainText('82.9 kg');
   await swipe(0, -15);
   await expect.poll(async () => (await chart.boundingBox()).y).toBeLessThan(top - 50);
-  await expect(page.getByTestId('chart-readout')).toContainText('82.9 kg');
+  await expect(part(page, 'chart-readout')).toContainText('82.9 kg');
 });

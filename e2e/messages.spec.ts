@@ -5,6 +5,7 @@ import {
   field,
   goOffline,
   openTab,
+  part,
   restartOffline,
   test,
   text,
@@ -18,7 +19,7 @@ async function write(page, words) {
 }
 
 /** The list is drawn from the bottom up, so the page holds the newest message first. */
-const expectNewestFirst = (page, lines) => expect(page.getByTestId('message')).toHaveText(lines);
+const expectNewestFirst = (page, lines) => expect(part(page, 'message')).toHaveText(lines);
 
 async function startChat(program, open) {
   const coach = await program.addCoach({ displayName: 'The Coach' });
@@ -54,6 +55,29 @@ test('acceptance 8: messages written offline queue, then arrive in order once ea
   await expectAccessible(phone);
 });
 
+test('tabs that are built ahead read no message and fetch no food table', async ({
+  program,
+  open,
+}) => {
+  const coach = await program.addCoach();
+  const patient = await program.addPatient(coach);
+  const socket = await coach.connect();
+  socket.send({ type: 'message.send', patientId: patient.id, clientId: 'a', body: 'Hello' });
+  await socket.next('message.ack');
+  const unread = async () => (await patient.get('/threads')).body.threads[0].unread;
+
+  const page = await open(patient);
+  await page.getByLabel('Write a message').waitFor({ state: 'attached' });
+  await openTab(page, 'Train', 'Bests');
+  const fetched = await page.evaluate(() => performance.getEntries().map(({ name }) => name));
+  expect(fetched.filter(name => name.includes('lookup'))).toEqual([]);
+  expect(await unread()).toBe(1);
+
+  await openTab(page, 'Messages');
+  await expectNewestFirst(page, [/Hello/]);
+  await expect.poll(unread).toBe(0);
+});
+
 test('a conversation goes on through a server restart, with typing and photos', async ({
   program,
   open,
@@ -75,10 +99,10 @@ test('a conversation goes on through a server restart, with typing and photos', 
     await write(phone, 'Hard');
     await button(phone, 'Send a photo').click();
     await pickPhoto(phone);
-    await expect(phone.getByTestId('message')).toHaveCount(3);
+    await expect(part(phone, 'message')).toHaveCount(3);
     await write(phone, 'But good');
   });
-  await expect(desk.getByTestId('message')).toHaveCount(4, { timeout: 30_000 });
+  await expect(part(desk, 'message')).toHaveCount(4, { timeout: 30_000 });
   await expectNewestFirst(desk, [/But good/, /M$/, /Hard/, /How was it\?.*Read/]);
   await expectPictureLoaded(desk, 'Photo');
 });

@@ -8,6 +8,7 @@ import {
   goOffline,
   goOnline,
   openTab,
+  part,
   test,
   text,
 } from './support/fixtures';
@@ -115,7 +116,7 @@ test('the coach reviews and prescribes, and the patient is told', async ({ progr
   ]);
   const [desk, phone] = await Promise.all([open(coach, { now }), open(patient, { now })]);
   await openClient(desk, patient.user.displayName, 'Nutrition');
-  const average = desk.getByTestId('average-kcal');
+  const average = part(desk, 'average-kcal');
   await expect(average).toContainText(/2,050 kcal.*2 of 2 days on target/);
 
   await button(desk, 'Change targets').click();
@@ -131,7 +132,7 @@ test('the coach reviews and prescribes, and the patient is told', async ({ progr
   await button(desk, 'Save anyway').click();
 
   await choice(desk, 'Week').click();
-  await expect(desk.getByTestId('food-day')).toHaveText([
+  await expect(part(desk, 'food-day')).toHaveText([
     /Today.*Not logged/,
     /Yesterday.*Partly logged/,
     /Over.*2,100 \/ 1,800/,
@@ -139,12 +140,12 @@ test('the coach reviews and prescribes, and the patient is told', async ({ progr
   ]);
   await expect(average).toContainText('1 of 2 days on target');
   await expectAccessible(desk);
-  await desk.getByTestId('food-day').nth(2).click();
+  await part(desk, 'food-day').nth(2).click();
   await expect(rows(desk, 'Lunch')).toHaveText([/Feast/]);
   await expect(button(desk, /Add food|Feast/)).toHaveCount(0);
   await button(desk, 'Back').click();
 
-  const news = phone.getByTestId('nutrition-target');
+  const news = part(phone, 'nutrition-target');
   await expect(news).toContainText(/new nutrition targets.*1,800 kcal.*Just for now/);
   await button(phone, 'Got it').click();
   await expect(news).toHaveCount(0);
@@ -157,7 +158,7 @@ test('the coach reviews and prescribes, and the patient is told', async ({ progr
   await expect(ring(phone, 'Calories')).toHaveAttribute('aria-valuetext', '1,800 kcal left');
 
   await button(desk, 'Change targets').click();
-  const history = desk.getByTestId('nutrition-target').filter({ visible: true });
+  const history = part(desk, 'nutrition-target').filter({ visible: true });
   await expect(history).toHaveText([/Coming/, /In force/, /Ended/]);
   await button(desk, 'Withdraw').click();
   await button(desk, 'Withdraw').click();

@@ -7,6 +7,7 @@ import {
   field,
   goOffline,
   goOnline,
+  labelled,
   openTab,
   restartOffline,
   test,
@@ -56,7 +57,7 @@ test('acceptance 2: a coach assigns a 3-day plan, and Train lists it', async ({
   await button(page, 'Assign').click();
   await expect(text(page, /“Carry” in week 1 has no exercises/).first()).toBeVisible();
   await button(group(page, 'Day 3'), 'Add exercise').click();
-  await page.getByLabel('Search exercises', { exact: true }).fill('Laundry basket carry');
+  await labelled(page, 'Search exercises').fill('Laundry basket carry');
   await button(page, /^Create/).click();
   await button(page.getByRole('dialog'), /^(Save|Add|Create)/).click();
   await expect(button(page, /^Laundry basket carry/)).toBeVisible();

@@ -5,7 +5,7 @@ import { join } from 'node:path';
 import sharp from 'sharp';
 import { extract } from 'tar';
 import { restoreBackup } from '../server/src/backup/restoreBackup';
-import { button, expect, openTab, test, text } from './support/fixtures';
+import { button, expect, openTab, part, test, text } from './support/fixtures';
 
 const RELEASES = join(import.meta.dirname, 'released');
 
@@ -52,7 +52,7 @@ for (const archive of readdirSync(RELEASES).filter(name => name.endsWith('.tar.g
       .toContain('prescribed');
     await expect.poll(() => patient.records('progressPhoto')).toHaveLength(2);
     await openTab(page, 'Messages');
-    await expect(page.getByTestId('message').first()).toHaveText(/Written with no signal.*Sent/);
+    await expect(part(page, 'message').first()).toHaveText(/Written with no signal.*Sent/);
     await openTab(page, 'Train', 'Bests');
     await expect(text(page, /83\.7\d? kg/).first()).toBeVisible();
     await button(page, /^Resume /).click();

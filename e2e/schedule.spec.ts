@@ -7,7 +7,9 @@ import {
   field,
   goOffline,
   goOnline,
+  labelled,
   openTab,
+  part,
   test,
   text,
 } from './support/fixtures';
@@ -17,13 +19,12 @@ const NOW = '2026-03-02T09:00:00Z';
 const PLAN = { Legs: [{ exerciseId: 'ex-squat', targetSets: 1, targetReps: 5, targetLoadKg: 40 }] };
 test.use({ programOptions: { now: NOW } });
 
-const row = (page, title) =>
-  page.getByTestId('scheduled-item').filter({ hasText: title, visible: true });
+const row = (page, title) => part(page, 'scheduled-item').filter({ hasText: title, visible: true });
 const storedItems = patient => patient.records('scheduledItem');
 
 async function chooseStart(page, date, time) {
-  await page.getByLabel('Date', { exact: true }).fill(date);
-  await page.getByLabel('Time', { exact: true }).fill(time);
+  await labelled(page, 'Date').fill(date);
+  await labelled(page, 'Time').fill(time);
 }
 
 async function save(page) {

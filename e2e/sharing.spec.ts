@@ -1,5 +1,5 @@
 import { openClient } from './support/coach';
-import { button, expect, field, openTab, test } from './support/fixtures';
+import { button, expect, field, openTab, part, test } from './support/fixtures';
 
 const lift = (id, startedAt, loadKg) => [
   { type: 'workoutLog', id, data: { startedAt, endedAt: startedAt, status: 'completed' } },
@@ -41,7 +41,5 @@ test('a best is shared only when the patient sends it, and a coach can answer it
   await button(desk, 'Congratulate').click();
   await button(desk, 'Send').click();
   await openTab(phone, 'Messages');
-  await expect(phone.getByTestId('message')).toContainText(
-    /Well done on your personal best.*105 kg/,
-  );
+  await expect(part(phone, 'message')).toContainText(/Well done on your personal best.*105 kg/);
 });

@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { strongFile } from '../server/src/transfer/__tests__/files';
-import { button, choice, expect, expectAccessible, test, text } from './support/fixtures';
+import { button, choice, expect, expectAccessible, part, test, text } from './support/fixtures';
 import { pickExercise } from './support/training';
 import { logLift, patientWithPlan } from './support/training';
 
@@ -49,7 +49,7 @@ test('a patient imports past workouts, and then earns a best against them', asyn
   await button(page, 'Done').click();
   await button(page, 'Back').click();
 
-  const banner = page.getByTestId('best-banner');
+  const banner = part(page, 'best-banner');
   await expect(banner).toBeHidden();
   await button(page, 'Start workout').click();
   // With nothing imported, this first set would only be a baseline.

@@ -7,9 +7,12 @@ export const choice = (scope, name) =>
   scope.getByRole('radio', { name, exact: typeof name === 'string' });
 export const field = (scope, name) =>
   scope.getByRole('textbox', { name, exact: typeof name === 'string' });
-/** Screens further down a stack stay in the page, so this keeps to what is shown. */
+// Other tabs, and screens further down a stack, are in the page too. These keep to what is shown.
 export const text = (scope, words) =>
   scope.getByText(words, { exact: typeof words === 'string' }).filter({ visible: true });
+export const part = (scope, testId) => scope.getByTestId(testId).filter({ visible: true });
+export const labelled = (scope, label) =>
+  scope.getByLabel(label, { exact: true }).filter({ visible: true });
 
 /** Goes to a tab, and to one of its panes. */
 export async function openTab(page, tab, pane) {

@@ -1,4 +1,4 @@
-import { field, openTab } from './app';
+import { field, openTab, part } from './app';
 
 export const now = '2026-03-12T12:00:00Z';
 const TODAY = '2026-03-12';
@@ -38,9 +38,8 @@ export async function openNutrition(open, patient) {
 export const foodField = page => field(page, 'Food, phrase or kcal');
 export const ring = (page, name) => page.getByRole('progressbar', { name, exact: true });
 export const summary = page => page.getByRole('group', { name: 'Day totals' });
-export const eaten = page => summary(page).getByTestId('kcal-eaten');
-export const rows = (page, meal) =>
-  page.getByRole('group', { name: meal }).getByTestId('food-entry');
+export const eaten = page => part(summary(page), 'kcal-eaten');
+export const rows = (page, meal) => part(page.getByRole('group', { name: meal }), 'food-entry');
 export const sheet = page => page.getByRole('dialog');
 export const serverDay = async (patient, date = TODAY) =>
   (await patient.get(`/patients/${patient.id}/nutrition/${date}`)).body;

@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 import { savePlan } from '../../server/src/training/savePlan';
-import { button } from './app';
+import { button, labelled, part } from './app';
 
 /** A patient with an active plan. `days` maps each day's title to its items. */
 export async function patientWithPlan(program, days, profile) {
@@ -40,7 +40,7 @@ export async function logLift(page, weight) {
 
 /** Searches the open exercise picker and chooses the exercise of exactly that name. */
 export async function pickExercise(page, name) {
-  await page.getByLabel('Search exercises', { exact: true }).fill(name);
+  await labelled(page, 'Search exercises').fill(name);
   await page.getByRole('dialog').getByText(name, { exact: true }).click();
 }
 
@@ -56,7 +56,7 @@ export const BENCH = {
   targetReps: 5,
   targetLoadKg: 100,
 };
-export const banner = page => page.getByTestId('best-banner');
+export const banner = page => part(page, 'best-banner');
 export const loads = async patient =>
   (await patient.records('setLog')).sort((a, b) => a.setIndex - b.setIndex).map(set => set.loadKg);
 

@@ -17,6 +17,7 @@ import { setTabsShown } from './navigate';
 import { restOutOfView } from './RestsOutOfView';
 import { STACK_OPTIONS } from './screenTable';
 import { renderTabBar } from './TabBar';
+import { useTabsBuiltAhead } from './useTabsBuiltAhead';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 const Stack = createNativeStackNavigator();
@@ -58,6 +59,7 @@ const aboveTabBar = (screen: { children: ReactNode }) => (
 
 export function Tabs() {
   const tabs = useIsCoach() ? COACH_TABS : PATIENT_TABS;
+  const built = useTabsBuiltAhead(tabs.length);
   useEffect(() => {
     // The container is ready only once this render has been committed all the way up.
     const timer = setTimeout(() => setTabsShown(true));
@@ -72,8 +74,8 @@ export function Tabs() {
       screenLayout={aboveTabBar}
       screenOptions={{ headerShown: false }}
     >
-      {tabs.map(([name, component]) => (
-        <Tab.Screen key={name} name={name} component={component} />
+      {tabs.map(([name, component], at) => (
+        <Tab.Screen key={name} name={name} component={component} options={{ lazy: at >= built }} />
       ))}
     </Tab.Navigator>
   );

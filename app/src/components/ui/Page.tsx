@@ -55,7 +55,7 @@ export function Page({
             <ScreenHeader title={title} eyebrow={eyebrow} onBack={onBack} actions={actions} />
           ))}
         {banner}
-        {toolbar ? <View style={[columnStyle, styles.toolbar]}>{toolbar}</View> : null}
+        {toolbar ? <Toolbar>{toolbar}</Toolbar> : null}
         <View style={styles.fill}>
           {scroll ? (
             <ScrollView {...listProps({ refreshing, onRefresh, floating: Boolean(floating) })}>
@@ -74,6 +74,10 @@ export function Page({
       </KeyboardAvoidingView>
     </View>
   );
+}
+
+export function Toolbar({ children }: { children: ReactNode }) {
+  return <View style={[columnStyle, styles.toolbar]}>{children}</View>;
 }
 
 /** Holds a button over the bottom right corner of the body that it follows. */

@@ -22,7 +22,7 @@ export { OverlayHost } from './overlays/OverlayHost';
 export { Sheet } from './overlays/Sheet';
 export { confirmDiscard, useSheetGuard } from './overlays/sheetContext';
 export { showError, showToast } from './overlays/toast';
-export { AboveTabBar, FloatingCorner, listProps, Page, type PageProps } from './Page';
+export { AboveTabBar, FloatingCorner, listProps, Page, type PageProps, Toolbar } from './Page';
 export { ProgressBar, Ring } from './Progress';
 export { SectionHeading } from './SectionHeading';
 export { Stat } from './Stat';

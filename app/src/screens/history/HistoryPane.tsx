@@ -25,7 +25,8 @@ function History() {
   const today = useToday();
   const workouts = useAppSelector(selectFinishedWorkouts);
   const [view, setView] = useState<(typeof VIEWS)[number]>('list');
-  const [month, setMonth] = useState(today.slice(0, 7));
+  const [chosenMonth, setMonth] = useState<string>();
+  const month = chosenMonth ?? today.slice(0, 7);
   const [day, setDay] = useState<string | null>(null);
   const byMonth = useMemo(() => groupBy(workouts, log => workoutDay(log).slice(0, 7)), [workouts]);
   const months = [today.slice(0, 7), ...byMonth.keys()].sort();

@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { NutritionTrends } from '../../components/nutrition/trends/NutritionTrends';
 import { Pane } from '../../components/Pane';
@@ -8,6 +8,7 @@ import { DayPane } from './DayPane';
 import { MyFoodsPane } from './MyFoodsPane';
 
 const ONCE_DRAWN_MS = 400;
+const prefetchOnceDrawn = () => prefetchFoodTable(ONCE_DRAWN_MS);
 
 function TrendsPane() {
   return (
@@ -19,7 +20,7 @@ function TrendsPane() {
 
 export function NutritionScreen() {
   const { t } = useTranslation();
-  useEffect(() => prefetchFoodTable(ONCE_DRAWN_MS), []);
+  useFocusEffect(prefetchOnceDrawn);
   return (
     <PanedTabScreen
       title={t('nutrition.title')}
