@@ -5,7 +5,9 @@ import {
   expect,
   expectAccessible,
   goOffline,
+  labelled,
   openTab,
+  part,
   restartOffline,
   test,
   text,
@@ -128,6 +130,29 @@ test('a planned set is one action, in pounds on a small phone too', async ({ pro
     .toContainEqual(expect.objectContaining({ distanceM: 2000 }));
 });
 
+test('the set that is due follows the steppers, and a tap on it logs it', async ({
+  program,
+  open,
+}) => {
+  const { patient, page } = await startBench({ program, open });
+  const due = part(page, 'due-set');
+  await due.click();
+  await button(page, 'Increase Weight').click();
+  await expect(due).toHaveText('Set 2102.5 kg × 5');
+  await expect(button(page, /^Set \d:/)).toHaveCount(1);
+  await expect(text(page, 'New personal best')).toBeHidden();
+  await expectAccessible(page);
+
+  await due.click();
+  await expect(banner(page)).toContainText('100 kg → 102.5 kg');
+  await due.click();
+  await expect(button(page, 'Finish workout')).toBeVisible();
+  await button(page, /^Bench Press/).click();
+  await expect(button(page, /^Set \d:/)).toHaveCount(3);
+  await expect(due).toBeHidden();
+  await expect.poll(() => loads(patient)).toEqual([100, 102.5, 102.5]);
+});
+
 test('a double tap logs one set, and nothing in the next exercise', async ({ program, open }) => {
   const squat = { ...BENCH, exerciseId: 'ex-squat' };
   const patient = await patientWithPlan(program, { Both: [{ ...BENCH, targetSets: 1 }, squat] });
@@ -152,7 +177,7 @@ test('timers keep real time, and a night is not part of the workout', async ({ p
   await button(page, 'Start a free workout').click();
   await goOffline(page);
   await button(page, 'Add exercise').click();
-  await page.getByLabel('Search exercises', { exact: true }).fill('Doorway hold');
+  await labelled(page, 'Search exercises').fill('Doorway hold');
   await button(page, 'Create “Doorway hold”').click();
   await choice(page, 'Time').click();
   await button(page, 'Save exercise').click();
@@ -164,9 +189,9 @@ test('timers keep real time, and a night is not part of the workout', async ({ p
   await logButton(page).click();
   await expect(button(page, /^Set 1: 5:\d\d$/)).toBeVisible();
 
-  await expect(page.getByTestId('rest-left')).toHaveText(/^1:[23]\d$/);
+  await expect(part(page, 'rest-left')).toHaveText(/^1:[23]\d$/);
   await page.clock.fastForward('01:00');
-  await expect(page.getByTestId('rest-left')).toHaveText(/^0:[123]\d$/);
+  await expect(part(page, 'rest-left')).toHaveText(/^0:[123]\d$/);
   await page.clock.fastForward('14:00:00');
   await expect(text(page, /was left open/)).toBeVisible();
   await button(page, 'Finish').click();

@@ -4,7 +4,7 @@ import { useUnitSystem } from '../../store/hooks';
 import type { PastSet } from '../../store/training/exerciseHistory';
 import type { TrainedExercise } from '../../store/training/overview';
 import { formatQuantity, formatRelativeDay } from '../../utils/format';
-import { SetChip } from '../logger/LoggedSets';
+import { SetChip } from '../logger/SetChip';
 import { Card, Icon, Row, Text } from '../ui';
 
 interface ExerciseSessionCardProps extends Pick<TrainedExercise, 'exercise'> {

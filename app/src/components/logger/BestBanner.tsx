@@ -1,9 +1,9 @@
-import type { SetLog } from '@coachfit/core';
-import { memo, type ReactNode, useCallback, useEffect, useState } from 'react';
+import { memo, type ReactNode, useDeferredValue, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, { css, useReducedMotion } from 'react-native-reanimated';
 import { shallowEqual } from 'react-redux';
+import useLatestCallback from 'use-latest-callback';
 import { haptics } from '../../services/haptics';
 import { useAppSelector, useUnitSystem } from '../../store/hooks';
 import { selectHistoryReady } from '../../store/records/selectors';
@@ -13,7 +13,9 @@ import { palette, radius, space, tint } from '../../theme';
 import { describeBest, formatSet } from '../../utils/formatTraining';
 import { columnStyle, liveInBrowser, Row, Stack, Text, Touchable, useAnnouncement } from '../ui';
 import { BestChanges } from './BestChanges';
+import { type Feat, isSameFeat, useUpcomingFeat } from './feats';
 import { Trophy } from './Trophy';
+import { unseen } from './unseen';
 
 const SHOWN_MS = 5000;
 /** With another best waiting its turn. */
@@ -38,68 +40,86 @@ const LIFT_OUT = {
   animationFillMode: 'forwards',
 } as const;
 
-interface BannerProps {
-  set: SetLog;
-  isHurried: boolean;
-  onDone: (id: string) => void;
+interface PlaqueProps {
+  feat: Feat;
+  isCheered: boolean;
+  onPress: () => void;
 }
 
-const Banner = memo(function Celebration({ set, isHurried, onDone }: BannerProps) {
+function FeatPlaque({ feat: { exercise, values, bests }, isCheered, onPress }: PlaqueProps) {
   const { t } = useTranslation();
   const system = useUnitSystem();
-  const exercise = useAppSelector(state => selectExercise(state, set.exerciseId));
-  const bests = useAppSelector(state => selectBeatenBy(state, set));
-  const still = useReducedMotion();
-  const [motion, setMotion] = useState<typeof DROP_IN | typeof LIFT_OUT>(DROP_IN);
-
-  useEffect(() => haptics.celebrate(), []);
-
-  useEffect(() => {
-    const shownMs = isHurried ? HURRIED_MS : SHOWN_MS;
-    const leave = () => setMotion(LIFT_OUT);
-    const timers = [
-      setTimeout(leave, shownMs),
-      setTimeout(() => onDone(set.id), shownMs + FADE_MS),
-    ];
-    return () => timers.forEach(clearTimeout);
-  }, [isHurried, onDone, set.id]);
-
-  const spoken =
-    exercise &&
+  const spoken = () =>
     [
       t('logger.best.title'),
       exercise.name,
       ...bests.map(best => t('logger.best.spoken', describeBest(exercise, best, system))),
     ].join('. ');
-  useAnnouncement(spoken);
-  if (!exercise) return null;
+  useAnnouncement(isCheered ? spoken() : undefined);
 
   return (
-    <Animated.View testID="best-banner" style={[columnStyle, styles.place, !still && motion]}>
-      <Touchable
-        accessibilityHint={t('common.dismiss')}
-        onPress={() => onDone(set.id)}
-        style={styles.banner}
-      >
-        <Row gap="lg">
-          <Trophy size={42} sparks={14} />
-          <Stack gap="none" grow>
-            <Text variant="title" tone="gold" maxFontSizeMultiplier={1.1}>
-              {t('logger.best.title')}
-            </Text>
-            <Text
-              variant="label"
-              maxFontSizeMultiplier={MOST_TEXT_SCALE}
-            >{`${exercise.name} · ${formatSet(exercise, set, system)}`}</Text>
-          </Stack>
-        </Row>
-        <View>
-          <BestChanges exercise={exercise} bests={bests} maxFontSizeMultiplier={MOST_TEXT_SCALE} />
-        </View>
-      </Touchable>
+    <Touchable accessibilityHint={t('common.dismiss')} onPress={onPress} style={styles.banner}>
+      <Row gap="lg">
+        <Trophy size={42} sparks={isCheered ? 14 : 0} />
+        <Stack gap="none" grow>
+          <Text variant="title" tone="gold" maxFontSizeMultiplier={1.1}>
+            {t('logger.best.title')}
+          </Text>
+          <Text
+            variant="label"
+            maxFontSizeMultiplier={MOST_TEXT_SCALE}
+          >{`${exercise.name} · ${formatSet(exercise, values, system)}`}</Text>
+        </Stack>
+      </Row>
+      <View>
+        <BestChanges exercise={exercise} bests={bests} maxFontSizeMultiplier={MOST_TEXT_SCALE} />
+      </View>
+    </Touchable>
+  );
+}
+
+const Plaque = memo(
+  FeatPlaque,
+  ({ feat: before, ...was }, { feat: after, ...is }) =>
+    shallowEqual(was, is) && isSameFeat(before, after),
+);
+
+interface BannerProps {
+  feat: Feat;
+  /** False while the set has yet to be logged. */
+  isShown: boolean;
+  isHurried: boolean;
+  onDone: () => void;
+}
+
+function Banner({ feat, isShown, isHurried, onDone }: BannerProps) {
+  const still = useReducedMotion();
+  const [motion, setMotion] = useState<typeof DROP_IN | typeof LIFT_OUT>(DROP_IN);
+  const isCheered = useDeferredValue(isShown) && isShown;
+
+  useEffect(() => {
+    if (isShown) haptics.celebrate();
+    else setMotion(DROP_IN);
+  }, [isShown]);
+
+  useEffect(() => {
+    if (!isShown) return;
+    const shownMs = isHurried ? HURRIED_MS : SHOWN_MS;
+    const leave = () => setMotion(LIFT_OUT);
+    const timers = [setTimeout(leave, shownMs), setTimeout(onDone, shownMs + FADE_MS)];
+    return () => timers.forEach(clearTimeout);
+  }, [isHurried, isShown, onDone]);
+
+  return (
+    <Animated.View
+      testID={isShown ? 'best-banner' : undefined}
+      aria-hidden={!isShown}
+      style={[columnStyle, styles.place, isShown ? !still && motion : [unseen, styles.roomless]]}
+    >
+      <Plaque feat={feat} isCheered={isCheered} onPress={onDone} />
     </Animated.View>
   );
-});
+}
 
 /**
  * Celebrates, one at a time, each best among the sets logged since it was mounted. The banner lies
@@ -115,7 +135,13 @@ export function BestBanner({ workoutId, children }: { workoutId: string; childre
         : [],
     shallowEqual,
   );
-  const markSeen = useCallback((id: string) => setSeen(ids => new Set(ids).add(id)), []);
+  const achieved = useAppSelector(state => {
+    const exercise = best && selectExercise(state, best.exerciseId);
+    return exercise && { exercise, values: best, bests: selectBeatenBy(state, best) };
+  }, shallowEqual);
+  const upcoming = useUpcomingFeat();
+  const feat = achieved ?? upcoming;
+  const markSeen = useLatestCallback(() => best && setSeen(ids => new Set(ids).add(best.id)));
   return (
     <View style={styles.layers}>
       <View style={styles.layer}>{children}</View>
@@ -124,8 +150,14 @@ export function BestBanner({ workoutId, children }: { workoutId: string; childre
         pointerEvents="box-none"
         style={[styles.layer, styles.above]}
       >
-        {best && (
-          <Banner key={best.id} set={best} isHurried={waiting !== undefined} onDone={markSeen} />
+        {feat && (
+          <Banner
+            key={seen.size}
+            feat={feat}
+            isShown={feat === achieved}
+            isHurried={waiting !== undefined}
+            onDone={markSeen}
+          />
         )}
       </View>
     </View>
@@ -137,6 +169,7 @@ const styles = StyleSheet.create({
   layer: { width: '100%' },
   above: { marginLeft: '-100%' },
   place: { flexGrow: 1, paddingHorizontal: space.sm, paddingVertical: space.xs },
+  roomless: { height: 0 },
   banner: {
     flexGrow: 1,
     justifyContent: 'center',

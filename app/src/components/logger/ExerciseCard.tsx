@@ -1,10 +1,4 @@
-import {
-  type Exercise,
-  isSettled,
-  workingSets,
-  type WorkoutEntry,
-  type WorkoutLog,
-} from '@coachfit/core';
+import { type Exercise, isSettled, workingSets, type WorkoutEntry } from '@coachfit/core';
 import { memo, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
@@ -14,17 +8,16 @@ import { radius, space } from '../../theme';
 import { formatTargets } from '../../utils/formatTraining';
 import { exerciseColor } from '../history/exerciseColor';
 import { Card, Icon, IconButton, type IconName, Row, Stack, Text, Touchable } from '../ui';
-import { SetChip, SetRows } from './LoggedSets';
+import { SetChip } from './SetChip';
 import { TickCircle } from './TickCircle';
 
 interface ExerciseCardProps {
-  workout: WorkoutLog;
   entry: WorkoutEntry;
   exercise: Exercise;
   onToggle: (entry: WorkoutEntry, open: boolean) => void;
   onMenu: (key: string) => void;
   onTick: (entry: WorkoutEntry) => void;
-  /** The panel for the next set. A card is open when it has one. */
+  /** The logged sets and the panel for the next. A card is open when it has one. */
   panel?: ReactNode;
   ref?: Ref<View>;
 }
@@ -43,16 +36,7 @@ function Remark({ icon, label, words }: { icon: IconName; label: string; words: 
   );
 }
 
-function EntryCard({
-  workout,
-  entry,
-  exercise,
-  onToggle,
-  onMenu,
-  onTick,
-  panel,
-  ref,
-}: ExerciseCardProps) {
+function EntryCard({ entry, exercise, onToggle, onMenu, onTick, panel, ref }: ExerciseCardProps) {
   const { t } = useTranslation();
   const system = useUnitSystem();
   const { item, sets } = entry;
@@ -102,7 +86,6 @@ function EntryCard({
           <Stack gap="sm" style={styles.body}>
             <Remark icon="comment" label={t('logger.card.cue')} words={item.cue} />
             <Remark icon="note" label={t('logger.note.label')} words={item.note} />
-            <SetRows workout={workout} entryKey={entry.key} exercise={exercise} />
             {panel}
           </Stack>
         )}

@@ -9,7 +9,7 @@ import {
   type WorkoutExercise,
   type WorkoutLog,
 } from '@coachfit/core';
-import { Fragment, type ReactNode, useMemo } from 'react';
+import { Fragment, type ReactNode, startTransition, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
@@ -62,7 +62,7 @@ export function ExerciseList({ workout, onChange, onFinish, footer, children }: 
   const { scroller, content, target, scrollProps } = useKeepInView(openKey ?? undefined);
 
   function logIn(entry: WorkoutEntry, set: EnteredSet) {
-    if (!shallowEqual(focus, focusOn(entry))) setFocus(focusOn(entry));
+    if (!shallowEqual(focus, focusOn(entry))) startTransition(() => setFocus(focusOn(entry)));
     return log(entry, set);
   }
 
@@ -110,7 +110,6 @@ export function ExerciseList({ workout, onChange, onFinish, footer, children }: 
                   )}
                   <ExerciseCard
                     ref={isOpen ? target : undefined}
-                    workout={workout}
                     entry={entry}
                     exercise={exercise}
                     onToggle={toggle}

@@ -1,7 +1,9 @@
 import {
+  bestsBeatenBy,
   bestsWithinReach,
   type Exercise,
   inputsOf,
+  isSettled,
   isSurprising,
   lastTimeSets,
   prefillFor,
@@ -25,9 +27,11 @@ import { errorMessage } from '../../utils/errorMessage';
 import { formatBestKind } from '../../utils/formatTraining';
 import { Button, Card, Icon, Notice, Row, Text, Touchable, usePromptPress } from '../ui';
 import { confirmSurprise } from './confirmSurprise';
+import { useForetellFeat } from './feats';
 import { LastTimeSets } from './LastTimeSets';
 import { SetFootnote } from './SetFootnote';
 import { SetInputs } from './SetInputs';
+import { SetRows } from './SetRows';
 import { StopwatchControl } from './StopwatchControl';
 import { useUnloggedValues } from './useUnloggedValues';
 
@@ -88,6 +92,8 @@ export function NextSetPanel({ workout, entry, exercise, onLog }: NextSetPanelPr
   const number = workingSets(entry.sets).length + 1;
   const mayHint = isLive && isHistoryReady && !set.isWarmup && !running;
   const [withinReach] = mayHint ? bestsWithinReach(exercise, entry, history.state, set) : [];
+  const bests = mayHint ? bestsBeatenBy(exercise, history.state, set) : [];
+  useForetellFeat(bests.length > 0 ? { exercise, values: set, bests } : null);
 
   const change = useCallback(
     (more: Partial<EnteredSet>) => {
@@ -103,13 +109,21 @@ export function NextSetPanel({ workout, entry, exercise, onLog }: NextSetPanelPr
     if (missing) return setProblemShown(translateMessage(missing));
     const isDoubtful = isSurprising(exercise, entry, history.state, done);
     if (isDoubtful && !(await confirmSurprise(exercise, done, system))) return;
-    setProblemShown(undefined);
+    if (problem) setProblemShown(undefined);
     await onLog(entry, done).then(clear, error => setProblemShown(errorMessage(error)));
   }
   const press = usePromptPress(log);
 
   return (
     <>
+      <SetRows
+        workout={workout}
+        entry={entry}
+        exercise={exercise}
+        due={isLive && !isSettled(entry) ? set : null}
+        isDueBest={bests.length > 0}
+        onLog={log}
+      />
       <LastTimeSets exercise={exercise} sets={lastTime} onCopy={change} />
       <Card padding="md" style={styles.panel}>
         <PanelTop

@@ -49,13 +49,13 @@ export const Trophy = memo(function Medal({ size, sparks }: TrophyProps) {
   const still = useReducedMotion();
   const [isBursting, setIsBursting] = useState(false);
   useEffect(() => {
-    if (still) return;
+    if (still || sparks === 0) return;
     const timers = [
       setTimeout(() => setIsBursting(true), SPARK_DELAY_MS),
       setTimeout(() => setIsBursting(false), SPARK_DELAY_MS + BURST_MS),
     ];
     return () => timers.forEach(clearTimeout);
-  }, [still]);
+  }, [sparks, still]);
   return (
     <View aria-hidden pointerEvents="none" style={styles.centred}>
       {isBursting &&

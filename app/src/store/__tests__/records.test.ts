@@ -105,6 +105,21 @@ test('an index keeps the groups that a write did not touch', async () => {
   expect(selectDay(store.getState(), '2027-01-06')).toHaveLength(2);
 });
 
+test('an index is in order of months, though the older ones are read last', async () => {
+  const selectMeal = createRecordIndex('foodEntry', entry => entry.meal);
+  const { device } = await createTestStore({
+    records: [food('recent', '2027-01-05'), food('old', '2023-05-01')],
+  });
+  const store = await createTestStore({ device });
+  await store.dispatch(loadHistory());
+  await store.dispatch(saveRecords([food('new', '2027-01-06')]));
+  expect(selectMeal(store.getState(), 'lunch').map(({ id }) => id)).toEqual([
+    'old',
+    'recent',
+    'new',
+  ]);
+});
+
 describe('signing out', () => {
   const queue = defineKeptValue('queue', null, { outlivesSignOut: true });
   const timer = defineKeptValue('timer', null);

@@ -56,19 +56,26 @@ export class ShardSet {
   }
 
   put(shards: Map<string, Shard>): void {
-    // Every old shard leaves the index first, since a record may be moving between two of them.
-    for (const shard of shards.keys()) {
-      const { type } = parseShardKey(shard);
-      for (const { id } of this.shards.get(shard) ?? []) {
+    const changes = [...shards].map(([shard, records]) => {
+      const before = this.shards.get(shard) ?? [];
+      // A frozen array also spares Immer a walk through every record.
+      this.shards.set(shard, Object.freeze(records));
+      return {
+        shard,
+        type: parseShardKey(shard).type,
+        gone: before.filter((stored, at) => stored !== records[at]),
+        come: records.filter((stored, at) => stored !== before[at]),
+      };
+    });
+    // Every old record leaves the index first, since one may be moving between two shards.
+    for (const { type, gone } of changes) {
+      for (const { id } of gone) {
         this.places.delete(recordKey(type, id));
         this.unsent.delete(recordKey(type, id));
       }
     }
-    for (const [shard, records] of shards) {
-      const { type } = parseShardKey(shard);
-      // A frozen array also spares Immer a walk through every record.
-      this.shards.set(shard, Object.freeze(records));
-      for (const stored of records) {
+    for (const { shard, type, come } of changes) {
+      for (const stored of come) {
         const place = { type, shard, stored };
         this.places.set(recordKey(type, stored.id), place);
         if (stored.unsent) this.unsent.set(recordKey(type, stored.id), place);

@@ -18,17 +18,17 @@ const selectShards = (state: RootState, type: RecordType) =>
   selectPatientRecords(state)?.shards[type] ?? NO_SHARDS;
 
 const valuesOf = weakMapMemoize((shard: Shard): readonly { id: string }[] =>
-  shard.flatMap(({ value }) => value ?? []),
+  shard.map(({ value }) => value).filter(value => value !== null),
 );
 const indexOf = weakMapMemoize(
   (shard: Shard) => new Map(valuesOf(shard).map(value => [value.id, value])),
 );
-const newestFirst = weakMapMemoize((shards: ShardsByMonth) =>
+const oldestFirst = weakMapMemoize((shards: ShardsByMonth) =>
   Object.keys(shards)
     .sort()
-    .reverse()
     .map(month => shards[month] ?? NONE),
 );
+const newestFirst = weakMapMemoize((shards: ShardsByMonth) => [...oldestFirst(shards)].reverse());
 const allValuesOf = weakMapMemoize((shards: ShardsByMonth): readonly { id: string }[] =>
   Object.values(shards).flatMap(shard => valuesOf(shard)),
 );
@@ -51,8 +51,8 @@ export function selectRecord<Type extends RecordType>(
 }
 
 /**
- * Makes a selector for the records that share a key, such as one exercise's sets, in no order.
- * A group stays the same array until one of its own records changes.
+ * Makes a selector for the records that share a key, such as one exercise's sets. A group stays
+ * the same array until one of its own records changes, and a record of today joins at its end.
  */
 export function createRecordIndex<Type extends RecordType>(
   type: Type,
@@ -65,7 +65,7 @@ export function createRecordIndex<Type extends RecordType>(
   // Keyed by a group's first record, so that it is freed with the records at sign-out.
   const lastGroups = new WeakMap<RecordOf<Type>, Group>();
   const groupOf = weakMapMemoize((shards: ShardsByMonth, key: string): Group => {
-    const parts = Object.values(shards).map(shard => groupsOf(shard).get(key) ?? NONE);
+    const parts = oldestFirst(shards).map(shard => groupsOf(shard).get(key) ?? NONE);
     const group = (NONE as Group).concat(...parts);
     if (!group[0]) return NONE;
     const last = lastGroups.get(group[0]);

@@ -19,7 +19,7 @@ import { space } from '../../../theme';
 import { formatDay, formatNumber, formatQuantity } from '../../../utils/format';
 import { formatSets, formatTargets, formatWorkoutLength } from '../../../utils/formatTraining';
 import { Card, ListCard, ProgressBar, Row, SectionHeading, Stack, Stat, Text } from '../../ui';
-import { SetChip } from '../LoggedSets';
+import { SetChip } from '../SetChip';
 
 function useFigures(workout: WorkoutLog | undefined) {
   const system = useUnitSystem();

@@ -1,7 +1,7 @@
 import { createContext, type ReactNode, useId, useLayoutEffect } from 'react';
 import { Keyboard } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
-import { createSignal } from './signal';
+import { createSignal } from '../../../utils/signal';
 
 export const SLIDE_MS = 220;
 

@@ -5,7 +5,7 @@ import { liveInBrowser, useAnnouncement } from '../announce';
 import { Button } from '../Button';
 import { Row, Stack } from '../Layout';
 import { Text } from '../Text';
-import { createSignal } from './signal';
+import { createSignal } from '../../../utils/signal';
 import { useDismissKey } from './useDismissKey';
 
 interface Question {

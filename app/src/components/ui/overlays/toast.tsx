@@ -12,7 +12,7 @@ import { columnStyle, Row } from '../Layout';
 import { NOTICE_LOOKS, type NoticeTone } from '../Notice';
 import { Text } from '../Text';
 import { useKeyboardShown } from '../useKeyboardShown';
-import { createSignal } from './signal';
+import { createSignal } from '../../../utils/signal';
 
 const BRIEF_MS = 3500;
 const LONG_MS = 8000;
