@@ -1,3 +1,5 @@
+import { MINUTE_MS } from '@coachfit/core';
+import { uploadedKey } from '../server/src/test-utils';
 import {
   button,
   expect,
@@ -7,6 +9,7 @@ import {
   openTab,
   part,
   restartOffline,
+  signInAs,
   test,
   text,
 } from './support/fixtures';
@@ -105,4 +108,26 @@ test('a conversation goes on through a server restart, with typing and photos', 
   await expect(part(desk, 'message')).toHaveCount(4, { timeout: 30_000 });
   await expectNewestFirst(desk, [/But good/, /M$/, /Hard/, /How was it\?.*Read/]);
   await expectPictureLoaded(desk, 'Photo');
+});
+
+test('a photo still loads when its link lapses before it is shown', async ({ program, open }) => {
+  const coach = await program.addCoach();
+  const patient = await program.addPatient(coach);
+  const socket = await coach.connect();
+  const imageKey = await uploadedKey(coach);
+  socket.send({ type: 'message.send', patientId: patient.id, clientId: 'a', imageKey });
+  await socket.next('message.ack');
+
+  const page = await open(undefined, { now: Date.now() });
+  async function arriveLate(route) {
+    program.clock.advance(12 * MINUTE_MS);
+    await page.clock.setSystemTime(Date.now() + 12 * MINUTE_MS);
+    await route.continue();
+  }
+  await page.route(/signature=/, arriveLate, { times: 1 });
+  const refusal = page.waitForResponse(reply => /signature=/.test(reply.url()) && !reply.ok());
+  await signInAs(page, program, patient);
+  await openTab(page, 'Messages');
+  await refusal;
+  await expectPictureLoaded(page, 'Photo');
 });

@@ -1,6 +1,6 @@
 import { MINUTE_MS } from '@coachfit/core';
 import { lightFormat } from 'date-fns/lightFormat';
-import { useEffect, useState } from 'react';
+import { useLayoutEffect, useState } from 'react';
 import { onForeground } from '../services/foreground';
 
 /** The calendar day on this phone, `YYYY-MM-DD`, at an instant: by default now. */
@@ -10,7 +10,8 @@ export const localDay = (instant: string | number = Date.now()): string =>
 /** Reads the clock every `everyMs` and on return to the app, and re-renders when the value moves. */
 export function useClock<Value>(read: () => Value, everyMs: number): Value {
   const [value, setValue] = useState(read);
-  useEffect(() => {
+  // Before drawing, since a pane may have been built days before it is shown.
+  useLayoutEffect(() => {
     const tick = () => setValue(read());
     tick();
     const timer = setInterval(tick, everyMs);

@@ -1,5 +1,6 @@
-import { MINUTE_MS } from '@coachfit/core';
+import { HOUR_MS, MINUTE_MS } from '@coachfit/core';
 import type { Area } from '../area';
+import { emptyLog } from '../db/sqliteLog';
 import { deleteAccount, eraseDeletedMembers } from './deletion';
 
 export const account: Area = {
@@ -9,5 +10,8 @@ export const account: Area = {
       return reply.code(204).send();
     });
   },
-  jobs: [{ name: 'eraseDeletedMembers', everyMs: MINUTE_MS, run: eraseDeletedMembers }],
+  jobs: [
+    { name: 'eraseDeletedMembers', everyMs: MINUTE_MS, run: eraseDeletedMembers },
+    { name: 'emptySqliteLog', everyMs: HOUR_MS, run: emptyLog },
+  ],
 };

@@ -3,6 +3,7 @@ import { createRequire } from 'node:module';
 import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { Worker } from 'node:worker_threads';
+import { MINUTE_MS } from '@coachfit/core';
 import { sql } from 'kysely';
 import type { Context } from '../context';
 import { SQLITE_FILE, type Db } from './database';
@@ -18,12 +19,21 @@ const EMPTYING_PAUSE_MS = 50;
 const CHECKPOINT_THREAD = `
   const { parentPort, workerData: { library, path } } = require('node:worker_threads');
   const file = new (require(library))(path, { fileMustExist: true });
-  setInterval(() => file.pragma('wal_checkpoint(passive)'), ${CHECKPOINT_EVERY_MS});
+  function checkpoint() {
+    try {
+      file.pragma('wal_checkpoint(passive)');
+      setTimeout(checkpoint, ${CHECKPOINT_EVERY_MS});
+    } catch ({ code }) {
+      parentPort.postMessage(code);
+      setTimeout(checkpoint, ${MINUTE_MS});
+    }
+  }
+  checkpoint();
   parentPort.once('message', () => process.exit());`;
 
 /**
- * Runs checkpoints on a thread of their own, so that no request waits for one. If that thread
- * fails, commits go back to running them. Gives the function that stops it.
+ * Runs checkpoints on a thread of their own, so that no request waits for one. While they
+ * fail there, commits run them. Gives the function that stops it.
  */
 export function startCheckpoints(context: Context): (() => Promise<unknown>) | undefined {
   if (context.settings.DATABASE_URL) return undefined;
@@ -31,7 +41,8 @@ export function startCheckpoints(context: Context): (() => Promise<unknown>) | u
   const library = createRequire(import.meta.url).resolve('better-sqlite3');
   const options = { eval: true, execArgv: [], workerData: { library, path } };
   const thread = new Worker(CHECKPOINT_THREAD, options);
-  const ended = once(thread, 'exit').catch(error => context.reportError(error, 'a checkpoint'));
+  thread.on('message', code => context.log.warn({ code }, 'A checkpoint failed'));
+  const ended = once(thread, 'exit').catch(error => context.reportError(error, 'checkpoints'));
   return () => {
     thread.postMessage('stop');
     return ended;
@@ -49,12 +60,12 @@ async function tryToEmpty(connection: Db): Promise<boolean> {
   }
 }
 
-/** Until it is emptied or overwritten, the log holds earlier copies of deleted rows. */
+/** Until it is emptied, the log holds earlier copies of deleted rows. */
 export async function emptyLog({ db, settings, log }: Context): Promise<void> {
   if (settings.DATABASE_URL) return;
   for (let tries = 0; tries < EMPTYING_TRIES; tries++) {
     if (await db.connection().execute(tryToEmpty)) return;
     await sleep(EMPTYING_PAUSE_MS);
   }
-  log.warn("SQLite's log is in use, so erased rows stay in it until it is overwritten");
+  log.warn("SQLite's log is in use, so deleted rows stay in it for up to another hour");
 }

@@ -11,7 +11,7 @@ async function renderHiddenPane() {
   function Body() {
     const [note, setNote] = useState('fresh');
     pane.setNote = setNote;
-    useEffect(pane.effect, []);
+    useEffect(() => pane.effect(), []);
     return <Text>{`${note} ${useAppSelector(selectReach)}`}</Text>;
   }
   function Tab() {

@@ -120,7 +120,7 @@ export function NextSetPanel({ workout, entry, exercise, onLog }: NextSetPanelPr
         workout={workout}
         entry={entry}
         exercise={exercise}
-        due={isLive && !isSettled(entry) ? set : null}
+        due={isLive && !isSettled(entry) ? { ...set, ...(running && { seconds: null }) } : null}
         isDueBest={bests.length > 0}
         onLog={log}
       />

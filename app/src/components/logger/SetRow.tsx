@@ -1,7 +1,7 @@
 import type { Exercise } from '@coachfit/core';
-import { memo, type ReactNode } from 'react';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, { css } from 'react-native-reanimated';
 import { useUnitSystem } from '../../store/hooks';
 import type { EnteredSet } from '../../store/logger/workouts';
@@ -67,7 +67,7 @@ function Words({ name, result, pace, tone }: ReturnType<typeof useSetWords> & { 
 const Due = memo(function DueSet({ onLog, ...set }: SetProps & { onLog: () => void }) {
   return (
     <Touchable
-      aria-hidden
+      accessible={false}
       tabIndex={-1}
       testID="due-set"
       onPress={onLog}
@@ -112,20 +112,6 @@ const Done = memo(function DoneSet({ place, isBest, isWaiting, moves, onEdit, ..
   );
 });
 
-interface FaceProps {
-  isSeen: boolean;
-  style?: ViewStyle;
-  children: ReactNode;
-}
-
-function Face({ isSeen, style, children }: FaceProps) {
-  return (
-    <View collapsable={false} aria-hidden={!isSeen} style={[style, !isSeen && unseen]}>
-      {children}
-    </View>
-  );
-}
-
 interface SetRowProps extends DoneProps {
   isDone: boolean;
   /** For the set that is due. */
@@ -140,13 +126,13 @@ export const SetRow = memo(function TwoFacedRow(props: SetRowProps) {
   const { isDone, onLog, place, isBest, isWaiting, moves, onEdit, ...set } = props;
   return (
     <View>
-      <Face isSeen={isDone}>
+      <View collapsable={false} aria-hidden={!isDone} style={!isDone && unseen}>
         <Done {...set} {...{ place, isBest, isWaiting, moves, onEdit }} />
-      </Face>
+      </View>
       {onLog && (
-        <Face isSeen={!isDone} style={StyleSheet.absoluteFill}>
+        <View collapsable={false} aria-hidden style={[StyleSheet.absoluteFill, isDone && unseen]}>
           <Due {...set} onLog={onLog} />
-        </Face>
+        </View>
       )}
     </View>
   );

@@ -1,8 +1,9 @@
 import type { Message, Thread } from '@coachfit/core';
-import { useIsFocused } from '@react-navigation/native';
+import { useFocusEffect, useIsFocused } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { useUser } from '../../store/hooks';
 import type { QueuedMessage } from '../../store/messages/outbox';
 import { useIsOtherTyping, useMarkRead, useMessages } from '../../store/messages/useConversation';
@@ -56,6 +57,7 @@ export function MessageList({ thread, queued }: { thread?: Thread; queued: Queue
   const { query, messages } = useMessages(thread?.id);
   const isOtherTyping = useIsOtherTyping(thread?.id);
   useMarkRead(thread, messages[0]?.position, useIsFocused());
+  useFocusEffect(useLatestCallback(() => void (query.isError && query.refetch())));
 
   const isOwn = (message: Message) => message.senderId === user.id;
   // A delivered message stays in the queue for the moment that its removal takes to store.

@@ -24,7 +24,8 @@ export function PictureFrame({
   label,
   fit = 'cover',
   style,
-}: FrameProps & { source?: ImageSource }) {
+  onError,
+}: FrameProps & { source?: ImageSource; onError?: () => void }) {
   return (
     <View accessible role="img" aria-label={label} style={[styles.frame, style]}>
       <Icon name="image" size={28} tone="muted" />
@@ -33,6 +34,7 @@ export function PictureFrame({
           source={source}
           contentFit={fit}
           accessibilityLabel=""
+          onError={onError}
           style={StyleSheet.absoluteFill}
         />
       )}
@@ -45,9 +47,13 @@ function StoredPicture({ objectKey, thumbnail, ...frame }: PictureProps & { obje
   const path = links.currentData?.[thumbnail ? 'thumbnailUrl' : 'url'];
   // Cached by object key, so a new link costs no download and an old one still works offline.
   const cacheKey = thumbnail ? `${objectKey}.thumbnail` : objectKey;
-  return (
-    <PictureFrame {...frame} source={path ? { uri: SERVER_URL + path, cacheKey } : undefined} />
-  );
+  // A picture out of view loads only once it is shown, which may be after its link has lapsed.
+  function renewOldLink() {
+    const ageMs = Date.now() - (links.fulfilledTimeStamp ?? 0);
+    if (ageMs > LINK_FRESH_SECONDS * 1000) void links.refetch();
+  }
+  const source = path ? { uri: SERVER_URL + path, cacheKey } : undefined;
+  return <PictureFrame {...frame} source={source} onError={renewOldLink} />;
 }
 
 function WaitingPicture({ waitingName = '', ...frame }: PictureProps) {

@@ -32,7 +32,8 @@ export function Touchable({ label, disabled, style, ...rest }: TouchableProps) {
 }
 
 const styles = StyleSheet.create({
-  target: { minWidth: layout.target, minHeight: layout.target },
+  // In a browser a tap would leave a caret, which is then sought through the page at every change.
+  target: { minWidth: layout.target, minHeight: layout.target, userSelect: 'none' },
   pressed: { opacity: 0.7 },
   disabled: { opacity: 0.5 },
 });
