@@ -29,6 +29,16 @@ export function DayPane() {
   const entries = useDayEntries(date);
   const earlier = useDayEntries(shiftDay(date, -1));
   const { copy } = useFoodLog();
+  const [firstMeal, ...laterMeals] = MEALS.map(meal => (
+    <MealCard
+      key={meal}
+      date={date}
+      meal={meal}
+      today={today}
+      entries={entries.filter(entry => entry.meal === meal)}
+      earlier={earlier.filter(entry => entry.meal === meal)}
+    />
+  ));
 
   return (
     <Pane>
@@ -42,18 +52,10 @@ export function DayPane() {
           <NutrientRings day={day} isPast={date < today} />
         </Card>
         {canEdit && <QuickLog date={date} entries={entries} />}
+        {canEdit && date === today && <TargetNews today={today} />}
+        {firstMeal}
         <BelowTheFold>
-          {canEdit && date === today && <TargetNews today={today} />}
-          {MEALS.map(meal => (
-            <MealCard
-              key={meal}
-              date={date}
-              meal={meal}
-              today={today}
-              entries={entries.filter(entry => entry.meal === meal)}
-              earlier={earlier.filter(entry => entry.meal === meal)}
-            />
-          ))}
+          {laterMeals}
           {canEdit && earlier.length > 0 && (
             <Button
               variant="neutral"
