@@ -58,7 +58,7 @@ function stillStands(last: Reading, { exercise, logs, timings }: Omit<Reading, '
   };
   return (
     last.exercise === exercise &&
-    last.logs.every((log, at) => log === logs[at] || (logs[at] && judgeAlike(log, logs[at]))) &&
+    last.logs.every((log, at) => logs[at] && judgeAlike(log, logs[at])) &&
     (last.timings === timings || last.logs.every(keptItsTime))
   );
 }
