@@ -6,7 +6,8 @@ import {
   type WorkoutExercise,
   type WorkoutLog,
 } from '@coachfit/core';
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { useCallback, useState } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import { haptics } from '../../services/haptics';
 import { useAppSelector } from '../../store/hooks';
 import { selectStopwatch } from '../../store/logger/timers';
@@ -36,8 +37,6 @@ export function useCardFocus(
       : { from: timedKey ?? latestEntry(entries)?.key };
   });
   const [menu, setMenu] = useState<Menu>({ key: '', opening: 'menu', count: 0 });
-  const latest = useRef({ entries, changeItems });
-  useEffect(() => void (latest.current = { entries, changeItems }));
 
   const toggle = useCallback(
     (entry: WorkoutEntry, open: boolean) => setFocus(open ? focusOn(entry) : { held: null }),
@@ -48,19 +47,16 @@ export function useCardFocus(
       setMenu(({ count }) => ({ key, opening, count: count + 1 })),
     [],
   );
-  const tick = useCallback(
-    (entry: WorkoutEntry) => {
-      const { key, item, sets } = entry;
-      haptics.light();
-      // Done by its sets, so only a change to those can undo it.
-      if (isSettled(entry) && !item.skipped) return toggle(entry, true);
-      if (setsToGo(entry) > 0 || (sets.length === 0 && !item.skipped)) return openMenu(key, 'tick');
-      const items = latest.current.entries.map(other =>
-        other.key === key ? { ...item, skipped: !item.skipped } : other.item,
-      );
-      latest.current.changeItems(items).then(() => setFocus({ from: key }), showError);
-    },
-    [openMenu, toggle],
-  );
+  const tick = useLatestCallback((entry: WorkoutEntry) => {
+    const { key, item, sets } = entry;
+    haptics.light();
+    // Done by its sets, so only a change to those can undo it.
+    if (isSettled(entry) && !item.skipped) return toggle(entry, true);
+    if (setsToGo(entry) > 0 || (sets.length === 0 && !item.skipped)) return openMenu(key, 'tick');
+    const items = entries.map(other =>
+      other.key === key ? { ...item, skipped: !item.skipped } : other.item,
+    );
+    changeItems(items).then(() => setFocus({ from: key }), showError);
+  });
   return { focus, setFocus, menu, toggle, openMenu, tick };
 }
