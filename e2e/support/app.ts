@@ -7,12 +7,13 @@ export const choice = (scope, name) =>
   scope.getByRole('radio', { name, exact: typeof name === 'string' });
 export const field = (scope, name) =>
   scope.getByRole('textbox', { name, exact: typeof name === 'string' });
-// Other tabs, and screens further down a stack, are in the page too. These keep to what is shown.
+// Other tabs, covered screens and parts laid out ahead are in the page too. These leave them out.
+const shownOf = locator =>
+  locator.filter({ visible: true }).locator('xpath=self::*[not(ancestor-or-self::*[@inert])]');
 export const text = (scope, words) =>
-  scope.getByText(words, { exact: typeof words === 'string' }).filter({ visible: true });
-export const part = (scope, testId) => scope.getByTestId(testId).filter({ visible: true });
-export const labelled = (scope, label) =>
-  scope.getByLabel(label, { exact: true }).filter({ visible: true });
+  shownOf(scope.getByText(words, { exact: typeof words === 'string' }));
+export const part = (scope, testId) => shownOf(scope.getByTestId(testId));
+export const labelled = (scope, label) => shownOf(scope.getByLabel(label, { exact: true }));
 
 /** Goes to a tab, and to one of its panes. */
 export async function openTab(page, tab, pane) {

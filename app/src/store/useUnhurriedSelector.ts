@@ -15,13 +15,18 @@ export function useUnhurriedSelector<Value extends object>(
   const [value, setValue] = useState(() => select(store.getState(), id));
   useEffect(() => {
     let latest: Value | undefined;
-    function follow() {
+    let isWaiting = false;
+    async function follow() {
+      if (isWaiting) return;
+      isWaiting = true;
+      await nextPaint();
+      isWaiting = false;
       const next = select(store.getState(), id);
       if (shallowEqual(latest, next)) return;
       latest = next;
-      void nextPaint().then(() => startTransition(() => setValue(next)));
+      startTransition(() => setValue(next));
     }
-    follow();
+    void follow();
     return store.subscribe(follow);
   }, [id, select, store]);
   return value;

@@ -1,4 +1,4 @@
-import { memo, type ReactNode, useDeferredValue, useEffect, useState } from 'react';
+import { memo, type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, { css, useReducedMotion } from 'react-native-reanimated';
@@ -11,11 +11,12 @@ import { selectBeatenBy } from '../../store/training/exerciseHistory';
 import { selectExercise, selectWorkoutSets } from '../../store/training/selectors';
 import { palette, radius, space, tint } from '../../theme';
 import { describeBest, formatSet } from '../../utils/formatTraining';
+import { useAfterPaint } from '../../utils/useAfterPaint';
 import { columnStyle, liveInBrowser, Row, Stack, Text, Touchable, useAnnouncement } from '../ui';
 import { BestChanges } from './BestChanges';
 import { type Feat, isSameFeat, useUpcomingFeat } from './feats';
+import { Reveal } from './Reveal';
 import { Trophy } from './Trophy';
-import { unseen } from './unseen';
 
 const SHOWN_MS = 5000;
 /** With another best waiting its turn. */
@@ -95,37 +96,39 @@ interface BannerProps {
 function Banner({ feat, isShown, isHurried, onDone }: BannerProps) {
   const still = useReducedMotion();
   const [motion, setMotion] = useState<typeof DROP_IN | typeof LIFT_OUT>(DROP_IN);
-  const isCheered = useDeferredValue(isShown) && isShown;
+  const isCheered = useAfterPaint(isShown) && isShown;
+  // Dropping in from above, it has not reached the cards in its first frame.
+  const needsRoom = still ? isShown : isCheered;
+  const animationPlayState = isShown ? 'running' : 'paused';
 
   useEffect(() => {
-    if (isShown) haptics.celebrate();
+    if (isCheered) haptics.celebrate();
     else setMotion(DROP_IN);
-  }, [isShown]);
+  }, [isCheered]);
 
   useEffect(() => {
-    if (!isShown) return;
+    if (!isCheered) return;
     const shownMs = isHurried ? HURRIED_MS : SHOWN_MS;
     const leave = () => setMotion(LIFT_OUT);
     const timers = [setTimeout(leave, shownMs), setTimeout(onDone, shownMs + FADE_MS)];
     return () => timers.forEach(clearTimeout);
-  }, [isHurried, isShown, onDone]);
+  }, [isCheered, isHurried, onDone]);
 
   return (
-    <Animated.View
+    <Reveal
+      isShown={isShown}
       testID={isShown ? 'best-banner' : undefined}
-      aria-hidden={!isShown}
-      style={[columnStyle, styles.place, isShown ? !still && motion : [unseen, styles.roomless]]}
+      style={[columnStyle, styles.place, needsRoom ? styles.filling : styles.roomless]}
     >
-      <Plaque feat={feat} isCheered={isCheered} onPress={onDone} />
-    </Animated.View>
+      <Animated.View style={[styles.filling, !still && { ...motion, animationPlayState }]}>
+        <Plaque feat={feat} isCheered={isCheered} onPress={onDone} />
+      </Animated.View>
+    </Reveal>
   );
 }
 
-/**
- * Celebrates, one at a time, each best among the sets logged since it was mounted. The banner lies
- * over `children`, the header, and shares its room, so it can never cover anything below.
- */
-export function BestBanner({ workoutId, children }: { workoutId: string; children: ReactNode }) {
+/** Celebrates, one at a time, each best among the sets logged since it was mounted. */
+function Celebrations({ workoutId }: { workoutId: string }) {
   const sets = useAppSelector(state => selectWorkoutSets(state, workoutId));
   const [seen, setSeen] = useState(() => new Set(sets.map(set => set.id)));
   const [best, waiting] = useAppSelector(
@@ -143,6 +146,21 @@ export function BestBanner({ workoutId, children }: { workoutId: string; childre
   const feat = achieved ?? upcoming;
   const markSeen = useLatestCallback(() => best && setSeen(ids => new Set(ids).add(best.id)));
   return (
+    feat && (
+      <Banner
+        key={seen.size}
+        feat={feat}
+        isShown={feat === achieved}
+        isHurried={waiting !== undefined}
+        onDone={markSeen}
+      />
+    )
+  );
+}
+
+/** Lies over `children`, the header, and shares its room, so it covers nothing below. */
+export function BestBanner({ workoutId, children }: { workoutId: string; children: ReactNode }) {
+  return (
     <View style={styles.layers}>
       <View style={styles.layer}>{children}</View>
       <View
@@ -150,15 +168,7 @@ export function BestBanner({ workoutId, children }: { workoutId: string; childre
         pointerEvents="box-none"
         style={[styles.layer, styles.above]}
       >
-        {feat && (
-          <Banner
-            key={seen.size}
-            feat={feat}
-            isShown={feat === achieved}
-            isHurried={waiting !== undefined}
-            onDone={markSeen}
-          />
-        )}
+        <Celebrations workoutId={workoutId} />
       </View>
     </View>
   );
@@ -168,7 +178,8 @@ const styles = StyleSheet.create({
   layers: { flexDirection: 'row', zIndex: 1 },
   layer: { width: '100%' },
   above: { marginLeft: '-100%' },
-  place: { flexGrow: 1, paddingHorizontal: space.sm, paddingVertical: space.xs },
+  filling: { flexGrow: 1 },
+  place: { paddingHorizontal: space.sm, paddingVertical: space.xs },
   roomless: { height: 0 },
   banner: {
     flexGrow: 1,

@@ -9,7 +9,7 @@ import { palette, radius, space, tint, type Tone, tones } from '../../theme';
 import { formatSet, formatSetPace } from '../../utils/formatTraining';
 import { WaitingIcon } from '../sync/UnsentMark';
 import { Icon, Text, Touchable } from '../ui';
-import { unseen } from './unseen';
+import { Reveal } from './Reveal';
 
 const POP = {
   animationName: css.keyframes({ '35%': { transform: [{ scale: 1.35 }] } }),
@@ -126,13 +126,13 @@ export const SetRow = memo(function TwoFacedRow(props: SetRowProps) {
   const { isDone, onLog, place, isBest, isWaiting, moves, onEdit, ...set } = props;
   return (
     <View>
-      <View collapsable={false} aria-hidden={!isDone} style={!isDone && unseen}>
+      <Reveal isShown={isDone}>
         <Done {...set} {...{ place, isBest, isWaiting, moves, onEdit }} />
-      </View>
+      </Reveal>
       {onLog && (
-        <View collapsable={false} aria-hidden style={[StyleSheet.absoluteFill, isDone && unseen]}>
+        <Reveal isShown={!isDone} aria-hidden style={StyleSheet.absoluteFill}>
           <Due {...set} onLog={onLog} />
-        </View>
+        </Reveal>
       )}
     </View>
   );

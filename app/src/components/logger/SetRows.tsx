@@ -5,7 +5,7 @@ import {
   type WorkoutEntry,
   type WorkoutLog,
 } from '@coachfit/core';
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { shallowEqual } from 'react-redux';
@@ -14,6 +14,7 @@ import { useAppSelector } from '../../store/hooks';
 import type { EnteredSet } from '../../store/logger/workouts';
 import { selectWorkoutSets } from '../../store/training/selectors';
 import { selectIsBest } from '../../store/training/totals';
+import { useAfterPaint } from '../../utils/useAfterPaint';
 import { selectIsWaiting } from '../sync/UnsentMark';
 import { valuesOf } from './feats';
 import { SetEditorSheet } from './SetEditorSheet';
@@ -41,7 +42,7 @@ export function SetRows({ workout, entry, exercise, due, isDueBest, onLog }: Set
     shallowEqual,
   );
   const fresh = sets.findLast(set => Date.now() - Date.parse(set.loggedAt ?? '') < JUST_LOGGED_MS);
-  const movingId = useDeferredValue(!useReducedMotion() && fresh ? fresh.id : null, null);
+  const movingId = useAfterPaint(!useReducedMotion() && fresh ? fresh.id : null);
 
   const [editedId, setEditedId] = useState<string>();
   const edited = sets.find(set => set.id === editedId);

@@ -49,8 +49,8 @@ export function useLogSet(workout: WorkoutLog, entries: readonly WorkoutEntry[])
       isBusy.current = false;
       throw error;
     }
-    haptics.medium();
     await nextPaint();
+    haptics.medium();
     shield.current?.setRaised(true);
     timer.current = setTimeout(() => {
       isBusy.current = false;

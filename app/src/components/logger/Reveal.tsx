@@ -1,0 +1,22 @@
+import { Platform, StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
+import { useAfterPaint } from '../../utils/useAfterPaint';
+
+/** Lays out its children unseen and out of reach, so that showing them changes one opacity. */
+export function Reveal({ isShown, style, ...view }: ViewProps & { isShown: boolean }) {
+  // Coming within reach restyles every child, so that waits. Only a browser knows `inert`.
+  const inert = !useAfterPaint(isShown);
+  return (
+    <View
+      collapsable={false}
+      aria-hidden={!isShown}
+      {...{ inert, ...view }}
+      style={[style, styles.paintedAhead, !isShown && styles.unseen, inert && styles.untouchable]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  paintedAhead: Platform.select({ web: { willChange: 'opacity' }, default: {} }) as ViewStyle,
+  unseen: { opacity: 0 },
+  untouchable: { pointerEvents: 'none' },
+});
