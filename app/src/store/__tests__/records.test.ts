@@ -105,6 +105,22 @@ test('an index keeps the groups that a write did not touch', async () => {
   expect(selectDay(store.getState(), '2027-01-06')).toHaveLength(2);
 });
 
+test('a group that spans months changes only with its own records, old or new', async () => {
+  const selectMeal = createRecordIndex('foodEntry', entry => entry.meal);
+  const store = await createTestStore({
+    records: [food('a', '2026-11-20'), food('b', '2026-12-20')],
+  });
+  const lunches = () => selectMeal(store.getState(), 'lunch');
+  const before = lunches();
+  for (const date of ['2026-12-21', '2026-11-21', '2027-01-06']) {
+    await store.dispatch(saveRecords([food(date, date, { meal: 'dinner' })]));
+    expect(lunches()).toBe(before);
+  }
+  await store.dispatch(saveRecords([food('a', '2026-11-20', { kcal: 250 })]));
+  await store.dispatch(saveRecords([food('c', '2027-01-06', { kcal: 50 })]));
+  expect(lunches().map(({ kcal }) => kcal)).toEqual([250, 100, 50]);
+});
+
 test('an index is in order of months, though the older ones are read last', async () => {
   const selectMeal = createRecordIndex('foodEntry', entry => entry.meal);
   const { device } = await createTestStore({

@@ -1,5 +1,6 @@
 import { groupBy, type RecordOf, type RecordType } from '@coachfit/core';
 import { weakMapMemoize } from '@reduxjs/toolkit';
+import { memoizeList } from '../../utils/memoizeList';
 import type { RootState } from '../createStore';
 import { selectPatientId } from '../session/selectors';
 import type { PatientRecords, ShardsByMonth } from './recordsSlice';
@@ -29,6 +30,7 @@ const oldestFirst = weakMapMemoize((shards: ShardsByMonth) =>
     .map(month => shards[month] ?? NONE),
 );
 const newestFirst = weakMapMemoize((shards: ShardsByMonth) => [...oldestFirst(shards)].reverse());
+const allButNewest = memoizeList((shards: ShardsByMonth) => oldestFirst(shards).slice(0, -1));
 const allValuesOf = weakMapMemoize((shards: ShardsByMonth): readonly { id: string }[] =>
   Object.values(shards).flatMap(shard => valuesOf(shard)),
 );
@@ -62,17 +64,16 @@ export function createRecordIndex<Type extends RecordType>(
   const groupsOf = weakMapMemoize((shard: Shard) =>
     groupBy(valuesOf(shard) as RecordOf<Type>[], keyOf),
   );
-  // Keyed by a group's first record, so that it is freed with the records at sign-out.
-  const lastGroups = new WeakMap<RecordOf<Type>, Group>();
-  const groupOf = weakMapMemoize((shards: ShardsByMonth, key: string): Group => {
-    const parts = oldestFirst(shards).map(shard => groupsOf(shard).get(key) ?? NONE);
-    const group = (NONE as Group).concat(...parts);
-    if (!group[0]) return NONE;
-    const last = lastGroups.get(group[0]);
-    if (last?.length === group.length && last.every((item, at) => item === group[at])) return last;
-    lastGroups.set(group[0], group);
-    return group;
-  });
+  const partIn = (shard: Shard, key: string): Group => groupsOf(shard).get(key) ?? NONE;
+  // In two parts, so that a write today costs nothing for the years before.
+  const earlierPart = memoizeList((shards: readonly Shard[], key: string) =>
+    (NONE as Group).concat(...shards.map(shard => partIn(shard, key))),
+  );
+  const newestPart = memoizeList(partIn);
+  const joined = memoizeList((earlier: Group, newest: Group) => earlier.concat(newest));
+  const groupOf = weakMapMemoize((shards: ShardsByMonth, key: string) =>
+    joined(earlierPart(allButNewest(shards), key), newestPart(newestFirst(shards)[0] ?? NONE, key)),
+  );
   return (state, key) => groupOf(selectShards(state, type), key);
 }
 
