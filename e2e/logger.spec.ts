@@ -169,6 +169,7 @@ test('a best laid out ahead cannot be seen or reached until its set is logged', 
       }),
     );
   await expect.poll(states).toEqual(Array(2).fill([false, false]));
+  // The header beneath the unseen banner still takes taps.
   await button(page, 'Workout options').click({ trial: true });
 
   await logButton(page).click();
