@@ -11,6 +11,9 @@ export function createSignal<Value>(initial: Value) {
   };
   return {
     useValue: () => useSyncExternalStore(subscribe, read),
+    /** Redraws its component only when the answer changes. */
+    useTest: (test: (current: Value) => boolean) =>
+      useSyncExternalStore(subscribe, () => test(value)),
     update(change: (current: Value) => Value) {
       value = change(value);
       listeners.forEach(listener => listener());

@@ -15,6 +15,7 @@ import { useAfterPaint } from '../../utils/useAfterPaint';
 import { columnStyle, liveInBrowser, Row, Stack, Text, Touchable, useAnnouncement } from '../ui';
 import { BestChanges } from './BestChanges';
 import { type Feat, isSameFeat, useUpcomingFeat } from './feats';
+import { likenessOf } from './justStored';
 import { Reveal } from './Reveal';
 import { Trophy } from './Trophy';
 
@@ -117,7 +118,8 @@ function Banner({ feat, isShown, isHurried, onDone }: BannerProps) {
   return (
     <Reveal
       isShown={isShown}
-      testID={isShown ? 'best-banner' : undefined}
+      turnsFor={isShown ? undefined : likenessOf(feat.exercise.id, feat.values)}
+      testID="best-banner"
       style={[columnStyle, styles.place, needsRoom ? styles.filling : styles.roomless]}
     >
       <Animated.View style={[styles.filling, !still && { ...motion, animationPlayState }]}>

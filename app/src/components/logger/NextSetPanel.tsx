@@ -1,6 +1,7 @@
 import {
   bestsBeatenBy,
   bestsWithinReach,
+  comesAfter,
   type Exercise,
   inputsOf,
   isSettled,
@@ -92,7 +93,10 @@ export function NextSetPanel({ workout, entry, exercise, onLog }: NextSetPanelPr
   const number = workingSets(entry.sets).length + 1;
   const mayHint = isLive && isHistoryReady && !set.isWarmup && !running;
   const [withinReach] = mayHint ? bestsWithinReach(exercise, entry, history.state, set) : [];
-  const bests = mayHint ? bestsBeatenBy(exercise, history.state, set) : [];
+  // Where a later workout has this exercise, only a replay can say what the set beats.
+  const place = { id: '', workoutLogId: workout.id, startedAt: workout.startedAt };
+  const isLatest = comesAfter(history.state, { ...place, setIndex: Infinity });
+  const bests = mayHint && isLatest ? bestsBeatenBy(exercise, history.state, set) : [];
   useForetellFeat(bests.length > 0 ? { exercise, values: set, bests } : null);
 
   const change = useCallback(

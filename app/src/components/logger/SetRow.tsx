@@ -9,6 +9,7 @@ import { palette, radius, space, tint, type Tone, tones } from '../../theme';
 import { formatSet, formatSetPace } from '../../utils/formatTraining';
 import { WaitingIcon } from '../sync/UnsentMark';
 import { Icon, Text, Touchable } from '../ui';
+import { likenessOf } from './justStored';
 import { Reveal } from './Reveal';
 
 const POP = {
@@ -124,13 +125,14 @@ interface SetRowProps extends DoneProps {
  */
 export const SetRow = memo(function TwoFacedRow(props: SetRowProps) {
   const { isDone, onLog, place, isBest, isWaiting, moves, onEdit, ...set } = props;
+  const awaited = isDone ? undefined : likenessOf(set.exercise.id, set);
   return (
     <View>
-      <Reveal isShown={isDone}>
+      <Reveal isShown={isDone} turnsFor={awaited}>
         <Done {...set} {...{ place, isBest, isWaiting, moves, onEdit }} />
       </Reveal>
       {onLog && (
-        <Reveal isShown={!isDone} aria-hidden style={StyleSheet.absoluteFill}>
+        <Reveal isShown={!isDone} turnsFor={awaited} aria-hidden style={StyleSheet.absoluteFill}>
           <Due {...set} onLog={onLog} />
         </Reveal>
       )}

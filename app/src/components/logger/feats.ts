@@ -1,12 +1,13 @@
 import type { BeatenBest, Exercise, SetValues } from '@coachfit/core';
 import { useEffect } from 'react';
 import { shallowEqual } from 'react-redux';
+import type { EnteredSet } from '../../store/logger/workouts';
 import { createSignal } from '../../utils/signal';
 
 /** A set that beats something. */
 export interface Feat {
   exercise: Exercise;
-  values: SetValues;
+  values: EnteredSet;
   bests: readonly BeatenBest[];
 }
 

@@ -13,6 +13,7 @@ import {
 import { type EnteredSet, logSets } from '../../store/logger/workouts';
 import { nextPaint } from '../../utils/nextPaint';
 import { showError } from '../ui';
+import { likenessOf, showingFirst } from './justStored';
 import type { TapShieldHandle } from './TapShield';
 
 /** Nobody does a set this quickly, so a tap within it is the second half of a double tap. */
@@ -44,13 +45,15 @@ export function useLogSet(workout: WorkoutLog, entries: readonly WorkoutEntry[])
     if (isBusy.current) return;
     isBusy.current = true;
     try {
-      await dispatch(logSets(workout, entry.item, [set]));
+      await showingFirst(likenessOf(entry.item.exerciseId, set), showFirst =>
+        dispatch(logSets(workout, entry.item, [set], showFirst)),
+      );
     } catch (error) {
       isBusy.current = false;
       throw error;
     }
-    await nextPaint();
     haptics.medium();
+    await nextPaint();
     shield.current?.setRaised(true);
     timer.current = setTimeout(() => {
       isBusy.current = false;

@@ -77,6 +77,23 @@ test('a failed write is thrown, shows nothing as saved, and does not block the n
   expect(ids(store)).toEqual(['kept']);
 });
 
+test('what is shown first comes after storage, and cannot keep a record from the screens', async () => {
+  const store = await createTestStore();
+  const seen = [];
+  async function showFirst() {
+    seen.push({ stored: ids(await createTestStore({ device: store.device })), known: ids(store) });
+    throw new Error('Not drawn');
+  }
+  const save = id => store.dispatch(saveRecords([food(id, '2027-01-06')], showFirst));
+
+  store.device.diskFull = true;
+  await expect(save('lost')).rejects.toThrow('could not be saved');
+  store.device.diskFull = false;
+  await expect(save('kept')).rejects.toThrow('Not drawn');
+  expect(seen).toEqual([{ stored: ['kept'], known: [] }]);
+  expect(ids(store)).toEqual(['kept']);
+});
+
 test('one invalid record refuses the whole save with its own message', async () => {
   const store = await createTestStore();
   const writes = [food('fine', '2027-01-06'), food('huge', '2027-01-06', { kcal: 5001 })];

@@ -124,6 +124,7 @@ export const logSets =
     workout: WorkoutLog,
     { exerciseId, listing }: Pick<WorkoutExercise, 'exerciseId' | 'listing'>,
     done: readonly EnteredSet[],
+    showFirst?: () => Promise<unknown>,
   ): AppThunk<Promise<RecordWrite[]>> =>
   (dispatch, getState) => {
     const sets = selectWorkoutSets(getState(), workout.id);
@@ -145,7 +146,7 @@ export const logSets =
         writes.push(workoutWrite({ ...workout, startedAt: begunAt, date: localDay(begunAt) }));
       }
     }
-    return dispatch(saveRecords(writes));
+    return dispatch(saveRecords(writes, showFirst));
   };
 
 /** Saves a changed set. If another device has deleted its workout, that is made anew for it. */

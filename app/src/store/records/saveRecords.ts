@@ -20,9 +20,10 @@ function validValue({ type, id, data }: RecordWrite, patientId: string) {
 /**
  * Saves or deletes the patient's own records, all or none, with or without a signal.
  * Resolves once they are stored, to the writes that would undo them.
+ * `showFirst` runs as soon as they are stored, and the screens hear of them when it has finished.
  */
 export const saveRecords =
-  (writes: RecordWrite[]): AppThunk<Promise<RecordWrite[]>> =>
+  (writes: RecordWrite[], showFirst?: () => Promise<unknown>): AppThunk<Promise<RecordWrite[]>> =>
   async (_dispatch, _getState, runtime) => {
     const replica = runtime.account.ownReplica;
     const values = writes.map(write => validValue(write, replica.patientId));
@@ -49,8 +50,10 @@ export const saveRecords =
           },
         })),
         progress: stillRefused.length < refused.length ? { refused: stillRefused } : undefined,
+        quietly: Boolean(showFirst),
       };
     });
+    await showFirst?.().finally(() => replica.publish());
     return undo;
   };
 
