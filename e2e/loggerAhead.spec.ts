@@ -1,4 +1,4 @@
-import { button, expect, openTab, test } from './support/fixtures';
+import { button, expect, openTab, test, text } from './support/fixtures';
 import { banner, BENCH, loads, logButton, patientWithPlan, startBench } from './support/training';
 
 /** Gives every done row and banner that has been in view since, however briefly. */
@@ -100,6 +100,8 @@ test('a first set is not shown beating a workout that began after its own', asyn
   const page = await open(patient);
   await openTab(page, 'Nutrition');
   await button(page, 'Resume Push').click();
+  await expect(button(page, 'Log set 1')).toBeVisible();
+  await expect(text(page, /This would be a best/)).toBeHidden();
   const shown = await watchShown(page);
   await button(page, 'Log set 1').click();
   await expect(button(page, 'Log set 2')).toBeVisible();

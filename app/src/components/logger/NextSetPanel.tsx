@@ -91,12 +91,12 @@ export function NextSetPanel({ workout, entry, exercise, onLog }: NextSetPanelPr
   const lastTime = lastTimeSets(history.sets, workout, entry.item.listing);
   const set = { ...prefillFor(exercise, entry, lastTime), ...timed(), isWarmup: false, ...changes };
   const number = workingSets(entry.sets).length + 1;
-  const mayHint = isLive && isHistoryReady && !set.isWarmup && !running;
-  const [withinReach] = mayHint ? bestsWithinReach(exercise, entry, history.state, set) : [];
   // Where a later workout has this exercise, only a replay can say what the set beats.
   const place = { id: '', workoutLogId: workout.id, startedAt: workout.startedAt };
   const isLatest = comesAfter(history.state, { ...place, setIndex: Infinity });
-  const bests = mayHint && isLatest ? bestsBeatenBy(exercise, history.state, set) : [];
+  const mayHint = isLive && isHistoryReady && isLatest && !set.isWarmup && !running;
+  const [withinReach] = mayHint ? bestsWithinReach(exercise, entry, history.state, set) : [];
+  const bests = mayHint ? bestsBeatenBy(exercise, history.state, set) : [];
   useForetellFeat(bests.length > 0 ? { exercise, values: set, bests } : null);
 
   const change = useCallback(
